@@ -1,0 +1,24 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+const REFERENCE_TESTS = '{core,backend,frontend,e2e}/**/*.reference.test.ts';
+
+const project = (name: string, include: string, more: object = {}) => ({
+  extends: true as const,
+  test: { name, include: [include], exclude: ['**/node_modules/**', REFERENCE_TESTS], ...more },
+});
+
+export default defineConfig({
+  resolve: { alias: { '@': fileURLToPath(new URL('frontend', import.meta.url)) } },
+  test: {
+    // Generous, because a slow machine is no reason to fail: timings belong in the benchmarks.
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    setupFiles: ['core/src/testing/seed.ts'],
+    projects: [
+      project('unit', '{core,frontend}/**/*.test.ts'),
+      project('backend', 'backend/**/*.test.ts'),
+      project('reference', REFERENCE_TESTS, { exclude: ['**/node_modules/**'] }),
+    ],
+  },
+});
