@@ -1,0 +1,34 @@
+import * as z from 'zod/mini';
+import { PASSWORD_LENGTH } from './limits';
+
+export const emailSchema = z.pipe(
+  z.string().check(z.trim(), z.toLowerCase(), z.maxLength(254)),
+  z.email({ pattern: z.regexes.unicodeEmail }),
+);
+
+const passwordOfAtLeast = (length: number) =>
+  z.string().check(z.minLength(length), z.maxLength(PASSWORD_LENGTH.max));
+
+export const signUpSchema = z.object({
+  email: emailSchema,
+  password: passwordOfAtLeast(PASSWORD_LENGTH.min),
+});
+
+/** A short password is simply a wrong one here. */
+export const signInSchema = z.object({ email: emailSchema, password: passwordOfAtLeast(1) });
+export type Credentials = z.output<typeof signInSchema>;
+
+export interface User {
+  id: string;
+  email: string;
+  createdAt: string;
+}
+
+export interface TokenPair {
+  accessToken: string;
+  refreshToken: string;
+}
+
+export interface SignInReply extends TokenPair {
+  user: User;
+}

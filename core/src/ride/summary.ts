@@ -1,0 +1,33 @@
+import { powerFigures, type PowerFigures } from './power';
+import { cleanReading, type Metric } from './readings';
+import type { Sample } from './schema';
+
+export interface Summary extends PowerFigures {
+  /** The number of samples, so paused time is left out. */
+  durationSec: number;
+  avgHr: number | null;
+  /** Leaves out coasting. */
+  avgCadence: number | null;
+}
+
+/** One metric's real readings, in order. */
+export function readingsOf(samples: readonly Sample[], metric: Metric): number[] {
+  const values: number[] = [];
+  for (const sample of samples) {
+    const value = cleanReading(metric, sample[metric]);
+    if (value !== null) values.push(value);
+  }
+  return values;
+}
+
+export const mean = (values: readonly number[]) =>
+  values.length > 0 ? values.reduce((sum, value) => sum + value, 0) / values.length : null;
+
+export function summarize(samples: readonly Sample[], ftpWatts: number): Summary {
+  return {
+    durationSec: samples.length,
+    ...powerFigures(readingsOf(samples, 'powerW'), samples.length, ftpWatts),
+    avgHr: mean(readingsOf(samples, 'hrBpm')),
+    avgCadence: mean(readingsOf(samples, 'cadenceRpm').filter((rpm) => rpm > 0)),
+  };
+}
