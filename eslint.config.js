@@ -28,6 +28,7 @@ export default defineConfig([
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },
       ],
+      'import/no-named-as-default-member': 'off',
       'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },
@@ -35,6 +36,11 @@ export default defineConfig([
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,
     rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  },
+  {
+    // Jest's mocks are hoisted, so they load what they need with `require`.
+    files: TESTS,
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
     files: ['core/**'],

@@ -1,0 +1,31 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { CORNER, GAP, PALETTE } from '@/constants/Theme';
+import Text from './Text';
+
+interface CardProps extends ViewProps {
+  title?: string;
+}
+
+export default function Card({ title, style, children, ...rest }: CardProps) {
+  return (
+    <View {...rest} style={[styles.card, style]}>
+      {title !== undefined && (
+        <Text variant="heading" level={2}>
+          {title}
+        </Text>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    backgroundColor: PALETTE.card,
+    borderRadius: CORNER.card,
+    borderWidth: 1,
+    borderColor: PALETTE.hairline,
+    padding: 20,
+    gap: GAP.md,
+  },
+});
