@@ -5,7 +5,7 @@ export type Metric = 'powerW' | 'cadenceRpm' | 'hrBpm' | 'speedKph';
 /** Zero is a reading; null is a missing one. */
 export type Readings = Record<Metric, number | null>;
 
-const PLAUSIBLE: Record<Metric, Range> = {
+export const PLAUSIBLE: Record<Metric, Range> = {
   powerW: { min: -Infinity, max: 3000 },
   cadenceRpm: { min: 0, max: 250 },
   hrBpm: { min: 20, max: 250 },

@@ -23,11 +23,23 @@ export function readingsOf(samples: readonly Sample[], metric: Metric): number[]
 export const mean = (values: readonly number[]) =>
   values.length > 0 ? values.reduce((sum, value) => sum + value, 0) / values.length : null;
 
-export function summarize(samples: readonly Sample[], ftpWatts: number): Summary {
+/** For a caller that already holds each metric's real readings. */
+export function summarizeReadings(
+  { watts, beats, cadences }: Record<'watts' | 'beats' | 'cadences', readonly number[]>,
+  durationSec: number,
+  ftpWatts: number,
+): Summary {
   return {
-    durationSec: samples.length,
-    ...powerFigures(readingsOf(samples, 'powerW'), samples.length, ftpWatts),
-    avgHr: mean(readingsOf(samples, 'hrBpm')),
-    avgCadence: mean(readingsOf(samples, 'cadenceRpm').filter((rpm) => rpm > 0)),
+    durationSec,
+    ...powerFigures(watts, durationSec, ftpWatts),
+    avgHr: mean(beats),
+    avgCadence: mean(cadences.filter((rpm) => rpm > 0)),
   };
+}
+
+export function summarize(samples: readonly Sample[], ftpWatts: number): Summary {
+  const watts = readingsOf(samples, 'powerW');
+  const beats = readingsOf(samples, 'hrBpm');
+  const cadences = readingsOf(samples, 'cadenceRpm');
+  return summarizeReadings({ watts, beats, cadences }, samples.length, ftpWatts);
 }

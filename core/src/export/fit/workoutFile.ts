@@ -1,0 +1,31 @@
+import type { Step } from '../../workout/intervals';
+import type { Workout } from '../../workout/schema';
+import { findBlocks } from '../../workout/sets';
+import { writableText } from '../text';
+import { writeFileHeading } from './common';
+import { encodeFit, type Fields } from './encoder';
+import { repeatStep, stepInPercent, writeWorkoutSteps } from './workoutSteps';
+
+export type ExportableWorkout = Pick<Workout, 'id' | 'name' | 'intervals' | 'updatedAt'>;
+
+/** Repeat steps keep a long session under the step limit of a head unit. */
+function stepsWithRepeats(intervals: readonly Step[]) {
+  const written: Fields[] = [];
+  for (const { steps, rounds, skipsLastRecovery } of findBlocks(intervals)) {
+    const round = steps.map(stepInPercent);
+    const firstStepIndex = written.length;
+    const wholeRounds = rounds - Number(skipsLastRecovery);
+    written.push(...round);
+    if (wholeRounds > 1) written.push(repeatStep(firstStepIndex, wholeRounds));
+    // FIT's profile cannot drop the last recovery of a repeat, so that round is written out.
+    if (skipsLastRecovery) written.push(...round.slice(0, -1));
+  }
+  return written;
+}
+
+/** Targets are percentages, so that they follow the FTP set on the head unit. */
+export const writeFitWorkout = ({ id, name, intervals, updatedAt }: ExportableWorkout) =>
+  encodeFit((write) => {
+    writeFileHeading(write, 'workout', id, Math.floor(Date.parse(updatedAt) / 1000));
+    writeWorkoutSteps(write, writableText(name) || 'Workout', stepsWithRepeats(intervals));
+  });

@@ -1,0 +1,28 @@
+// The one door to the FIT and ZIP libraries: load it with `import()`, and nothing behind it by any
+// other path. The web bundler moves whatever two lazy modules share into the first page.
+import type { Ride } from '../ride/schema';
+import { toActivity } from './activity';
+import { rideFileName, workoutFileName } from './fileNames';
+import { writeFitActivity } from './fit/activityFile';
+import { writeFitWorkout, type ExportableWorkout } from './fit/workoutFile';
+import { MIME_TYPES, type ExportedFile, type RideFormat } from './formats';
+import { writeTcx } from './tcx';
+
+export { ZipWriter } from './zip';
+
+const RIDE_WRITERS = { fit: writeFitActivity, tcx: writeTcx };
+
+export function writeRide(ride: Ride, format: RideFormat): ExportedFile {
+  const activity = toActivity(ride);
+  return {
+    name: rideFileName(activity, format),
+    mimeType: MIME_TYPES[format],
+    bytes: RIDE_WRITERS[format](activity),
+  };
+}
+
+export const writeWorkout = (workout: ExportableWorkout): ExportedFile => ({
+  name: workoutFileName(workout.name),
+  mimeType: MIME_TYPES.fit,
+  bytes: writeFitWorkout(workout),
+});
