@@ -1,0 +1,137 @@
+import type { Credentials, SignInReply } from '@smart-trainer/core/account/auth';
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+import { useRecords } from '@/stores/records';
+import { useSession } from '@/stores/session';
+import { useSync } from '@/stores/sync';
+import { createTurns } from '@/utils/turns';
+import { api, client } from './api';
+import { StoreError } from './deviceStore/store';
+import { closeAccount, openAccount, openedAccount } from './openAccount';
+import { otherTabs } from './otherTabs';
+import { vault } from './vault';
+
+const VAULT_READS = 3;
+
+// Entering and leaving never overlap, so no rider's store is open under another's token.
+const inTurn = createTurns();
+
+async function leave(how: 'close' | 'erase' = 'close') {
+  useSession.setState({ status: 'signedOut', user: null, expired: false });
+  client.signAs(null);
+  await closeAccount(how);
+}
+
+async function remember(session: SignInReply | null) {
+  await vault.write(session).catch((cause: unknown) => {
+    throw new StoreError('The session could not be stored', { cause });
+  });
+  otherTabs.tell({ about: 'session' });
+}
+
+async function enter(session: SignInReply, how: 'signup' | 'signin' | 'restore') {
+  if (openedAccount()) await leave();
+  client.signAs(session);
+  try {
+    const account = await openAccount(session.user.id);
+    // No profile on this device does not yet mean that the rider has none.
+    if (how !== 'signup' && !useRecords.getState().profile) await account.engine.pullProfile();
+    if (how !== 'restore') await remember(client.tokens());
+    useSession.setState({ status: 'signedIn', user: session.user, expired: false });
+    void account.loadRest();
+  } catch (error) {
+    await leave();
+    throw error;
+  }
+}
+
+/** A keychain can fail for a moment, just after the phone unlocks. */
+const readVault = (tries = VAULT_READS): Promise<SignInReply | null> =>
+  vault.read().catch((error: unknown) => {
+    if (tries === 1) throw error;
+    return new Promise((resolve) => setTimeout(resolve, 150)).then(() => readVault(tries - 1));
+  });
+
+/** Signs in or out as the vault says. A failure erases nothing, and is tried again on waking. */
+const followVault = () =>
+  inTurn(async () => {
+    const { status, user, holds, expired } = useSession.getState();
+    if (holds > 0) return;
+    try {
+      const stored = await readVault();
+      // A session that died here may have been started afresh in another tab.
+      const isDead = expired && stored?.refreshToken === client.tokens()?.refreshToken;
+      if (isDead) await remember(null).finally(leave);
+      else if (!stored) await leave();
+      else if (expired || stored.user.id !== user?.id) await enter(stored, 'restore');
+    } catch {
+      if (status === 'starting' || expired) await leave();
+    }
+  });
+
+async function wake() {
+  const wasSignedIn = useSession.getState().status === 'signedIn';
+  if (wasSignedIn) void openedAccount()?.sync();
+  await followVault();
+}
+
+function watchSurroundings() {
+  addNetworkStateListener(({ isConnected }) => {
+    useSync.setState({ online: isConnected !== false });
+    if (isConnected) void wake();
+  });
+  AppState.addEventListener('change', (state) => state === 'active' && void wake());
+  otherTabs.listen((news) => {
+    const account = openedAccount();
+    if (news.about === 'session') void followVault();
+    else if (news.userId === account?.userId) account.mirror.refresh(news.changes).catch(wake);
+  });
+  useSession.subscribe((now, before) => {
+    if (now.holds === 0 && before.holds > 0) void wake();
+    else if (now.expired && !before.expired) void followVault();
+  });
+}
+
+let isWatching = false;
+
+/** Call once, at launch. Needs no network once the device holds the rider's profile. */
+export function restoreSession() {
+  if (!isWatching) watchSurroundings();
+  isWatching = true;
+  return followVault();
+}
+
+const authenticate = (how: 'signup' | 'signin') => async (credentials: Credentials) => {
+  const { data } = await client.unsigned.post<SignInReply>(`/auth/${how}`, credentials);
+  await inTurn(() => enter(data, how));
+};
+
+export const signUp = authenticate('signup');
+export const signIn = authenticate('signin');
+
+/** Works offline. Unsent work waits on the device for this rider's next sign-in. */
+export const signOut = () =>
+  inTurn(async () => {
+    const refreshToken = client.tokens()?.refreshToken;
+    await remember(null);
+    await leave();
+    client.unsigned.post('/auth/signout', { refreshToken }).catch(() => undefined);
+  });
+
+export const deleteAccount = (password: string) =>
+  inTurn(async () => {
+    await api.delete('/account', { data: { password } });
+    await remember(null).finally(() => leave('erase'));
+  });
+
+/** Until it is released, nothing but the rider ends the session or updates the app. */
+export function holdSession() {
+  const addHolds = (count: number) =>
+    useSession.setState(({ holds }) => ({ holds: holds + count }));
+  let isHeld = true;
+  addHolds(1);
+  return () => {
+    if (isHeld) addHolds(-1);
+    isHeld = false;
+  };
+}

@@ -1,0 +1,110 @@
+import type { Standing } from '@smart-trainer/core/account/replies';
+import type { Ride } from '@smart-trainer/core/ride/schema';
+import type { DeviceStore } from '../deviceStore/store';
+import { ONLY } from '../deviceStore/tables';
+import { hasStatus } from '../http/ApiError';
+import { mergeChanges } from './merge';
+import { enqueueEverything, waitingEntries } from './outbox';
+import { pushOutbox } from './push';
+import type { Remote } from './remote';
+import { getRide, putSamples } from './rides';
+
+/** An answer can leave more to send, such as a Save that must be lifted above a draft. */
+const MOST_ROUNDS = 3;
+
+/**
+ * Keeps one store in step with the server. It has no timers and takes no locks: every step is a
+ * transaction that checks what it builds on, so two tabs may run it over the same store at once.
+ */
+export function createSyncEngine(store: DeviceStore, remote: Remote, now: () => Date) {
+  let standingUpdates = 0;
+
+  /** Says whether more pages follow. */
+  async function pullPage() {
+    const since = await store.read((tx) => tx.get('cursor', ONLY));
+    const updatesBefore = standingUpdates;
+    const changes = await remote.changes(since).catch((error: unknown) => {
+      if (since !== undefined && hasStatus(error, 410)) return null;
+      throw error;
+    });
+
+    return store.write(async (tx) => {
+      // Another tab has moved on, so this page may be older than what the store holds.
+      if ((await tx.get('cursor', ONLY)) !== since) return true;
+      if (!changes) {
+        // The server was restored from a backup. Reading it all again ticks off what it still has.
+        await enqueueEverything(tx);
+        await tx.delete('cursor', ONLY);
+        return true;
+      }
+      await mergeChanges(tx, changes, now());
+      await tx.put('cursor', ONLY, changes.cursor);
+      if (standingUpdates === updatesBefore) await tx.put('standing', ONLY, changes.standing);
+      return changes.more;
+    });
+  }
+
+  async function pull() {
+    while (await pullPage());
+  }
+
+  async function fetchRide(id: string): Promise<Ride> {
+    const overview = await store.read((tx) => tx.get('rides', id));
+    return remote.ride(id, overview?.summary.durationSec);
+  }
+
+  return {
+    /**
+     * One full exchange. Reading comes first, so that a record whose answer was lost is not sent
+     * twice. It comes again before anything leaves the outbox, so that the cursor covers all that
+     * the server has acknowledged, and a restored backup that lacks any of it is noticed.
+     */
+    async exchange() {
+      await pull();
+      for (let round = 0; round < MOST_ROUNDS; round++) {
+        if ((await store.read(waitingEntries)).length === 0) return;
+        const { receipts, fault } = await pushOutbox(store, remote);
+        await pull();
+        await store.write(async (tx) => {
+          for (const receipt of receipts) await receipt(tx);
+        });
+        if (fault) throw fault;
+      }
+    },
+
+    /** Enough to tell a new rider from a known one on a new device, without waiting for the rest. */
+    async pullProfile() {
+      const more = await pullPage();
+      const profile = more ? await remote.profile() : null;
+      if (!profile) return;
+      await store.write(async (tx) => {
+        if (!(await tx.get('profile', ONLY))) await tx.put('profile', ONLY, profile);
+      });
+    },
+
+    /** Fetches the samples of other devices' rides, newest first, for as long as `mayGoOn`. */
+    async pullSamples(mayGoOn: () => boolean) {
+      const wanted = await store.read((tx) => tx.list('wantedSamples'));
+      wanted.sort((one, other) => Date.parse(other.startedAt) - Date.parse(one.startedAt));
+      for (const { id } of wanted) {
+        if (!mayGoOn()) return;
+        if (!(await store.read((tx) => tx.get('wantedSamples', id)))) continue;
+        try {
+          const ride = await fetchRide(id);
+          await store.write((tx) => putSamples(tx, ride));
+        } catch (error) {
+          // A restored server lacks it until the device that rode it has sent it again.
+          if (!hasStatus(error, 404)) throw error;
+        }
+      }
+    },
+
+    loadRide: async (id: string) => (await store.read((tx) => getRide(tx, id))) ?? fetchRide(id),
+
+    /** Takes the standing from some other reply. A page already on its way must not undo it. */
+    async putStanding(standing: Standing) {
+      standingUpdates++;
+      await store.write((tx) => tx.put('standing', ONLY, standing));
+    },
+  };
+}
