@@ -31,3 +31,6 @@ export const isSameStep = (a: Step, b: Step) =>
   a.durationSec === b.durationSec &&
   a.targetPct === b.targetPct &&
   (a.cadenceRpm ?? null) === (b.cadenceRpm ?? null);
+
+export const areSameSteps = (a: readonly Step[], b: readonly Step[]) =>
+  a.length === b.length && a.every((step, at) => b[at] !== undefined && isSameStep(step, b[at]));
