@@ -1,3 +1,5 @@
+import type { Workout } from '../workout/schema';
+
 export const RIDE_FORMATS = ['fit', 'tcx'] as const;
 export type RideFormat = (typeof RIDE_FORMATS)[number];
 
@@ -6,6 +8,8 @@ export const MIME_TYPES = {
   tcx: 'application/vnd.garmin.tcx+xml',
   zip: 'application/zip',
 } as const;
+
+export type ExportableWorkout = Pick<Workout, 'id' | 'name' | 'intervals' | 'updatedAt'>;
 
 export interface ExportedFile {
   /** Only lower-case ASCII letters, digits, hyphens and one dot: safe in any path or header. */

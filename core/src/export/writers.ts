@@ -4,8 +4,8 @@ import type { Ride } from '../ride/schema';
 import { toActivity } from './activity';
 import { rideFileName, workoutFileName } from './fileNames';
 import { writeFitActivity } from './fit/activityFile';
-import { writeFitWorkout, type ExportableWorkout } from './fit/workoutFile';
-import { MIME_TYPES, type ExportedFile, type RideFormat } from './formats';
+import { writeFitWorkout } from './fit/workoutFile';
+import { MIME_TYPES, type ExportableWorkout, type ExportedFile, type RideFormat } from './formats';
 import { writeTcx } from './tcx';
 
 export { ZipWriter } from './zip';

@@ -1,12 +1,10 @@
 import type { Step } from '../../workout/intervals';
-import type { Workout } from '../../workout/schema';
 import { findBlocks } from '../../workout/sets';
+import type { ExportableWorkout } from '../formats';
 import { writableText } from '../text';
 import { writeFileHeading } from './common';
 import { encodeFit, type Fields } from './encoder';
 import { repeatStep, stepInPercent, writeWorkoutSteps } from './workoutSteps';
-
-export type ExportableWorkout = Pick<Workout, 'id' | 'name' | 'intervals' | 'updatedAt'>;
 
 /** Repeat steps keep a long session under the step limit of a head unit. */
 function stepsWithRepeats(intervals: readonly Step[]) {
