@@ -8,6 +8,8 @@ import ScreenHeader, { type ScreenHeaderProps } from './ScreenHeader';
 interface ScreenProps extends Partial<ScreenHeaderProps> {
   /** False when the content is a list that scrolls by itself. It then fills the column. */
   scrolls?: boolean;
+  /** Spans the window above the column, and scrolls away with it. */
+  hero?: ReactNode;
   /** Stays at the foot, above the keyboard. */
   footer?: ReactNode;
   scrollRef?: Ref<ScrollView>;
@@ -18,6 +20,7 @@ interface ScreenProps extends Partial<ScreenHeaderProps> {
 export default function Screen({
   title,
   scrolls = true,
+  hero,
   footer,
   scrollRef,
   children,
@@ -29,6 +32,7 @@ export default function Screen({
       {title !== undefined && <ScreenHeader title={title} {...header} />}
       {scrolls ? (
         <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+          {hero}
           <Column style={{ paddingBottom: GAP.lg + (footer ? 0 : bottom) }}>{children}</Column>
         </ScrollView>
       ) : (

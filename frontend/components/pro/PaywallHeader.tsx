@@ -1,0 +1,59 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import Crown from 'lucide-react-native/icons/crown';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Badge from '@/components/ui/Badge';
+import Column from '@/components/ui/Column';
+import IconButton from '@/components/ui/IconButton';
+import Row from '@/components/ui/Row';
+import Text from '@/components/ui/Text';
+import { CORNER, GAP, GRADIENTS, SIZE } from '@/constants/Theme';
+import { useHasPro } from '@/hooks/usePro';
+import { useRecords } from '@/stores/records';
+import { goBack } from '@/utils/navigation';
+import { describeSubscription } from './describeSubscription';
+
+export default function PaywallHeader() {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const entitlement = useRecords((records) => records.standing.entitlement);
+  const hasPro = useHasPro();
+  const isNewToPro = entitlement.tier === 'free';
+  const subscriberTitle = hasPro ? 'activeTitle' : 'lapsedTitle';
+  return (
+    <LinearGradient colors={GRADIENTS.header} style={[styles.header, { paddingTop: top + GAP.md }]}>
+      <Column>
+        <Row spread>
+          <IconButton
+            icon={ArrowLeft}
+            label={t('common.back')}
+            testID="back"
+            onPress={() => goBack('/account')}
+          />
+          <View>
+            <Badge label={t(hasPro ? 'pro.name' : 'pro.paywall.pill')} tone="pro" icon={Crown} />
+          </View>
+          <View style={styles.counterweight} />
+        </Row>
+        <Text variant="hero" level={1}>
+          {t(`pro.paywall.${isNewToPro ? 'title' : subscriberTitle}`)}
+        </Text>
+        <Text tone="muted">
+          {isNewToPro ? t('pro.paywall.pitch') : describeSubscription(entitlement, hasPro).detail}
+        </Text>
+      </Column>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    paddingBottom: GAP.lg,
+    marginBottom: GAP.lg,
+    borderBottomLeftRadius: CORNER.header,
+    borderBottomRightRadius: CORNER.header,
+  },
+  counterweight: { width: SIZE.touch },
+});

@@ -1,0 +1,90 @@
+import {
+  isUnderWay,
+  PROVIDER_NAMES,
+  type Provider,
+  type Upload,
+} from '@smart-trainer/core/account/uploads';
+import type { RideOverview } from '@smart-trainer/core/ride/schema';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Linking } from 'react-native';
+import Button from '@/components/ui/Button';
+import { TONES, type Tone } from '@/constants/Theme';
+import { useAttempt } from '@/hooks/useAttempt';
+import { connect } from '@/services/connections';
+import { requestUpload } from '@/services/uploads';
+import { useRecords } from '@/stores/records';
+import ConnectButton from './ConnectButton';
+import ProviderRow from './ProviderRow';
+
+interface UploadRowProps {
+  ride: RideOverview;
+  provider: Provider;
+}
+
+const STATUS_TONES: Record<Upload['status'], Tone> = {
+  pending: 'accent',
+  uploading: 'accent',
+  done: 'success',
+  failed: 'danger',
+};
+
+const stravaActivityUrl = (id: string) =>
+  `https://www.strava.com/activities/${encodeURIComponent(id)}`;
+
+export default function UploadRow({ ride, provider }: UploadRowProps) {
+  const { t } = useTranslation();
+  const connection = useRecords((records) => records.standing.connections[provider]);
+  const { attempt, busyWith, problem } = useAttempt<'connect' | 'upload'>();
+  const upload = ride.uploads.find(({ target }) => target === provider);
+  const named = { provider: PROVIDER_NAMES[provider] };
+  const idleStatus =
+    connection === 'connected'
+      ? t('uploads.ride.notUploaded')
+      : t(`uploads.connections.status.${connection}`);
+  const hasReconnected = upload?.code === 'reconnect' && connection === 'connected';
+
+  function action() {
+    if (upload && isUnderWay(upload)) return <ActivityIndicator aria-hidden color={TONES.accent} />;
+    if (upload?.status === 'done') {
+      const { remoteId } = upload;
+      if (provider !== 'strava' || !remoteId) return null;
+      const open = () => Linking.openURL(stravaActivityUrl(remoteId));
+      const label = t('uploads.ride.viewOnStrava');
+      return <Button small variant="secondary" role="link" label={label} onPress={open} />;
+    }
+    if (connection === 'unavailable') return null;
+    if (connection !== 'connected') {
+      return (
+        <ConnectButton
+          provider={provider}
+          again={connection === 'reconnect'}
+          busy={busyWith === 'connect'}
+          onPress={() => attempt('connect', () => connect(provider))}
+        />
+      );
+    }
+    const verb = upload ? 'retry' : 'upload';
+    return (
+      <Button
+        small
+        label={t(`uploads.ride.${verb}`)}
+        aria-label={t(`uploads.ride.${verb}Named`, named)}
+        busy={busyWith === 'upload'}
+        onPress={() => attempt('upload', () => requestUpload(ride.id, provider))}
+      />
+    );
+  }
+
+  return (
+    <ProviderRow
+      provider={provider}
+      status={upload ? t(`uploads.ride.status.${upload.status}`) : idleStatus}
+      tone={upload ? STATUS_TONES[upload.status] : 'muted'}
+      detail={hasReconnected ? t('uploads.ride.reconnected', named) : upload?.error}
+      problem={problem}
+      testID={`upload-${provider}`}
+    >
+      {action()}
+    </ProviderRow>
+  );
+}

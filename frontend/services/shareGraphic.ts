@@ -1,0 +1,20 @@
+import type { ExportedFile } from '@smart-trainer/core/export/formats';
+import { toByteArray } from 'base64-js';
+import { format } from 'date-fns/format';
+import type { View } from 'react-native';
+
+export async function captureGraphic(view: View | null, startedAt: string): Promise<ExportedFile> {
+  // On desktop this brings html2canvas, which is too large for the first page.
+  const { captureRef } = await import('react-native-view-shot');
+  const base64 = await captureRef(view, {
+    format: 'png',
+    result: 'base64',
+    // iOS's other way of drawing fails for a view that is off the screen.
+    useRenderInContext: true,
+  });
+  return {
+    name: `${format(startedAt, 'yyyy-MM-dd-HHmm')}-ride.png`,
+    mimeType: 'image/png',
+    bytes: new Uint8Array(toByteArray(base64)),
+  };
+}
