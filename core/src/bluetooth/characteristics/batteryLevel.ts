@@ -1,0 +1,3 @@
+export function parseBatteryLevel([batteryPct]: Uint8Array) {
+  return batteryPct === undefined || batteryPct > 100 ? null : { batteryPct };
+}
