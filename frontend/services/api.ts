@@ -1,7 +1,8 @@
-import i18next from 'i18next';
+import Constants from 'expo-constants';
+import { t } from 'i18next';
+import { Platform } from 'react-native';
 import { useSession } from '@/stores/session';
 import { useSync } from '@/stores/sync';
-import { API_URL } from './apiUrl';
 import { StoreError } from './deviceStore/store';
 import { ApiError, FOREIGN_ANSWER } from './http/ApiError';
 import { createClient } from './http/client';
@@ -9,8 +10,11 @@ import { vault } from './vault';
 
 export { ApiError };
 
+// The built page comes from the server itself. Phones and the development page are told where it is.
+const origin: string = Platform.OS === 'web' && !__DEV__ ? '' : Constants.expoConfig?.extra?.apiUrl;
+
 export const client = createClient({
-  baseURL: API_URL,
+  baseURL: `${origin}/api`.replace(/\/+api$/, '/api'),
   vault,
   onExpired: () => useSession.setState({ expired: true }),
   onContact: (online) => useSync.setState({ online }),
@@ -30,11 +34,11 @@ const TRANSLATED_CODES = [
 
 /** A sentence for the rider. A refusal keeps the server's words, which name its cause. */
 export function describeError(error: unknown): string {
-  if (error instanceof StoreError) return i18next.t('sync.errors.store');
-  if (!(error instanceof ApiError)) return i18next.t('sync.errors.unexpected');
+  if (error instanceof StoreError) return t('sync.errors.store');
+  if (!(error instanceof ApiError)) return t('sync.errors.unexpected');
   const code = TRANSLATED_CODES.find((known) => known === error.code);
-  if (code) return i18next.t(`sync.errors.${code}`);
-  if (error.status === 401) return i18next.t('sync.errors.expired');
-  if (error.code === FOREIGN_ANSWER || error.status === 500) return i18next.t('sync.errors.server');
+  if (code) return t(`sync.errors.${code}`);
+  if (error.status === 401) return t('sync.errors.expired');
+  if (error.code === FOREIGN_ANSWER || error.status === 500) return t('sync.errors.server');
   return error.message;
 }

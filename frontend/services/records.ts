@@ -4,6 +4,8 @@ import type { ProfileSettings } from '@smart-trainer/core/account/profile';
 import type { Standing } from '@smart-trainer/core/account/replies';
 import type { Ride } from '@smart-trainer/core/ride/schema';
 import type { Workout } from '@smart-trainer/core/workout/schema';
+import { t } from 'i18next';
+import { showToast } from '@/stores/feedback';
 import { useRecords } from '@/stores/records';
 import { newId } from '@/utils/newId';
 import type { Writer } from './deviceStore/store';
@@ -34,7 +36,7 @@ export const planWorkout = (workoutId: string, date: string) =>
 
 export const removePlanItem = (id: string) => change((tx, now) => markDeleted(tx, 'plan', id, now));
 
-/** If the device will not store it, the ride is kept in memory, and the sync indicator says so. */
+/** If the device will not store it, the ride is kept in memory, and the rider is told. */
 export async function saveFinishedRide(ride: Ride): Promise<{ stored: boolean }> {
   const { unstored, mirror, sync } = currentAccount();
   try {
@@ -43,6 +45,7 @@ export async function saveFinishedRide(ride: Ride): Promise<{ stored: boolean }>
   } catch {
     unstored.add(ride);
     mirror.showRide(overviewOf(ride));
+    showToast(t('sync.unstored'), 'danger');
     void sync();
     return { stored: false };
   }
@@ -77,5 +80,5 @@ export async function applyStanding(update: Partial<Standing>) {
 /** Never rejects: `useSync` tells how it went. */
 export const syncNow = async () => openedAccount()?.sync();
 
-/** Offers the server once more what it has refused. */
-export const retryRefused = () => change(forgetRefusals);
+/** Syncs, and offers the server once more what it has refused. */
+export const retrySync = () => change(forgetRefusals);

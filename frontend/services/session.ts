@@ -7,6 +7,8 @@ import { useSync } from '@/stores/sync';
 import { createTurns } from '@/utils/turns';
 import { api, client } from './api';
 import { StoreError } from './deviceStore/store';
+import { hasStatus } from './http/ApiError';
+import { installApp, protectStorage } from './installation';
 import { closeAccount, openAccount, openedAccount } from './openAccount';
 import { otherTabs } from './otherTabs';
 import { vault } from './vault';
@@ -39,6 +41,7 @@ async function enter(session: SignInReply, how: 'signup' | 'signin' | 'restore')
     if (how !== 'restore') await remember(client.tokens());
     useSession.setState({ status: 'signedIn', user: session.user, expired: false });
     void account.loadRest();
+    protectStorage();
   } catch (error) {
     await leave();
     throw error;
@@ -64,7 +67,8 @@ const followVault = () =>
       if (isDead) await remember(null).finally(leave);
       else if (!stored) await leave();
       else if (expired || stored.user.id !== user?.id) await enter(stored, 'restore');
-    } catch {
+    } catch (error) {
+      if (hasStatus(error, 401)) await vault.write(null).catch(() => undefined);
       if (status === 'starting' || expired) await leave();
     }
   });
@@ -86,19 +90,31 @@ function watchSurroundings() {
     if (news.about === 'session') void followVault();
     else if (news.userId === account?.userId) account.mirror.refresh(news.changes).catch(wake);
   });
+  // Only a call that gets through can show that the server is back, so sync starts trying.
+  useSync.subscribe((now, before) => {
+    if (before.online && !now.online && !now.syncing) void openedAccount()?.sync();
+  });
   useSession.subscribe((now, before) => {
     if (now.holds === 0 && before.holds > 0) void wake();
     else if (now.expired && !before.expired) void followVault();
   });
 }
 
+/** In progress, or interrupted and waiting to be offered back. */
+async function isRideOpen() {
+  const unfinished = (await openedAccount()?.store.journal.rideIds()) ?? [];
+  return unfinished.length > 0 || useSession.getState().holds > 0;
+}
+
 let isWatching = false;
 
 /** Call once, at launch. Needs no network once the device holds the rider's profile. */
-export function restoreSession() {
-  if (!isWatching) watchSurroundings();
+export async function restoreSession() {
+  const isLaunch = !isWatching;
   isWatching = true;
-  return followVault();
+  if (isLaunch) watchSurroundings();
+  await followVault();
+  if (isLaunch) installApp(isRideOpen);
 }
 
 const authenticate = (how: 'signup' | 'signin') => async (credentials: Credentials) => {

@@ -1,4 +1,5 @@
 import '@/locales/i18n';
+import '@/services/testing/jestFakes';
 
 jest.mock(
   'react-native-safe-area-context',

@@ -3,6 +3,7 @@ import { resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { expo } from '../expo';
+import { writeServiceWorker } from './serviceWorker';
 import { filesUnder } from './stamp';
 
 const WEB_DIR = resolve('dist/web');
@@ -18,6 +19,7 @@ async function compress(file: string) {
 export async function buildWeb() {
   await rm(WEB_DIR, { recursive: true, force: true });
   expo(['export', '--platform', 'web', '--output-dir', WEB_DIR]);
+  await writeServiceWorker(WEB_DIR);
   await Promise.all(
     filesUnder(WEB_DIR)
       .filter((file) => file.endsWith('.js'))
