@@ -9,8 +9,8 @@ import ListRow from '@/components/ui/ListRow';
 import Row from '@/components/ui/Row';
 import Text from '@/components/ui/Text';
 import { CORNER, GAP, PALETTE, tint } from '@/constants/Theme';
-import { formatClock, formatDate, formatFigure } from '@/utils/format';
-import { rideName } from './rideLabels';
+import { formatClock, formatFigure } from '@/utils/format';
+import { rideDate, rideName } from './rideLabels';
 
 interface RideRowProps {
   ride: RideOverview;
@@ -37,7 +37,7 @@ export default function RideRow({ ride }: RideRowProps) {
     <ListRow
       testID="ride-row"
       title={rideName(ride)}
-      subtitle={formatDate(ride.startedAt, 'dayAndTime')}
+      subtitle={rideDate(ride)}
       leading={picture}
       onPress={() => router.push(`/summary/${ride.id}`)}
     >

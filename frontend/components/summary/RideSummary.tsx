@@ -1,0 +1,77 @@
+import type { RideOverview } from '@smart-trainer/core/ride/schema';
+import { router } from 'expo-router';
+import History from 'lucide-react-native/icons/history';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import ExportRideCard from '@/components/export/ExportRideCard';
+import { rideDate, rideName } from '@/components/history/rideLabels';
+import ShareRideButton from '@/components/share/ShareRideButton';
+import Banner from '@/components/ui/Banner';
+import Button from '@/components/ui/Button';
+import Screen from '@/components/ui/Screen';
+import Skeleton from '@/components/ui/Skeleton';
+import UploadsCard from '@/components/uploads/UploadsCard';
+import { GAP } from '@/constants/Theme';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useWholeRide } from '@/hooks/useWholeRide';
+import EffortCard from './EffortCard';
+import FiguresCard from './FiguresCard';
+import SaveWorkoutButton from './SaveWorkoutButton';
+
+interface RideSummaryProps {
+  overview: RideOverview;
+}
+
+/** The chart's card without the chart, so that nothing jumps when the samples arrive. */
+const CHART_FRAME = 120;
+
+/** The figures show at once; the chart and the files wait for the samples. */
+export default function RideSummary({ overview }: RideSummaryProps) {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const { ride, problem, retry } = useWholeRide(overview.id);
+  const chartHeight = isWide ? 180 : 120;
+  const stack = [styles.stack, isWide && styles.half];
+
+  return (
+    <Screen title={rideName(overview)} eyebrow={rideDate(overview)} backTo="/history">
+      <View style={styles.stack}>
+        {overview.simulated && <Banner tone="accent" message={t('summary.simulated')} />}
+        <FiguresCard summary={overview.summary} />
+        {ride && <EffortCard ride={ride} chartHeight={chartHeight} />}
+        {!ride && problem === null && <Skeleton rows={1} height={chartHeight + CHART_FRAME} />}
+        {problem !== null && (
+          <Banner
+            tone="warning"
+            title={t('summary.noSamples')}
+            message={problem}
+            action={{ label: t('common.retry'), onPress: retry }}
+          />
+        )}
+        <View style={[styles.stack, isWide && styles.sideBySide]}>
+          <View style={stack}>
+            <ExportRideCard ride={ride} />
+            <UploadsCard ride={overview} />
+          </View>
+          <View style={stack}>
+            <ShareRideButton ride={overview} />
+            {overview.workout && <SaveWorkoutButton workout={overview.workout} />}
+            <Button
+              variant="secondary"
+              icon={History}
+              label={t('summary.toHistory')}
+              testID="to-history"
+              onPress={() => router.dismissTo('/history')}
+            />
+          </View>
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: GAP.md },
+  sideBySide: { flexDirection: 'row' },
+  half: { flex: 1 },
+});

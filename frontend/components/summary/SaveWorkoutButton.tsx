@@ -1,0 +1,59 @@
+import type { RiddenWorkout } from '@smart-trainer/core/ride/schema';
+import { areSameSteps, totalSeconds } from '@smart-trainer/core/workout/intervals';
+import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
+import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '@/components/ui/Button';
+import { describeError } from '@/services/api';
+import { saveWorkout } from '@/services/records';
+import { showToast } from '@/stores/feedback';
+import { useRecords } from '@/stores/records';
+import { newId } from '@/utils/newId';
+
+interface SaveWorkoutButtonProps {
+  workout: RiddenWorkout;
+}
+
+/** Saves a copy of the workout as it was ridden. The copy keeps the origin, so Pro stays Pro. */
+export default function SaveWorkoutButton({ workout }: SaveWorkoutButtonProps) {
+  const { t } = useTranslation();
+  const [busy, setBusy] = useState(false);
+  const isSaved = useRecords(({ workouts }) =>
+    workouts.some(
+      ({ name, intervals }) => name === workout.name && areSameSteps(intervals, workout.intervals),
+    ),
+  );
+
+  async function save() {
+    setBusy(true);
+    const now = new Date().toISOString();
+    try {
+      await saveWorkout({
+        ...workout,
+        id: newId(),
+        saved: true,
+        durationSec: totalSeconds(workout.intervals),
+        createdAt: now,
+        updatedAt: now,
+        version: 0,
+      });
+      showToast(t('summary.workoutSaved'));
+    } catch (error) {
+      showToast(describeError(error), 'danger');
+    }
+    setBusy(false);
+  }
+
+  return (
+    <Button
+      variant="secondary"
+      icon={isSaved ? BookmarkCheck : BookmarkPlus}
+      label={t(isSaved ? 'summary.inLibrary' : 'summary.saveWorkout')}
+      testID="save-to-library"
+      disabled={isSaved}
+      busy={busy}
+      onPress={save}
+    />
+  );
+}
