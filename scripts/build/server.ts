@@ -1,11 +1,18 @@
 import { cp, rm } from 'node:fs/promises';
 import { build } from 'esbuild';
 
-/** One file, so that the installed package needs no workspace. PGlite keeps its WebAssembly beside it. */
+/** Bundled, so that the installed package needs no workspace. PGlite keeps its WebAssembly beside it. */
 export async function buildServer() {
   await build({
-    entryPoints: ['backend/src/cli.ts'],
-    outfile: 'dist/cli.js',
+    entryPoints: {
+      cli: 'backend/src/cli.ts',
+      passwordWorker: 'backend/src/auth/passwordWorker.js',
+    },
+    outdir: 'dist',
+    define: {
+      'process.env.BUILT_MIGRATIONS': '"./migrations"',
+      'process.env.BUILT_WEB': '"./web"',
+    },
     bundle: true,
     platform: 'node',
     format: 'esm',

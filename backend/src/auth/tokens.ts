@@ -1,0 +1,53 @@
+import { createHmac, randomBytes } from 'node:crypto';
+import type { TokenPair } from '@smart-trainer/core/account/auth';
+import { getUnixTime } from 'date-fns/getUnixTime';
+import jwt from 'jsonwebtoken';
+import type { Context } from '../context';
+import { signedOut } from '../failures';
+import { addSession, findSessionUser, rotateSession } from '../models/sessions';
+
+const ACCESS_TOKEN_SEC = 15 * 60;
+
+const accessTokenFor = ({ keys, now }: Context, sessionId: string) =>
+  jwt.sign({ sub: sessionId, iat: getUnixTime(now()) }, keys.accessTokens, {
+    expiresIn: ACCESS_TOKEN_SEC,
+  });
+
+export async function issueTokens(context: Context, userId: string): Promise<TokenPair> {
+  const refreshToken = randomBytes(32).toString('base64url');
+  const sessionId = await addSession(context.db, userId, refreshToken, context.now());
+  return { accessToken: accessTokenFor(context, sessionId), refreshToken };
+}
+
+/**
+ * A token always has the same successor, and works until that successor is used. So a lost reply
+ * can be asked for again, and two tabs that refresh at once end up holding the same token.
+ */
+export async function renewTokens(context: Context, token: string): Promise<TokenPair> {
+  const refreshToken = createHmac('sha256', context.keys.refreshTokens)
+    .update(token)
+    .digest('base64url');
+  const sessionId = await rotateSession(context.db, token, refreshToken, context.now());
+  if (!sessionId) throw signedOut();
+  return { accessToken: accessTokenFor(context, sessionId), refreshToken };
+}
+
+function sessionIdIn(accessToken: string, { keys, now }: Context) {
+  try {
+    const claims = jwt.verify(accessToken, keys.accessTokens, {
+      algorithms: ['HS256'],
+      clockTimestamp: getUnixTime(now()),
+    });
+    return typeof claims === 'string' ? undefined : claims.sub;
+  } catch {
+    return undefined;
+  }
+}
+
+/** Asks the database too, so that a sign-out, a reset or a deletion ends the token at once. */
+export async function userIdOf(context: Context, accessToken: string): Promise<string> {
+  const sessionId = sessionIdIn(accessToken, context);
+  const userId = sessionId && (await findSessionUser(context.db, sessionId));
+  if (!userId) throw signedOut();
+  return userId;
+}

@@ -1,0 +1,32 @@
+import { nextVersion } from '@smart-trainer/core/account/conflict';
+import { planItemSchema } from '@smart-trainer/core/account/plan';
+import type { RequestHandler } from 'express';
+import { found } from '../failures';
+import { findPlanItem } from '../models/planItems';
+import { withAccount } from '../models/users';
+import { asDeleted, mergePlanItem } from '../services/library';
+import { addressedFieldsOf, idOf, parse } from '../validation';
+import { owned } from './owned';
+
+export const putPlanItem: RequestHandler = async (req, res) => {
+  const { context, userId } = req;
+  const winner = await withAccount(context.db, userId, async (tx) => {
+    const held = await findPlanItem(tx, userId, idOf(req));
+    const sent = parse(planItemSchema, {
+      done: false,
+      ...nextVersion(held, context.now()),
+      ...addressedFieldsOf(req),
+    });
+    return mergePlanItem(tx, userId, sent, context.now());
+  });
+  res.json(owned(req, winner));
+};
+
+export const deletePlanItem: RequestHandler = async (req, res) => {
+  const { context, userId } = req;
+  const winner = await withAccount(context.db, userId, async (tx) => {
+    const held = found(await findPlanItem(tx, userId, idOf(req)), 'plan item');
+    return mergePlanItem(tx, userId, asDeleted(held, context.now()), context.now());
+  });
+  res.json(owned(req, winner));
+};

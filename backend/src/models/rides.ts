@@ -1,0 +1,87 @@
+import { promisify } from 'node:util';
+import { gunzip, gzip } from 'node:zlib';
+import type { Ride, RideOverview, Sample } from '@smart-trainer/core/ride/schema';
+import { summarize } from '@smart-trainer/core/ride/summary';
+import { pgTable } from 'drizzle-orm/pg-core';
+import { bytes } from '../database/columns';
+import type { Db } from '../database/database';
+import { nextChange } from './changes';
+import { changedIn, ownRecord, syncedColumns, syncedKeys } from './synced';
+import type { Changed, ChangeSpan } from './synced';
+import { withAccount } from './users';
+
+type StoredRide = Omit<RideOverview, 'uploads'>;
+
+export const rides = pgTable(
+  'rides',
+  {
+    ...syncedColumns<StoredRide>(),
+    /** Gzipped JSON: a tenth of the size, and lists never read it. */
+    samples: bytes().notNull(),
+  },
+  (table) => syncedKeys('rides', table),
+);
+
+const overviewColumns = { change: rides.change, record: rides.record };
+
+/** Every ride that leaves this module passes through here. */
+async function withUploads(
+  _db: Db,
+  _userId: string,
+  rows: Changed<StoredRide>[],
+): Promise<Changed<RideOverview>[]> {
+  return rows.map(({ change, record }) => ({ change, record: { ...record, uploads: [] } }));
+}
+
+export async function findRideOverview(db: Db, userId: string, id: string) {
+  const rows = await db
+    .select(overviewColumns)
+    .from(rides)
+    .where(ownRecord(rides, userId, id));
+  const [row] = await withUploads(db, userId, rows);
+  return row?.record;
+}
+
+export async function findRide(db: Db, userId: string, id: string) {
+  const [row] = await db
+    .select()
+    .from(rides)
+    .where(ownRecord(rides, userId, id));
+  if (!row) return undefined;
+  const [overview] = await withUploads(db, userId, [row]);
+  const samples: Sample[] = JSON.parse((await promisify(gunzip)(row.samples)).toString());
+  return overview && { ...overview.record, samples };
+}
+
+/** A ride never changes: one that is already here is returned as it was first stored. */
+export async function addRide(db: Db, userId: string, ride: Ride): Promise<RideOverview> {
+  const { samples, ...facts } = ride;
+  const record = { ...facts, summary: summarize(samples, ride.ftpWatts) };
+  const packed = await promisify(gzip)(JSON.stringify(samples), { level: 3 });
+  return withAccount(db, userId, async (tx) => {
+    const held = await findRideOverview(tx, userId, ride.id);
+    if (held) return held;
+    const change = await nextChange(tx, userId);
+    await tx.insert(rides).values({ userId, id: ride.id, change, record, samples: packed });
+    return { ...record, uploads: [] };
+  });
+}
+
+/** Makes devices fetch the ride's overview again. Call it in the transaction that changes an upload. */
+export async function markRideChanged(tx: Db, userId: string, id: string) {
+  const change = await nextChange(tx, userId);
+  await tx
+    .update(rides)
+    .set({ change })
+    .where(ownRecord(rides, userId, id));
+}
+
+export async function changedRides(db: Db, span: ChangeSpan) {
+  const rows = await db
+    .select(overviewColumns)
+    .from(rides)
+    .where(changedIn(rides, span))
+    .orderBy(rides.change)
+    .limit(span.limit);
+  return withUploads(db, span.userId, rows);
+}

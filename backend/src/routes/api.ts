@@ -1,0 +1,60 @@
+import { RIDE_FORMATS } from '@smart-trainer/core/export/formats';
+import compression from 'compression';
+import { json, Router } from 'express';
+import { deleteAccount, refresh, signIn, signOut, signUp } from '../controllers/auth';
+import { purchase, showStanding } from '../controllers/billing';
+import { getChanges, listPlan, listRides, listWorkouts } from '../controllers/changes';
+import { countFreeEdits, edit, generate } from '../controllers/coach';
+import { getHealth } from '../controllers/health';
+import { deletePlanItem, putPlanItem } from '../controllers/plan';
+import { getProfile, putProfile } from '../controllers/profile';
+import { exportRide, getRide, postRide } from '../controllers/rides';
+import { deleteWorkout, getWorkout, putWorkout } from '../controllers/workouts';
+import { limitByAddress, requireRider } from '../middleware/access';
+import { noSuchRoute } from '../middleware/errors';
+
+const body = json({ limit: '256kb' });
+const rideBody = json({ limit: '16mb' });
+
+export const api = Router();
+
+api.use(compression(), (_req, res, next) => {
+  res.set('Cache-Control', 'no-store');
+  next();
+});
+
+api.get('/health', getHealth);
+api.post('/auth/signup', limitByAddress, body, signUp);
+api.post('/auth/signin', limitByAddress, body, signIn);
+api.post('/auth/refresh', body, refresh);
+api.post('/auth/signout', body, signOut);
+
+// Everything below needs a rider, and a body is read only once the rider is known.
+api.use(requireRider);
+
+api.delete('/account', body, deleteAccount);
+api.get('/profile', getProfile);
+api.put('/profile', body, putProfile);
+api.get('/sync', getChanges);
+
+api.get('/workouts', listWorkouts);
+api.get('/workouts/:id', getWorkout);
+api.put('/workouts/:id', body, putWorkout);
+api.delete('/workouts/:id', deleteWorkout);
+
+api.get('/plan', listPlan);
+api.put('/plan/:id', body, putPlanItem);
+api.delete('/plan/:id', deletePlanItem);
+
+api.get('/rides', listRides);
+api.post('/rides', rideBody, postRide);
+api.get('/rides/:id', getRide);
+for (const format of RIDE_FORMATS) api.get(`/rides/:id/export.${format}`, exportRide(format));
+
+api.post('/coach/generate', body, generate);
+api.post('/coach/edit', body, edit);
+api.get('/coach/edits/:id', countFreeEdits);
+api.get('/entitlement', showStanding);
+api.post('/billing/purchase', body, purchase);
+
+api.use(noSuchRoute);
