@@ -1,8 +1,8 @@
 import { clamp, type Range } from '../range';
+import type { Reading } from '../typedText';
 import { WORKOUT_LIMITS } from './limits';
 import { countIntervals, type Row, type RowStep, type Typed } from './rows';
 import { blockLength } from './sets';
-import type { Reading } from './typedValues';
 
 /** A step, with its three fields, or a set, with its rounds. */
 type Typeable<Field extends string> = Partial<Record<Field, number | null>> & {

@@ -1,6 +1,6 @@
 import { toIntervals, type Step } from './intervals';
 import { blockLength, expandBlock, findBlocks, type Block } from './sets';
-import type { Fault } from './typedValues';
+import type { Fault } from '../typedText';
 
 export type StepField = 'durationSec' | 'targetPct' | 'cadenceRpm';
 

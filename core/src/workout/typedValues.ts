@@ -1,18 +1,19 @@
-import { isWithin, type Range } from '../range';
+import type { Range } from '../range';
+import {
+  HOURS,
+  limited,
+  MINUTES,
+  NUMBER,
+  readNumber,
+  tidy,
+  UNREADABLE,
+  whole,
+  type Reading,
+} from '../typedText';
 import { WORKOUT_LIMITS } from './limits';
 import { percentOfFtp, targetWatts } from './watts';
 
-export type Fault = 'unreadable' | 'outOfRange';
-
-/** What a field's text means. */
-export type Reading = { value: number | null; fault?: undefined } | { fault: Fault };
-
-const NUMBER = String.raw`(\d+(?:\.\d*)?|\.\d+)`;
-const HOURS = '(?:h|hrs?|hours?)';
-const MINUTES = "(?:m|mins?|minutes?|['’′])";
 const SECONDS = `(?:s|secs?|seconds?|["”″]|'')`;
-
-const whole = (pattern: string) => new RegExp(`^${pattern}$`);
 
 /** Each form captures hours, minutes and seconds; an empty group stands for a part it lacks. */
 const DURATION_FORMS = [
@@ -26,18 +27,6 @@ const PERCENT = whole(`${NUMBER} ?(?:%|percent)?(?: ?(?:of )?ftp)?`);
 const WATTS = whole(`${NUMBER} ?(?:w|watts?)`);
 const CADENCE = whole(String.raw`(\d+) ?(?:rpm)?`);
 const COUNT = whole(String.raw`(\d+) ?[x×]?`);
-
-const UNREADABLE: Reading = { fault: 'unreadable' };
-
-const tidy = (text: string) => text.toLowerCase().replace(/,/g, '.').replace(/\s+/g, ' ').trim();
-
-const limited = (value: number, range: Range): Reading =>
-  isWithin(value, range) ? { value } : { fault: 'outOfRange' };
-
-function readNumber(form: RegExp, text: string, range: Range): Reading {
-  const digits = form.exec(tidy(text))?.[1];
-  return digits === undefined ? UNREADABLE : limited(Number(digits), range);
-}
 
 /** In seconds, from `90s`, `1:30`, `1,5 min` or `1m30`. A bare number is minutes. */
 export function readDuration(text: string): Reading {
