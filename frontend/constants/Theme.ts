@@ -60,6 +60,13 @@ export const GAP = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
 
 export const CORNER = { tile: 12, input: 16, card: 24, header: 32, round: 999 } as const;
 
+export const CARD_SURFACE = {
+  backgroundColor: PALETTE.card,
+  borderRadius: CORNER.card,
+  borderWidth: 1,
+  borderColor: PALETTE.hairline,
+} as const;
+
 export const SIZE = {
   control: 56,
   /** The least that a thumb can hit. */

@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { t } from 'i18next';
+import type { en } from '@/locales/en';
 
 function splitSeconds(totalSec: number) {
   const whole = Math.max(0, Math.round(totalSec));
@@ -31,5 +32,5 @@ export function formatDuration(totalSec: number) {
 export const formatFigure = (value: number | null | undefined, decimals = 0) =>
   value == null ? t('common.missing') : value.toFixed(decimals);
 
-export const formatDate = (date: Date | string, style: 'day' | 'dayAndYear' | 'dayAndTime') =>
+export const formatDate = (date: Date | string, style: keyof typeof en.common.dateFormat) =>
   format(date, t(`common.dateFormat.${style}`));

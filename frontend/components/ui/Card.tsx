@@ -1,5 +1,5 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { CORNER, GAP, PALETTE } from '@/constants/Theme';
+import { CARD_SURFACE, GAP } from '@/constants/Theme';
 import Text from './Text';
 
 interface CardProps extends ViewProps {
@@ -21,10 +21,7 @@ export default function Card({ title, style, children, ...rest }: CardProps) {
 
 const styles = StyleSheet.create({
   card: {
-    backgroundColor: PALETTE.card,
-    borderRadius: CORNER.card,
-    borderWidth: 1,
-    borderColor: PALETTE.hairline,
+    ...CARD_SURFACE,
     padding: 20,
     gap: GAP.md,
   },

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CORNER, GAP, PALETTE, type Tone } from '@/constants/Theme';
+import { CARD_SURFACE, CORNER, GAP, type Tone } from '@/constants/Theme';
 import type { Icon } from './icon';
 import IconTile from './IconTile';
 import Row from './Row';
@@ -60,12 +60,7 @@ export default function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    backgroundColor: PALETTE.card,
-    borderRadius: CORNER.card,
-    borderWidth: 1,
-    borderColor: PALETTE.hairline,
-  },
+  row: CARD_SURFACE,
   main: {
     flex: 1,
     flexDirection: 'row',

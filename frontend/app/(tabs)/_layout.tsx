@@ -1,0 +1,45 @@
+import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { Tabs } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import History from 'lucide-react-native/icons/history';
+import House from 'lucide-react-native/icons/house';
+import Library from 'lucide-react-native/icons/library-big';
+import User from 'lucide-react-native/icons/user';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PALETTE } from '@/constants/Theme';
+
+const TABS = [
+  { route: 'index', name: 'home', Glyph: House },
+  { route: 'library', name: 'library', Glyph: Library },
+  { route: 'plan', name: 'plan', Glyph: CalendarDays },
+  { route: 'history', name: 'history', Glyph: History },
+  { route: 'account', name: 'account', Glyph: User },
+] as const;
+
+export default function TabsLayout() {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const options: BottomTabNavigationOptions = {
+    headerShown: false,
+    tabBarHideOnKeyboard: true,
+    tabBarActiveTintColor: PALETTE.sky,
+    tabBarInactiveTintColor: PALETTE.muted,
+    tabBarStyle: { height: 60 + bottom },
+    tabBarLabelStyle: { fontSize: 12, fontWeight: '700' },
+  };
+  return (
+    <Tabs screenOptions={options}>
+      {TABS.map(({ route, name, Glyph }) => (
+        <Tabs.Screen
+          key={route}
+          name={route}
+          options={{
+            title: t(`common.tabs.${name}`),
+            tabBarIcon: ({ color }) => <Glyph color={color} size={22} strokeWidth={2.5} />,
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

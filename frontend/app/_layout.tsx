@@ -1,0 +1,60 @@
+import '@/locales/i18n';
+import { DarkTheme, ThemeProvider } from '@react-navigation/native';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import QuestionHost from '@/components/ui/QuestionHost';
+import ToastHost from '@/components/ui/ToastHost';
+import { PALETTE } from '@/constants/Theme';
+import { restoreSession } from '@/services/session';
+import { useRecords } from '@/stores/records';
+import { useSession } from '@/stores/session';
+
+export { default as ErrorBoundary } from '@/components/shell/CrashScreen';
+
+const NAVIGATION_THEME = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: PALETTE.sky,
+    background: PALETTE.screen,
+    card: PALETTE.card,
+    border: PALETTE.hairline,
+  },
+};
+
+// Started before the first render, so that the device store opens while React sets up.
+void restoreSession();
+
+export default function RootLayout() {
+  const status = useSession((session) => session.status);
+  const hasProfile = useRecords((records) => records.profile !== null);
+  // Choosing a screen this early would lose the address that was reloaded.
+  if (status === 'starting') return null;
+
+  const isSignedIn = status === 'signedIn';
+  const isReady = isSignedIn && hasProfile;
+  return (
+    <ThemeProvider value={NAVIGATION_THEME}>
+      <StatusBar style="light" />
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={isReady}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="build" />
+          <Stack.Screen name="workout/[id]" />
+          <Stack.Screen name="devices" />
+          <Stack.Screen name="ride" options={{ gestureEnabled: false }} />
+          <Stack.Screen name="summary/[id]" />
+          <Stack.Screen name="paywall" />
+        </Stack.Protected>
+        <Stack.Protected guard={isSignedIn && !hasProfile}>
+          <Stack.Screen name="(auth)/onboarding" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isSignedIn}>
+          <Stack.Screen name="(auth)/welcome" />
+        </Stack.Protected>
+      </Stack>
+      <QuestionHost />
+      <ToastHost />
+    </ThemeProvider>
+  );
+}
