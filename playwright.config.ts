@@ -3,7 +3,11 @@ import { launchOptions } from './scripts/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
-  testMatch: '*.spec.ts',
+  projects: [
+    { name: 'app', testMatch: '*.spec.ts' },
+    // Installing from git builds everything afresh.
+    { name: 'package', testMatch: '*.package.ts', timeout: 20 * 60_000 },
+  ],
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   // Generous, because a slow machine is no reason to fail: timings belong in the benchmarks.
