@@ -5,6 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import QuestionHost from '@/components/ui/QuestionHost';
 import ToastHost from '@/components/ui/ToastHost';
 import { PALETTE } from '@/constants/Theme';
+import { rememberDevices } from '@/services/bluetooth/rememberedDevices';
 import { restoreSession } from '@/services/session';
 import { useRecords } from '@/stores/records';
 import { useSession } from '@/stores/session';
@@ -24,6 +25,7 @@ const NAVIGATION_THEME = {
 
 // Started before the first render, so that the device store opens while React sets up.
 void restoreSession();
+void rememberDevices();
 
 export default function RootLayout() {
   const status = useSession((session) => session.status);

@@ -15,6 +15,8 @@ export type LinkEvent = 'beforeReadings' | 'readings' | 'change';
 
 export interface KnownDevice extends DeviceIdentity {
   capabilities: readonly Capability[];
+  /** When it was last connected, in milliseconds since 1970. */
+  lastSeen?: number;
 }
 
 /** Keeps one device connected, through drops and silence, until it is closed. */
@@ -22,7 +24,9 @@ export class DeviceLink {
   readonly id: string;
   readonly name: string;
   capabilities: readonly Capability[];
+  lastSeen: number | undefined;
   batteryPct: number | null = null;
+  hasConnected = false;
   /** Set only while the link is up. */
   connection: Connection | null = null;
 
@@ -44,6 +48,7 @@ export class DeviceLink {
     this.id = device.id;
     this.name = device.name.slice(0, RIDE_LIMITS.deviceNameLength);
     this.capabilities = device.capabilities;
+    this.lastSeen = device.lastSeen;
   }
 
   valueAt(metric: Metric, now: number) {
@@ -101,6 +106,8 @@ export class DeviceLink {
     this.connection = connection;
     this.capabilities = capabilities;
     this.batteryPct = batteryPct;
+    this.hasConnected = true;
+    this.lastSeen = this.clock.wallTime();
     this.heardAt = this.clock.now();
     this.watchForSilence();
     this.tellWaiting(true);

@@ -49,8 +49,10 @@ export class Equipment implements RideEquipment {
     return role === 'trainer' || link?.capabilities.includes(role) ? link : undefined;
   }
 
+  /** Remembered devices that never turn up leave the rider a plain timer. */
   hasPowerSource() {
-    return this.supplier('power') !== undefined;
+    const source = this.supplier('power');
+    return !!source && (source.hasConnected || !!this.supplier('trainer')?.hasConnected);
   }
 
   canSwitchToTrainerPower() {
@@ -84,7 +86,7 @@ export class Equipment implements RideEquipment {
   devices() {
     return DEVICE_ROLES.flatMap((role) => {
       const link = this.supplier(role);
-      return link ? [{ role, name: link.name }] : [];
+      return link?.hasConnected ? [{ role, name: link.name }] : [];
     });
   }
 

@@ -49,3 +49,8 @@ export const CHARACTERISTICS = {
 };
 
 export type CharacteristicName = keyof typeof CHARACTERISTICS;
+
+export const characteristicNamed = (service: string, uuid: string) =>
+  (Object.keys(CHARACTERISTICS) as CharacteristicName[]).find(
+    (name) => CHARACTERISTICS[name].service === service && CHARACTERISTICS[name].uuid === uuid,
+  );

@@ -6,7 +6,7 @@ import { possibleRoles, sourceOf, withBestRoles, withoutDevice, withRole } from 
 import type { Roles } from './roles';
 import type { Transport } from './transport';
 
-export type PairingOutcome = 'paired' | 'unreachable' | 'unsupported';
+export type PairingOutcome = 'paired' | 'unreachable' | 'unsupported' | 'forgotten';
 
 /** A preview only shows its readings in the scan list; `leaving` lasts until it is unloaded. */
 export type Membership = 'preview' | 'pairing' | 'paired' | 'demo' | 'leaving';
@@ -41,9 +41,13 @@ export class Pairings {
     return this.demoRoles !== null;
   }
 
+  link(id: string) {
+    return this.members.get(id)?.link;
+  }
+
   source(role: DeviceRole) {
     const id = sourceOf(this.roles, role);
-    return id === undefined ? undefined : this.members.get(id)?.link;
+    return id === undefined ? undefined : this.link(id);
   }
 
   list(...memberships: Membership[]) {
@@ -53,10 +57,11 @@ export class Pairings {
   }
 
   saved(): SavedPairings {
-    const devices = this.list('paired').map(({ id, name, capabilities }) => ({
+    const devices = this.list('paired').map(({ id, name, capabilities, lastSeen }) => ({
       id,
       name,
       capabilities,
+      lastSeen,
     }));
     return { devices, roles: this.realRoles };
   }
@@ -74,7 +79,7 @@ export class Pairings {
     void this.changed();
     // A first attempt often fails for no reason, on Android above all.
     const isUp = (await link.connect()) || (isWanted() && (await link.connect()));
-    if (!isWanted()) return 'unreachable';
+    if (!isWanted()) return 'forgotten';
     if (!isUp || possibleRoles(link.capabilities).length === 0) {
       if (!wasPaired) await this.drop([link]);
       return isUp ? 'unsupported' : 'unreachable';
@@ -128,7 +133,7 @@ export class Pairings {
   /** A device keeps its one link whatever it is used for: a second would break the first. */
   private join(device: KnownDevice, membership: Membership, transport = this.context.transport) {
     const link =
-      this.members.get(device.id)?.link ??
+      this.link(device.id) ??
       new DeviceLink(device, transport, this.context.clock, (event) => {
         if (event === 'change') void this.changed();
         else this.context.emit(event);

@@ -1,0 +1,28 @@
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import { useTranslation } from 'react-i18next';
+import Banner from '@/components/ui/Banner';
+import EmptyState from '@/components/ui/EmptyState';
+import { useDevices } from '@/stores/devices';
+import DeviceCard from './DeviceCard';
+import { hasTwinMeters, titleAmong } from './looks';
+
+export default function PairedDevices() {
+  const { t } = useTranslation();
+  const devices = useDevices((state) => state.devices);
+  const paired = devices.filter(({ status }) => status === 'paired' || status === 'demo');
+  return (
+    <>
+      {hasTwinMeters(devices) && <Banner message={t('devices.twinMeters')} />}
+      {paired.map((device) => (
+        <DeviceCard key={device.id} device={device} title={titleAmong(device, devices)} />
+      ))}
+      {paired.length === 0 && (
+        <EmptyState
+          icon={Bluetooth}
+          title={t('devices.empty.title')}
+          message={t('devices.empty.message')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { advertisedCapabilities } from '@smart-trainer/core/bluetooth/capabilities';
+import type { KnownDevice } from '@smart-trainer/core/bluetooth/deviceLink';
+import { SENSOR_SERVICES } from '@smart-trainer/core/bluetooth/gatt';
+import { BleErrorCode, ScanMode, type BleError, type BleManager } from 'react-native-ble-plx';
+import { clock } from '@/services/clock';
+import { displayName } from './pairing';
+import { readyManager } from './phoneManager';
+
+const SCAN_MS = 60_000;
+/** Android silently ignores an app that starts more scans than this. */
+const START_LIMIT = { count: 5, withinMs: 30_000 };
+
+export type ScanEnding = 'done' | 'locationOff' | 'failed';
+
+let startTimes: number[] = [];
+
+function delayOfNextStart() {
+  startTimes = startTimes.slice(-START_LIMIT.count);
+  const oldest = startTimes[startTimes.length - START_LIMIT.count] ?? -Infinity;
+  return Math.max(0, oldest + START_LIMIT.withinMs - clock.now());
+}
+
+/** For phones. A device is reported each time that it is heard. The returned function stops. */
+export function scan(onFound: (device: KnownDevice) => void, onEnd: (ending: ScanEnding) => void) {
+  let manager: BleManager | null = null;
+
+  function stop() {
+    cancelTimer();
+    // It fails only when the radio has ended the scan already.
+    manager?.stopDeviceScan().catch(() => {});
+    manager = null;
+  }
+
+  function end(ending: ScanEnding) {
+    stop();
+    onEnd(ending);
+  }
+
+  const fail = (error: Partial<BleError>) =>
+    end(error.errorCode === BleErrorCode.LocationServicesDisabled ? 'locationOff' : 'failed');
+
+  async function start() {
+    startTimes.push(clock.now());
+    cancelTimer = clock.after(SCAN_MS, () => end('done'));
+    manager = readyManager();
+    await manager.startDeviceScan(
+      SENSOR_SERVICES,
+      { scanMode: ScanMode.LowLatency },
+      (error, device) => {
+        if (error) fail(error);
+        if (!device) return;
+        onFound({
+          id: device.id,
+          name: displayName(device.localName || device.name),
+          capabilities: advertisedCapabilities(device.serviceUUIDs ?? []),
+        });
+      },
+    );
+  }
+
+  let cancelTimer = clock.after(delayOfNextStart(), () => void start().catch(fail));
+  return stop;
+}
