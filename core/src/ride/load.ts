@@ -46,6 +46,10 @@ export function beginRamp(state: RideState, moment: Moment): Easing {
   return { name: 'ramp', watts: fromW, fromW, since: moment.now };
 }
 
+/** A rider who is already pedalling gets the first target at once. */
+export const easingAtStart = (state: RideState, moment: Moment) =>
+  moment.readingsAt(moment.now).powerW === 0 ? beginRamp(state, moment) : NO_EASING;
+
 export function nextEasing(state: RideState, moment: Moment): Easing {
   const { easing, position, last } = state;
   const { now } = moment;

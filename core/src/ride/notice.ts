@@ -1,7 +1,7 @@
 import type { GuideOnlyReason, RideEquipment } from '../bluetooth/rideEquipment';
 import { intervalAt, plannedWatts } from './course';
 import { currentTarget, reliefEndsAtRpm } from './load';
-import { AUTO_PAUSE_SEC } from './pauses';
+import { AUTO_PAUSE_SEC, endsByHandOnly } from './pauses';
 import type { Moment, PauseCause, RideState } from './state';
 
 export type Notice =
@@ -28,7 +28,7 @@ export function noticeFor(
   const plannedW = plannedWatts(setup, settings, position.intervalIndex);
 
   // Switching also ends an automatic pause, so it is offered there too.
-  const isHeldByRider = phase.name === 'paused' && phase.cause === 'rider';
+  const isHeldByRider = phase.name === 'paused' && endsByHandOnly(phase.cause);
   if (equipment.canSwitchToTrainerPower() && !isHeldByRider) return { kind: 'powerMeterLost' };
   if (phase.name === 'paused') return { kind: 'paused', cause: phase.cause };
   if (idleSec > 0 && moment.readingsAt(moment.now).powerW === null) {

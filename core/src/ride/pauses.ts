@@ -13,6 +13,8 @@ export interface Transition {
   entries: JournalEntry[];
 }
 
+export const endsByHandOnly = (cause: PauseCause) => cause === 'rider' || cause === 'crash';
+
 /** Pauses as of `at`, which may lie before the present when the cause is noticed late. */
 export function pauseAt(state: RideState, cause: PauseCause, at: number, now: number): RideState {
   if (state.phase.name !== 'riding') return state;
@@ -49,9 +51,7 @@ export function resume(state: RideState, moment: Moment): Transition {
 
 export function resumeByPedalling(state: RideState, moment: Moment): Transition {
   const { phase } = state;
-  if (phase.name !== 'paused' || phase.cause === 'rider' || phase.cause === 'crash') {
-    return { state, entries: [] };
-  }
+  if (phase.name !== 'paused' || endsByHandOnly(phase.cause)) return { state, entries: [] };
   const isPedalling = (moment.readingsAt(moment.now).powerW ?? 0) > PEDALLING.aboveW;
   const pedallingSince = isPedalling ? (phase.pedallingSince ?? moment.now) : null;
   if (moment.now - (pedallingSince ?? Infinity) >= PEDALLING.forMs) return resume(state, moment);

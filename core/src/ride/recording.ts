@@ -64,7 +64,7 @@ export class Recording {
   }
 
   /** The entry that brings the list of equipment up to date, if it is behind. */
-  noteEquipment(paired: readonly RideDevice[], simulated: boolean): JournalEntry[] {
+  newsOf(paired: readonly RideDevice[], simulated: boolean): JournalEntry[] {
     const devices = paired
       .map(({ role, name }) => ({ role, name: name.slice(0, RIDE_LIMITS.deviceNameLength) }))
       .filter((a) => !this.devices.some((b) => a.role === b.role && a.name === b.name));

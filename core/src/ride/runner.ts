@@ -2,7 +2,7 @@ import type { RideEquipment } from '../bluetooth/rideEquipment';
 import type { Clock } from '../clock';
 import { JOURNAL_VERSION, type JournalEntry, type RideSettings, type RideSetup } from './journal';
 import { JournalWriter, type AppendRow } from './journalWriter';
-import { wantedLoad } from './load';
+import { easingAtStart, wantedLoad } from './load';
 import { advance, nextStepAt, type RideCommand } from './machine';
 import { lengthenPause, pauseAt } from './pauses';
 import { Recording } from './recording';
@@ -20,6 +20,19 @@ export interface RideHost {
   ended(ride: Ride): void;
 }
 
+function momentOf({ clock, equipment }: RideHost): Moment {
+  const now = clock.now();
+  const readings = equipment.readingsAt(now);
+  return {
+    now,
+    wallTime: clock.wallTime(),
+    readingsAt: (time) => (time === now ? readings : equipment.readingsAt(time)),
+    hasPowerSource: equipment.hasPowerSource(),
+    control: equipment.control().state,
+    limitWatts: (watts) => equipment.limitWatts(watts),
+  };
+}
+
 /** Drives the state machine from timers and packets, and carries out what it decides. */
 export class RideRunner {
   private readonly unsubscribe: () => void;
@@ -34,10 +47,8 @@ export class RideRunner {
     private state: RideState,
   ) {
     this.unsubscribe = host.equipment.subscribe((event) => {
-      if (event === 'change') this.noteEquipment();
       if (event === 'change' || this.isStepDue()) this.step();
     });
-    this.noteEquipment();
     this.step();
   }
 
@@ -53,7 +64,9 @@ export class RideRunner {
     });
     const writer = new JournalWriter(host.append, 0);
     writer.write([recording.start]);
-    return new RideRunner(host, recording, writer, ridingState(recording, at));
+    const state = ridingState(recording, at);
+    const easing = easingAtStart(state, momentOf(host));
+    return new RideRunner(host, recording, writer, { ...state, easing });
   }
 
   /** Takes up a ride from its journal of `rowCount` rows, paused since it last moved. */
@@ -77,6 +90,7 @@ export class RideRunner {
   abandon() {
     this.stop();
     this.host.equipment.setLoad({ kind: 'unloaded', command: 'stop' });
+    return this.writer.settled();
   }
 
   private isStepDue() {
@@ -86,7 +100,7 @@ export class RideRunner {
   private step(command?: RideCommand) {
     if (this.isStopped || this.isSettingLoad) return;
     const { equipment } = this.host;
-    const moment = this.moment();
+    const moment = momentOf(this.host);
     const { state, entries } = advance(this.state, moment, command);
     this.state = state;
 
@@ -108,27 +122,11 @@ export class RideRunner {
     );
   }
 
-  private moment(): Moment {
-    const { clock, equipment } = this.host;
-    const now = clock.now();
-    const readings = equipment.readingsAt(now);
-    return {
-      now,
-      wallTime: clock.wallTime(),
-      readingsAt: (time) => (time === now ? readings : equipment.readingsAt(time)),
-      hasPowerSource: equipment.hasPowerSource(),
-      control: equipment.control().state,
-      limitWatts: (watts) => equipment.limitWatts(watts),
-    };
-  }
-
-  private noteEquipment() {
+  private record(entries: JournalEntry[]) {
     const { equipment } = this.host;
-    const entries = this.recording.noteEquipment(equipment.devices(), equipment.usesDemoDevices());
-    this.record(entries);
-  }
-
-  private record(entries: readonly JournalEntry[]) {
+    if (entries.some(({ kind }) => kind === 'second')) {
+      entries.unshift(...this.recording.newsOf(equipment.devices(), equipment.usesDemoDevices()));
+    }
     for (const entry of entries) this.recording.add(entry);
     this.writer.write(entries);
   }

@@ -17,7 +17,7 @@ export interface Moment extends Instant {
   limitWatts(watts: number): number;
 }
 
-/** `noPower` and `gap` end by pedalling; `rider` and `crash` only by hand. */
+/** A `gap` is time in which nothing ran, as when the device slept. */
 export type PauseCause = 'rider' | 'noPower' | 'gap' | 'crash';
 
 export type Phase =

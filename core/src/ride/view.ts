@@ -65,7 +65,7 @@ export function viewOf(state: RideState, surroundings: Surroundings): RideView {
     planSec: planSecond(setup, position),
     trace: recording.trace.current,
     canControl: canControl(moment),
-    simulated: recording.simulated,
+    simulated: recording.simulated || equipment.usesDemoDevices(),
     isStoreFailing,
     notice: noticeFor(state, moment, equipment, isStoreFailing),
   };
