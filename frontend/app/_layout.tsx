@@ -2,6 +2,7 @@ import '@/locales/i18n';
 import { DarkTheme, ThemeProvider } from '@react-navigation/native';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import UnfinishedRide from '@/components/ride/UnfinishedRide';
 import QuestionHost from '@/components/ui/QuestionHost';
 import ToastHost from '@/components/ui/ToastHost';
 import { PALETTE } from '@/constants/Theme';
@@ -55,6 +56,7 @@ export default function RootLayout() {
           <Stack.Screen name="(auth)/welcome" />
         </Stack.Protected>
       </Stack>
+      <UnfinishedRide />
       <QuestionHost />
       <ToastHost />
     </ThemeProvider>

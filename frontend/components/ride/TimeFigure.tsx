@@ -1,0 +1,44 @@
+import { endsByHandOnly } from '@smart-trainer/core/ride/pauses';
+import type { RideView } from '@smart-trainer/core/ride/view';
+import { useTranslation } from 'react-i18next';
+import { PALETTE } from '@/constants/Theme';
+import { useRideValue } from '@/stores/ride';
+import { formatClock, formatFigure } from '@/utils/format';
+import Figure from './Figure';
+import type { RideLayout } from './layout';
+import { elapsedText } from './LiveText';
+
+interface TimeFigureProps {
+  layout: RideLayout;
+}
+
+function timeLeftText({ countdown, intervalLeftSec }: RideView) {
+  if (countdown !== null) return String(countdown);
+  return intervalLeftSec === null ? formatFigure(null) : formatClock(intervalLeftSec);
+}
+
+/** The large clock: time left in the interval, or elapsed in a free ride. It lights up for 3-2-1. */
+export default function TimeFigure({ layout }: TimeFigureProps) {
+  const { t } = useTranslation();
+  const hasPlan = useRideValue((view) => view.setup.workout !== null);
+  const pauseCause = useRideValue((view) => view.pauseCause);
+  const comingW = useRideValue((view) => (view.countdown === null ? null : view.nextTargetW));
+
+  function look() {
+    if (comingW !== null)
+      return { label: t('ride.upNext', { watts: comingW }), fill: PALETTE.text };
+    if (!pauseCause) return { label: t(hasPlan ? 'ride.timeLeft' : 'ride.elapsed') };
+    const byHand = endsByHandOnly(pauseCause);
+    return { label: t(byHand ? 'ride.pausedByRider' : 'ride.pausedByItself'), fill: PALETTE.amber };
+  }
+
+  return (
+    <Figure
+      {...look()}
+      value={hasPlan ? timeLeftText : elapsedText}
+      testID={hasPlan ? 'ride-time-left' : 'ride-elapsed'}
+      box={layout.main}
+      scale={layout.scale}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import type { RideView } from '@smart-trainer/core/ride/view';
+import { create } from 'zustand';
+
+interface RideStore {
+  /**
+   * `looking`: this device's journals have not been read yet. `elsewhere`: another tab is
+   * recording. `saving`: the ride has ended and its Summary is about to open.
+   */
+  status: 'looking' | 'none' | 'elsewhere' | 'live' | 'saving';
+  /** The latest view. It outlives the ride, so that a screen which is closing has values to show. */
+  view: RideView | null;
+  isOnScreen: boolean;
+}
+
+export const useRide = create<RideStore>(() => ({
+  status: 'looking',
+  view: null,
+  isOnScreen: false,
+}));
+
+/** One value of the ride, for components that are mounted only once there is a ride. */
+export function useRideValue<T>(select: (view: RideView) => T): T {
+  return useRide(({ view }) => {
+    if (!view) throw new Error('There is no ride to show.');
+    return select(view);
+  });
+}
