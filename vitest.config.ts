@@ -17,7 +17,7 @@ export default defineConfig({
     setupFiles: ['core/src/testing/seed.ts'],
     projects: [
       project('unit', '{core,frontend}/**/*.test.ts'),
-      project('backend', 'backend/**/*.test.ts'),
+      project('backend', '{backend,e2e}/**/*.test.ts'),
       project('reference', REFERENCE_TESTS, { exclude: ['**/node_modules/**'] }),
     ],
   },

@@ -29,7 +29,7 @@ async function connect(userId: string) {
   });
   const mirror = createMirror(store.read, signal);
   const remote = createRemote(api, signal);
-  const engine = createSyncEngine(store, remote, () => new Date());
+  const engine = createSyncEngine(store, remote);
   const unstored = unstoredRidesOf(userId, store, remote);
 
   // Reading a long ride stalls the screen for a moment, so it waits until the rider has finished.

@@ -10,8 +10,8 @@ import { useRecords } from '@/stores/records';
 import { newId } from '@/utils/newId';
 import type { Writer } from './deviceStore/store';
 import { currentAccount, openedAccount } from './openAccount';
-import { addPlanItem, markDeleted, putProfile, putWorkout, removeWorkout } from './sync/edits';
-import { forgetRefusals, outboxKey } from './sync/outbox';
+import { addPlanItem, markDeleted, putProfile, putWorkout } from './sync/edits';
+import { forgetRefusals, outboxEntry } from './sync/outbox';
 import { overviewOf, putFinishedRide } from './sync/rides';
 
 async function change<Result>(edit: (tx: Writer, now: Date) => Promise<Result>) {
@@ -27,8 +27,9 @@ export const saveProfile = (settings: ProfileSettings) =>
 /** Puts it in the library as its next version, and returns that. */
 export const saveWorkout = (workout: Workout) => change((tx, now) => putWorkout(tx, workout, now));
 
-/** Its plan items go with it. Its rides stay whole. */
-export const deleteWorkout = (id: string) => change((tx, now) => removeWorkout(tx, id, now));
+/** Its plan items leave the screens at once, and the server deletes them. Its rides stay whole. */
+export const deleteWorkout = (id: string) =>
+  change((tx, now) => markDeleted(tx, 'workouts', id, now));
 
 /** `date` is the rider's own day, as `2027-01-06`. */
 export const planWorkout = (workoutId: string, date: string) =>
@@ -60,8 +61,7 @@ export async function loadRide(id: string): Promise<Ride> {
 /** Resolves once the server holds the ride, and rejects with the reason if it cannot. */
 export async function sendRideNow(id: string) {
   const { store, unstored, remote, sync } = currentAccount();
-  const isUnsent =
-    unstored.get(id) ?? (await store.read((tx) => tx.get('outbox', outboxKey('rides', id))));
+  const isUnsent = unstored.get(id) ?? (await store.read((tx) => outboxEntry(tx, 'rides', id)));
   if (!isUnsent) return;
   await remote.postRide(await loadRide(id));
   void sync();

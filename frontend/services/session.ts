@@ -37,7 +37,7 @@ async function enter(session: SignInReply, how: 'signup' | 'signin' | 'restore')
   try {
     const account = await openAccount(session.user.id);
     // No profile on this device does not yet mean that the rider has none.
-    if (how !== 'signup' && !useRecords.getState().profile) await account.engine.pullProfile();
+    if (how !== 'signup' && !useRecords.getState().profile) await account.engine.pullPage();
     if (how !== 'restore') await remember(client.tokens());
     useSession.setState({ status: 'signedIn', user: session.user, expired: false });
     void account.loadRest();
@@ -128,7 +128,8 @@ export const signIn = authenticate('signin');
 /** Works offline. Unsent work waits on the device for this rider's next sign-in. */
 export const signOut = () =>
   inTurn(async () => {
-    const refreshToken = client.tokens()?.refreshToken;
+    // Another tab may hold a newer token than this one.
+    const { refreshToken } = (await vault.read().catch(() => null)) ?? client.tokens() ?? {};
     await remember(null);
     await leave();
     client.unsigned.post('/auth/signout', { refreshToken }).catch(() => undefined);

@@ -69,9 +69,9 @@ export function createClient(options: ClientOptions) {
 
   async function keepInVault(session: SignedIn) {
     const { tokens } = session;
-    // A sign-out, here or in another tab, must not be undone by a late reply.
-    const stored = await vault.read().catch(() => tokens);
-    if (session !== signedIn || stored?.user.id !== tokens.user.id) return;
+    // A late reply must not undo a sign-out or a newer renewal, in this tab or another.
+    const stored = await vault.read().catch(() => ({ refreshToken: session.vaulted }));
+    if (session !== signedIn || stored?.refreshToken !== session.vaulted) return;
     await vault.write(tokens);
     session.vaulted = tokens.refreshToken;
   }

@@ -13,12 +13,12 @@ export async function putProfile(tx: Writer, settings: ProfileSettings, now: Dat
 
 export async function putWorkout(tx: Writer, workout: Workout, now: Date) {
   const held = await tx.get('workouts', workout.id);
-  // A coach's draft is not held here, but has a version on the server that this one must pass.
+  // The editor's copy may be older than the library's, or a coach's draft that is not held here.
   const latest = held && held.version > workout.version ? held : workout;
   return putAndEnqueue(tx, 'workouts', workout.id, {
     ...workout,
     saved: true,
-    deletedAt: null,
+    deletedAt: undefined,
     ...nextVersion(latest, now),
   });
 }
@@ -28,19 +28,6 @@ export async function markDeleted(tx: Writer, table: 'workouts' | 'plan', id: st
   if (!held || held.deletedAt) return;
   const deletedAt = now.toISOString();
   await putAndEnqueue(tx, table, id, { ...held, deletedAt, ...nextVersion(held, now) });
-}
-
-/** Deletes the plan items of deleted workouts, wherever either was made. */
-export async function clearOrphanedPlan(tx: Writer, now: Date) {
-  for (const { id, workoutId, deletedAt } of await tx.list('plan')) {
-    if (deletedAt) continue;
-    if ((await tx.get('workouts', workoutId))?.deletedAt) await markDeleted(tx, 'plan', id, now);
-  }
-}
-
-export async function removeWorkout(tx: Writer, id: string, now: Date) {
-  await markDeleted(tx, 'workouts', id, now);
-  await clearOrphanedPlan(tx, now);
 }
 
 export const addPlanItem = (

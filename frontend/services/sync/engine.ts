@@ -5,18 +5,18 @@ import { ONLY } from '../deviceStore/tables';
 import { hasStatus } from '../http/ApiError';
 import { mergeChanges } from './merge';
 import { enqueueEverything, waitingEntries } from './outbox';
-import { pushOutbox } from './push';
+import { pushEntries } from './push';
 import type { Remote } from './remote';
 import { getRide, putSamples } from './rides';
 
-/** An answer can leave more to send, such as a Save that must be lifted above a draft. */
-const MOST_ROUNDS = 3;
+/** Reading can turn up more to send, if the server has just been restored. */
+const MOST_ROUNDS = 2;
 
 /**
  * Keeps one store in step with the server. It has no timers and takes no locks: every step is a
  * transaction that checks what it builds on, so two tabs may run it over the same store at once.
  */
-export function createSyncEngine(store: DeviceStore, remote: Remote, now: () => Date) {
+export function createSyncEngine(store: DeviceStore, remote: Remote) {
   let standingUpdates = 0;
 
   /** Says whether more pages follow. */
@@ -37,7 +37,7 @@ export function createSyncEngine(store: DeviceStore, remote: Remote, now: () => 
         await tx.delete('cursor', ONLY);
         return true;
       }
-      await mergeChanges(tx, changes, now());
+      await mergeChanges(tx, changes);
       await tx.put('cursor', ONLY, changes.cursor);
       if (standingUpdates === updatesBefore) await tx.put('standing', ONLY, changes.standing);
       return changes.more;
@@ -54,32 +54,23 @@ export function createSyncEngine(store: DeviceStore, remote: Remote, now: () => 
   }
 
   return {
+    /** The first page has the profile, which tells a new rider from a known one on a new device. */
+    pullPage,
+
     /**
-     * One full exchange. Reading comes first, so that a record whose answer was lost is not sent
-     * twice. It comes again before anything leaves the outbox, so that the cursor covers all that
-     * the server has acknowledged, and a restored backup that lacks any of it is noticed.
+     * A record leaves the outbox only when it comes back among the server's changes. So a lost
+     * answer costs no second upload, and the cursor covers all that this device has handed over:
+     * a restored backup that lacks any of it will not know the cursor.
      */
     async exchange() {
       await pull();
       for (let round = 0; round < MOST_ROUNDS; round++) {
-        if ((await store.read(waitingEntries)).length === 0) return;
-        const { receipts, fault } = await pushOutbox(store, remote);
+        const entries = await store.read(waitingEntries);
+        if (entries.length === 0) return;
+        const fault = await pushEntries(store, remote, entries);
         await pull();
-        await store.write(async (tx) => {
-          for (const receipt of receipts) await receipt(tx);
-        });
         if (fault) throw fault;
       }
-    },
-
-    /** Enough to tell a new rider from a known one on a new device, without waiting for the rest. */
-    async pullProfile() {
-      const more = await pullPage();
-      const profile = more ? await remote.profile() : null;
-      if (!profile) return;
-      await store.write(async (tx) => {
-        if (!(await tx.get('profile', ONLY))) await tx.put('profile', ONLY, profile);
-      });
     },
 
     /** Fetches the samples of other devices' rides, newest first, for as long as `mayGoOn`. */

@@ -1,39 +1,28 @@
-// How what the server says is folded into the device's records.
-import { nextVersion, supersedes, type Versioned } from '@smart-trainer/core/account/conflict';
+// How a page of the server's changes is folded into the device's records.
+import { supersedes } from '@smart-trainer/core/account/conflict';
 import type { Changes } from '@smart-trainer/core/account/replies';
 import type { RideOverview } from '@smart-trainer/core/ride/schema';
 import type { Writer } from '../deviceStore/store';
 import { ONLY, type EditedTable, type Tables } from '../deviceStore/tables';
-import { clearOrphanedPlan } from './edits';
-import { dequeue, putAndEnqueue } from './outbox';
+import { dequeue, enqueue, outboxEntry } from './outbox';
 
-export type Edited = Tables[EditedTable];
-
-export const isDraft = (record: Edited) => 'saved' in record && !record.saved;
-
-export const isSameVersion = (one: Versioned, other: Versioned) =>
-  !supersedes(one, other) && !supersedes(other, one);
-
-export async function takeRecord(tx: Writer, table: EditedTable, id: string, record: Edited) {
-  await tx.put(table, id, record);
-  await dequeue(tx, table, id);
-}
-
-/** The coach can raise a draft's version unseen, so the rider's Save is lifted above it. */
-export async function outrankDraft(tx: Writer, id: string, draft: Versioned) {
-  const held = await tx.get('workouts', id);
-  if (!held || held.version > draft.version) return;
-  const stamp = nextVersion(draft, new Date(held.updatedAt));
-  await putAndEnqueue(tx, 'workouts', id, { ...held, ...stamp });
-}
-
-async function mergeRecord(tx: Writer, table: EditedTable, id: string, incoming: Edited) {
-  if (isDraft(incoming)) return outrankDraft(tx, id, incoming);
+async function mergeRecord<Name extends EditedTable>(
+  tx: Writer,
+  table: Name,
+  id: string,
+  incoming: Tables[Name] | null,
+) {
   const held = await tx.get(table, id);
-  if (!held || !supersedes(held, incoming)) await takeRecord(tx, table, id, incoming);
+  if (incoming && !(held && supersedes(held, incoming))) {
+    await tx.put(table, id, incoming);
+    await dequeue(tx, table, id);
+  } else if (held && !(await outboxEntry(tx, table, id))) {
+    // The server has gone back to an older version, or to none.
+    await enqueue(tx, table, id);
+  }
 }
 
-export async function takeRide(tx: Writer, ride: RideOverview) {
+async function mergeRide(tx: Writer, ride: RideOverview) {
   const { id, startedAt } = ride;
   if (await tx.get('rides', id)) {
     await dequeue(tx, 'rides', id);
@@ -45,13 +34,9 @@ export async function takeRide(tx: Writer, ride: RideOverview) {
   await tx.put('rides', id, ride);
 }
 
-export async function mergeChanges(tx: Writer, changes: Changes, now: Date) {
-  const { profile, workouts, plan, rides } = changes;
-  if (profile) await mergeRecord(tx, 'profile', ONLY, profile);
+export async function mergeChanges(tx: Writer, { profile, workouts, plan, rides }: Changes) {
+  await mergeRecord(tx, 'profile', ONLY, profile);
   for (const workout of workouts) await mergeRecord(tx, 'workouts', workout.id, workout);
   for (const item of plan) await mergeRecord(tx, 'plan', item.id, item);
-  for (const ride of rides) await takeRide(tx, ride);
-  if (plan.length > 0 || workouts.some(({ deletedAt }) => deletedAt)) {
-    await clearOrphanedPlan(tx, now);
-  }
+  for (const ride of rides) await mergeRide(tx, ride);
 }

@@ -22,7 +22,9 @@ export function createMirror(read: DeviceStore['read'], signal: AbortSignal) {
   let hasRides = false;
 
   function libraryAndPlan() {
-    const workouts = [...rows.workouts.values()].filter(({ deletedAt }) => !deletedAt);
+    const workouts = [...rows.workouts.values()].filter(
+      ({ saved, deletedAt }) => saved && !deletedAt,
+    );
     const inLibrary = new Set(workouts.map(({ id }) => id));
     return {
       workouts: workouts.sort((one, other) => ascending(other.createdAt, one.createdAt)),
@@ -36,7 +38,7 @@ export function createMirror(read: DeviceStore['read'], signal: AbortSignal) {
     if (signal.aborted || changed.size === 0) return;
     useRecords.setState(({ standing }) => ({
       profile: rows.profile.get(ONLY) ?? null,
-      standing: rows.standing.get(ONLY) ?? standing,
+      standing: (changed.has('standing') && rows.standing.get(ONLY)) || standing,
       ...((changed.has('workouts') || changed.has('plan')) && libraryAndPlan()),
       ...(changed.has('rides') &&
         hasRides && {

@@ -6,6 +6,9 @@ const SENDING_ORDER: readonly SyncedTable[] = ['profile', 'workouts', 'plan', 'r
 
 export const outboxKey = (table: SyncedTable, id: string) => `${table}/${id}`;
 
+export const outboxEntry = (tx: Reader, table: SyncedTable, id: string) =>
+  tx.get('outbox', outboxKey(table, id));
+
 export const enqueue = (tx: Writer, table: SyncedTable, id: string) =>
   tx.put('outbox', outboxKey(table, id), { table, id });
 

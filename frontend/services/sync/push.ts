@@ -1,17 +1,14 @@
-import type { DeviceStore, Writer } from '../deviceStore/store';
-import type { EditedTable, OutboxEntry } from '../deviceStore/tables';
-import { ApiError, FOREIGN_ANSWER } from '../http/ApiError';
-import { isDraft, isSameVersion, outrankDraft, takeRecord } from './merge';
-import { dequeue, outboxKey, waitingEntries } from './outbox';
+import { supersedes } from '@smart-trainer/core/account/conflict';
+import type { DeviceStore, Reader } from '../deviceStore/store';
+import type { OutboxEntry } from '../deviceStore/tables';
+import { ApiError, FOREIGN_ANSWER, hasStatus } from '../http/ApiError';
+import { outboxEntry, outboxKey } from './outbox';
 import type { Remote } from './remote';
 import { getRide } from './rides';
 
-/** Acts on the server's answer to one record. */
-type Receipt = (tx: Writer) => Promise<unknown>;
-
 const TRY_LATER = [401, 408, 429];
 
-/** The server read the record and will not have it, so sending it again is no use. */
+/** The record itself is the trouble, so sending it again is no use. A proxy can only judge its size. */
 const isRefusal = (error: unknown): error is ApiError =>
   error instanceof ApiError &&
   error.status >= 400 &&
@@ -19,57 +16,36 @@ const isRefusal = (error: unknown): error is ApiError =>
   !TRY_LATER.includes(error.status) &&
   (error.code !== FOREIGN_ANSWER || error.status === 413);
 
-/** The server failed on this record, and may still take the others. */
-const isServerFault = (error: unknown) => error instanceof ApiError && error.status === 500;
-
-function refusalOf(entry: OutboxEntry, error: unknown): Receipt {
-  if (!isRefusal(error)) throw error;
-  const { code, message } = error;
-  return (tx) =>
-    tx.put('outbox', outboxKey(entry.table, entry.id), { ...entry, refusal: { code, message } });
-}
-
-async function sendRecord(store: DeviceStore, remote: Remote, table: EditedTable, id: string) {
-  const sent = await store.read((tx) => tx.get(table, id));
-  if (!sent) return (tx: Writer) => dequeue(tx, table, id);
-  const receipt = await remote.put(table, id, sent).then(
-    (winner): Receipt =>
-      (tx) =>
-        isDraft(winner) ? outrankDraft(tx, id, winner) : takeRecord(tx, table, id, winner),
-    (error: unknown) => refusalOf({ table, id }, error),
-  );
-  return async (tx: Writer) => {
-    // If the rider has edited it again since, the answer is about the past.
-    const held = await tx.get(table, id);
-    if (held && isSameVersion(held, sent)) await receipt(tx);
-  };
-}
-
-async function sendRide(store: DeviceStore, remote: Remote, id: string): Promise<Receipt> {
-  const ride = await store.read((tx) => getRide(tx, id));
+async function send(store: DeviceStore, remote: Remote, { table, id }: OutboxEntry) {
+  const versionIn = async (tx: Reader) => (table === 'rides' ? undefined : tx.get(table, id));
+  const record = await store.read(versionIn);
   try {
-    if (ride) await remote.postRide(ride);
-    return (tx) => dequeue(tx, 'rides', id);
+    if (table === 'rides') {
+      const ride = await store.read((tx) => getRide(tx, id));
+      if (ride) await remote.postRide(ride);
+    } else if (record) {
+      await remote.put(table, id, record);
+    }
   } catch (error) {
-    return refusalOf({ table: 'rides', id }, error);
+    if (!isRefusal(error)) throw error;
+    const refusal = { code: error.code, message: error.message };
+    await store.write(async (tx) => {
+      const held = await versionIn(tx);
+      const wasEditedSince = held && record && supersedes(held, record);
+      if (wasEditedSince || !(await outboxEntry(tx, table, id))) return;
+      await tx.put('outbox', outboxKey(table, id), { table, id, refusal });
+    });
   }
 }
 
-/** Sends what is waiting. `fault` is set if the server failed on some record. */
-export async function pushOutbox(store: DeviceStore, remote: Remote) {
-  const receipts: Receipt[] = [];
-  let fault: unknown;
-  for (const { table, id } of await store.read(waitingEntries)) {
-    try {
-      receipts.push(
-        await (table === 'rides'
-          ? sendRide(store, remote, id)
-          : sendRecord(store, remote, table, id)),
-      );
-    } catch (error) {
-      if (!isServerFault(error)) throw error;
+/** Sends each entry. One that the server fails on holds up no other: its error is returned. */
+export async function pushEntries(store: DeviceStore, remote: Remote, entries: OutboxEntry[]) {
+  let fault: ApiError | undefined;
+  for (const entry of entries) {
+    await send(store, remote, entry).catch((error: unknown) => {
+      if (!hasStatus(error, 500)) throw error;
       fault = error;
-    }
+    });
   }
-  return { receipts, fault };
+  return fault;
 }

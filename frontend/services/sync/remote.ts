@@ -1,10 +1,7 @@
-import type { Profile } from '@smart-trainer/core/account/profile';
 import type { Changes } from '@smart-trainer/core/account/replies';
 import type { Ride, RideOverview } from '@smart-trainer/core/ride/schema';
 import type { AxiosInstance, AxiosRequestConfig } from 'axios';
-import type { EditedTable } from '../deviceStore/tables';
-import { hasStatus } from '../http/ApiError';
-import type { Edited } from './merge';
+import type { EditedTable, Tables } from '../deviceStore/tables';
 
 const PAGE_TIMEOUT_MS = 60_000;
 
@@ -20,22 +17,15 @@ export function createRemote(api: AxiosInstance, signal: AbortSignal) {
     changes: (since?: string) =>
       call<Changes>({ url: '/sync', params: { since }, timeout: PAGE_TIMEOUT_MS }),
 
-    profile: () =>
-      call<Profile>({ url: '/profile' }).catch((error: unknown) => {
-        if (hasStatus(error, 404)) return null;
-        throw error;
-      }),
-
-    /** Answers with the version that won. */
-    put: (table: EditedTable, id: string, data: Edited) =>
-      call<Edited>({
+    put: (table: EditedTable, id: string, data: Tables[EditedTable]) =>
+      call({
         method: 'put',
         url: table === 'profile' ? '/profile' : `/${table}/${id}`,
         data,
       }),
 
     postRide: (ride: Ride) =>
-      call<RideOverview>({
+      call({
         method: 'post',
         url: '/rides',
         data: ride,
