@@ -1,4 +1,8 @@
-import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBar,
+  type BottomTabBarProps,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
 import { Tabs } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import History from 'lucide-react-native/icons/history';
@@ -7,6 +11,7 @@ import Library from 'lucide-react-native/icons/library-big';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import SyncIndicator from '@/components/sync/SyncIndicator';
 import { PALETTE } from '@/constants/Theme';
 
 const TABS = [
@@ -16,6 +21,13 @@ const TABS = [
   { route: 'history', name: 'history', Glyph: History },
   { route: 'account', name: 'account', Glyph: User },
 ] as const;
+
+const renderTabBar = (props: BottomTabBarProps) => (
+  <>
+    <SyncIndicator />
+    <BottomTabBar {...props} />
+  </>
+);
 
 export default function TabsLayout() {
   const { t } = useTranslation();
@@ -29,7 +41,7 @@ export default function TabsLayout() {
     tabBarLabelStyle: { fontSize: 12, fontWeight: '700' },
   };
   return (
-    <Tabs screenOptions={options}>
+    <Tabs screenOptions={options} tabBar={renderTabBar}>
       {TABS.map(({ route, name, Glyph }) => (
         <Tabs.Screen
           key={route}
