@@ -4,6 +4,8 @@ import type { Keys } from './auth/keys';
 import type { Coach } from './coach/coach';
 import type { Settings } from './config/settings';
 import type { Db } from './database/database';
+import type { Providers } from './providers/providers';
+import type { UploadWorker } from './providers/uploadWorker';
 
 /** All that a running server is made of. Nothing is global, so tests run several side by side. */
 export interface Context {
@@ -14,6 +16,8 @@ export interface Context {
   keys: Keys;
   limits: Limits;
   coach: Coach;
+  providers: Providers;
+  uploadWorker: UploadWorker;
   log: Logger;
   now: () => Date;
 }

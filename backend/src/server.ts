@@ -9,6 +9,8 @@ import type { Settings } from './config/settings';
 import type { Context } from './context';
 import type { Database } from './database/database';
 import { listen } from './listener';
+import { createProviders } from './providers/providers';
+import { startUploadWorker } from './providers/uploadWorker';
 
 const SHUTDOWN_GRACE_MS = 8000;
 
@@ -29,7 +31,8 @@ export async function startServer(settings: Settings, parts: ServerParts) {
     await listener.close(0);
     throw error;
   });
-  const context: Context = {
+  const now = parts.now ?? (() => new Date());
+  const shared = {
     settings,
     publicUrl: settings.PUBLIC_URL ?? listener.url,
     db: database.db,
@@ -37,15 +40,17 @@ export async function startServer(settings: Settings, parts: ServerParts) {
     limits: createLimits(database, settings.AUTH_PER_MINUTE),
     coach: parts.coach ?? coachFor(settings),
     log: parts.log ?? pino({ level: settings.LOG_LEVEL, timestamp: pino.stdTimeFunctions.isoTime }),
-    now: parts.now ?? (() => new Date()),
+    providers: createProviders(settings, now),
+    now,
   };
+  const context: Context = { ...shared, uploadWorker: startUploadWorker(shared) };
   listener.serve(createApp(context, parts.webDir));
 
   return {
     url: listener.url,
     context,
     async close(graceMs = SHUTDOWN_GRACE_MS) {
-      await listener.close(graceMs);
+      await Promise.all([listener.close(graceMs), context.uploadWorker.stop()]);
       await database.close();
     },
   };

@@ -1,7 +1,8 @@
+import { PROVIDERS } from '@smart-trainer/core/account/uploads';
 import { idField } from '@smart-trainer/core/fields';
 import type { Request } from 'express';
 import * as z from 'zod/mini';
-import { ApiFailure } from './failures';
+import { ApiFailure, found } from './failures';
 
 const KINDS: Record<string, string> = {
   string: 'text',
@@ -69,6 +70,13 @@ const addressSchema = z.object({ id: idField });
 
 /** The `:id` in the route's address. */
 export const idOf = (req: Request) => parse(addressSchema, req.params).id;
+
+/** The `:provider` in the route's address. */
+export const providerOf = (req: Request) =>
+  found(
+    PROVIDERS.find((provider) => provider === req.params.provider),
+    'provider',
+  );
 
 /** The fields of a record that is sent to its own address, where the body need not repeat the id. */
 export function addressedFieldsOf(req: Request): Record<string, unknown> {

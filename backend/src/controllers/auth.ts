@@ -6,7 +6,8 @@ import { issueTokens, renewTokens } from '../auth/tokens';
 import type { Context } from '../context';
 import { ApiFailure } from '../failures';
 import { endSession } from '../models/sessions';
-import { addUser, findUserByEmail, getUser, removeUser, type UserRow } from '../models/users';
+import { addUser, findUserByEmail, getUser, type UserRow } from '../models/users';
+import { removeUserAndGrants } from '../providers/connections';
 import { fieldsOf, parse } from '../validation';
 
 const tokenSchema = z.object({ refreshToken: z.string() });
@@ -58,6 +59,6 @@ export const deleteAccount: RequestHandler = async (req, res) => {
   if (!(await checkPassword(context, email, password, passwordHash))) {
     throw new ApiFailure('wrong_password', 'The password is wrong.');
   }
-  await removeUser(context.db, userId);
+  await removeUserAndGrants(context, userId);
   res.sendStatus(204);
 };

@@ -8,6 +8,7 @@ import type { Db } from '../database/database';
 import { nextChange } from './changes';
 import { changedIn, ownRecord, syncedColumns, syncedKeys } from './synced';
 import type { Changed, ChangeSpan } from './synced';
+import { uploadsByRide } from './uploads';
 import { withAccount } from './users';
 
 type StoredRide = Omit<RideOverview, 'uploads'>;
@@ -26,11 +27,16 @@ const overviewColumns = { change: rides.change, record: rides.record };
 
 /** Every ride that leaves this module passes through here. */
 async function withUploads(
-  _db: Db,
-  _userId: string,
+  db: Db,
+  userId: string,
   rows: Changed<StoredRide>[],
 ): Promise<Changed<RideOverview>[]> {
-  return rows.map(({ change, record }) => ({ change, record: { ...record, uploads: [] } }));
+  const ids = rows.map(({ record }) => record.id);
+  const uploads = await uploadsByRide(db, userId, ids);
+  return rows.map(({ change, record }) => ({
+    change,
+    record: { ...record, uploads: uploads.get(record.id) ?? [] },
+  }));
 }
 
 export async function findRideOverview(db: Db, userId: string, id: string) {

@@ -2,7 +2,7 @@ import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
 import * as z from 'zod/mini';
 import { ProviderError, type Grant } from './client';
 
-export const CALL_TIMEOUT_MS = 20_000;
+const CALL_TIMEOUT_MS = 20_000;
 const LARGEST_REPLY_BYTES = 8 * 1024 * 1024;
 const LONGEST_REASON = 300;
 

@@ -5,10 +5,12 @@ import { deleteAccount, refresh, signIn, signOut, signUp } from '../controllers/
 import { purchase, showStanding } from '../controllers/billing';
 import { getChanges, listPlan, listRides, listWorkouts } from '../controllers/changes';
 import { countFreeEdits, edit, generate } from '../controllers/coach';
+import { deleteConnection, finishConnection, startConnection } from '../controllers/connections';
 import { getHealth } from '../controllers/health';
 import { deletePlanItem, putPlanItem } from '../controllers/plan';
 import { getProfile, putProfile } from '../controllers/profile';
 import { exportRide, getRide, postRide } from '../controllers/rides';
+import { postUpload } from '../controllers/uploads';
 import { deleteWorkout, getWorkout, putWorkout } from '../controllers/workouts';
 import { limitByAddress, requireRider } from '../middleware/access';
 import { noSuchRoute } from '../middleware/errors';
@@ -28,6 +30,8 @@ api.post('/auth/signup', limitByAddress, body, signUp);
 api.post('/auth/signin', limitByAddress, body, signIn);
 api.post('/auth/refresh', body, refresh);
 api.post('/auth/signout', body, signOut);
+// The provider sends the rider's browser here, so `state` stands in for a token.
+api.get('/connections/:provider/callback', finishConnection);
 
 // Everything below needs a rider, and a body is read only once the rider is known.
 api.use(requireRider);
@@ -50,6 +54,10 @@ api.get('/rides', listRides);
 api.post('/rides', rideBody, postRide);
 api.get('/rides/:id', getRide);
 for (const format of RIDE_FORMATS) api.get(`/rides/:id/export.${format}`, exportRide(format));
+
+api.post('/connections/:provider/start', body, startConnection);
+api.delete('/connections/:provider', deleteConnection);
+api.post('/rides/:id/upload/:provider', postUpload);
 
 api.post('/coach/generate', body, generate);
 api.post('/coach/edit', body, edit);
