@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { SignInReply } from '@smart-trainer/core/account/auth';
 import type { AxiosAdapter } from 'axios';
 import { vi } from 'vitest';
-import { openDatabase as sqlite } from '@/services/deviceStore/openDatabase';
+import { openDatabase as sqlite } from '@/services/deviceStore/openDatabase.ts';
 import { openDatabase as indexedDb } from '@/services/deviceStore/openDatabase.web';
 import { createDeviceStore } from '@/services/deviceStore/store';
 import { createClient } from '@/services/http/client';

@@ -58,10 +58,10 @@ const readVault = (tries = VAULT_READS): Promise<SignInReply | null> =>
 /** Signs in or out as the vault says. A failure erases nothing, and is tried again on waking. */
 const followVault = () =>
   inTurn(async () => {
-    const { status, user, holds, expired } = useSession.getState();
-    if (holds > 0) return;
     try {
       const stored = await readVault();
+      const { user, holds, expired } = useSession.getState();
+      if (holds > 0) return;
       // A session that died here may have been started afresh in another tab.
       const isDead = expired && stored?.refreshToken === client.tokens()?.refreshToken;
       if (isDead) await remember(null).finally(leave);
@@ -69,13 +69,13 @@ const followVault = () =>
       else if (expired || stored.user.id !== user?.id) await enter(stored, 'restore');
     } catch (error) {
       if (hasStatus(error, 401)) await vault.write(null).catch(() => undefined);
-      if (status === 'starting' || expired) await leave();
+      const { status, holds, expired } = useSession.getState();
+      if (status === 'starting' || (expired && holds === 0)) await leave();
     }
   });
 
 async function wake() {
-  const wasSignedIn = useSession.getState().status === 'signedIn';
-  if (wasSignedIn) void openedAccount()?.sync();
+  void openedAccount()?.sync();
   await followVault();
 }
 

@@ -4,7 +4,7 @@ import { aRide, aWorkout } from '@smart-trainer/core/testing/records';
 import fc from 'fast-check';
 import { describe, expect, test, vi } from 'vitest';
 import { getRide, putFinishedRide } from '../sync/rides';
-import { openDatabase as openSqlite } from './openDatabase';
+import { openDatabase as openSqlite } from './openDatabase.ts';
 import { openDatabase as openIndexedDb } from './openDatabase.web';
 import { createDeviceStore, StoreError } from './store';
 
