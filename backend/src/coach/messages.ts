@@ -1,5 +1,5 @@
 import { createInstance } from 'i18next';
-import messages from './messages.json';
+import messages from './messages.json' with { type: 'json' };
 
 const i18n = createInstance();
 // Messages are plain text, never markup, so a rider's quoted words need no escaping.
