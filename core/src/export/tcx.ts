@@ -3,6 +3,7 @@ import { strToU8 } from 'fflate';
 import type { Activity, ActivityLap } from './activity';
 import { AUTHOR } from './formats';
 import type { Point } from './points';
+import { TextBuffer } from './textBuffer';
 
 // Some readers look for the prefix `ns3` itself, whatever namespace it stands for.
 const OPENING = `<?xml version="1.0" encoding="UTF-8"?>
@@ -36,27 +37,59 @@ const rounded = (value: number | null, steps = 1) =>
 /** Whole seconds and one `Z`. */
 const isoTime = (time: number) => `${new Date(time * 1000).toISOString().slice(0, 19)}Z`;
 
-function trackpoint({ time, distanceM, hrBpm, cadenceRpm, speedMps, powerW }: Point) {
-  const extensions = element('ns3:Speed', speedMps) + element('ns3:Watts', powerW);
-  return element(
-    'Trackpoint',
-    element('Time', isoTime(time)) +
-      element('DistanceMeters', distanceM) +
-      element('HeartRateBpm', element('Value', hrBpm)) +
-      element('Cadence', cadenceRpm) +
-      element('Extensions', element('ns3:TPX', extensions)),
-  );
+/** `isoTime` for times that follow one another: the costly date is worked out once a minute. */
+function isoTimesInOrder() {
+  let minute = NaN;
+  let upToSeconds = '';
+  return (time: number) => {
+    const second = time % 60;
+    if (time - second !== minute) upToSeconds = isoTime((minute = time - second)).slice(0, 17);
+    return `${upToSeconds}${second < 10 ? '0' : ''}${second}Z`;
+  };
 }
+
+/** Adds a value between two tags, or nothing if it is missing. */
+function tagged(open: string, close: string) {
+  const [before, after] = [strToU8(open), strToU8(close)];
+  return (xml: TextBuffer, value: string | number | null) => {
+    if (value === null) return;
+    xml.addEncoded(before, String(value));
+    xml.addEncoded(after);
+  };
+}
+
+const addTime = tagged('<Trackpoint><Time>', '</Time>');
+const addDistance = tagged('<DistanceMeters>', '</DistanceMeters>');
+const addHeartRate = tagged('<HeartRateBpm><Value>', '</Value></HeartRateBpm>');
+const addCadence = tagged('<Cadence>', '</Cadence>');
+const addSpeed = tagged('<ns3:Speed>', '</ns3:Speed>');
+const addWatts = tagged('<ns3:Watts>', '</ns3:Watts>');
+const EXTENSIONS_START = strToU8('<Extensions><ns3:TPX>');
+const EXTENSIONS_END = strToU8('</ns3:TPX></Extensions>');
+const POINT_END = strToU8('</Trackpoint>\n');
 
 /** TCX has no mark for a pause; by convention a new Track begins after one. */
-function tracks(points: readonly Point[]) {
-  const lines = points.map((point, second) =>
-    point.pauseBefore && second > 0 ? `</Track>\n<Track>\n${trackpoint(point)}` : trackpoint(point),
-  );
-  return `\n<Track>\n${lines.join('\n')}\n</Track>\n`;
+function addTracks(xml: TextBuffer, points: readonly Point[]) {
+  const timeText = isoTimesInOrder();
+  xml.add('\n<Track>\n');
+  points.forEach((point, second) => {
+    if (point.pauseBefore && second > 0) xml.add('</Track>\n<Track>\n');
+    addTime(xml, timeText(point.time));
+    addDistance(xml, point.distanceM);
+    addHeartRate(xml, point.hrBpm);
+    addCadence(xml, point.cadenceRpm);
+    if ((point.speedMps ?? point.powerW) !== null) {
+      xml.addEncoded(EXTENSIONS_START);
+      addSpeed(xml, point.speedMps);
+      addWatts(xml, point.powerW);
+      xml.addEncoded(EXTENSIONS_END);
+    }
+    xml.addEncoded(POINT_END);
+  });
+  xml.add('</Track>\n');
 }
 
-function lap({ points, totals, interval, ranOut }: ActivityLap) {
+function addLap(xml: TextBuffer, { points, totals, interval, ranOut }: ActivityLap) {
   // Distance and calories are required, so 0 stands for unknown.
   const calories = totals.calories ?? 0;
   const extensions = [
@@ -65,7 +98,7 @@ function lap({ points, totals, interval, ranOut }: ActivityLap) {
     element('ns3:AvgWatts', rounded(totals.avgPowerW)),
     element('ns3:MaxWatts', totals.maxPowerW),
   ];
-  const children = [
+  const figures = [
     element('TotalTimeSeconds', totals.durationSec),
     element('DistanceMeters', totals.distanceM ?? 0),
     element('MaximumSpeed', totals.maxSpeedMps),
@@ -75,18 +108,23 @@ function lap({ points, totals, interval, ranOut }: ActivityLap) {
     element('Intensity', interval?.kind === 'recovery' ? 'Resting' : 'Active'),
     element('Cadence', rounded(totals.avgCadence)),
     element('TriggerMethod', ranOut ? 'Time' : 'Manual'),
-    tracks(points),
-    element('Extensions', element('ns3:LX', extensions.join(''))),
   ];
-  return `<Lap StartTime="${isoTime(totals.startTime)}">\n${children.join('')}\n</Lap>\n`;
+  xml.add(`<Lap StartTime="${isoTime(totals.startTime)}">\n${figures.join('')}`);
+  addTracks(xml, points);
+  xml.add(`${element('Extensions', element('ns3:LX', extensions.join('')))}</Lap>\n`);
 }
 
-export const writeTcx = ({ name, laps, totals }: Activity) =>
-  strToU8(`${OPENING}<Activities><Activity Sport="Biking">
+export function writeTcx({ name, laps, totals }: Activity) {
+  const xml = new TextBuffer();
+  xml.add(`${OPENING}<Activities><Activity Sport="Biking">
 ${element('Id', isoTime(totals.startTime))}
-${laps.map(lap).join('')}${element('Notes', escapeXml(name))}
+`);
+  for (const lap of laps) addLap(xml, lap);
+  xml.add(`${element('Notes', escapeXml(name))}
 ${CREATOR}
 </Activity></Activities>
 ${APPLICATION}
 </TrainingCenterDatabase>
 `);
+  return xml.finish();
+}

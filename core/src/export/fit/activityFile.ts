@@ -2,9 +2,9 @@ import type { Activity, ActivityLap } from '../activity';
 import { ExportError } from '../exportError';
 import type { Point } from '../points';
 import type { Totals } from '../totals';
-import { TARGET_POWER_FIELD, fitZoneTops, writeActivitySetup } from './activitySetup';
+import { fitZoneTops, writeActivitySetup } from './activitySetup';
 import { INDOOR_CYCLING, INTENSITIES } from './common';
-import { encodeFit, fitTime, type Fields, type WriteMessage } from './encoder';
+import { FitEncoder, fitTime, type Fields } from './encoder';
 
 /** Readers take an earlier timestamp for seconds since the device was switched on. */
 const EARLIEST_TIME = Date.UTC(1998, 6, 5) / 1000;
@@ -19,8 +19,8 @@ function checkFits({ totals: { startTime, endTime }, laps }: Activity) {
   if (laps.length > MAX_LAPS) throw new ExportError('fit_laps');
 }
 
-function writeTimer(write: WriteMessage, type: 'start' | 'stop_all', time: number, auto = false) {
-  write('event', {
+function writeTimer(fit: FitEncoder, type: 'start' | 'stop_all', time: number, auto = false) {
+  fit.write('event', {
     timestamp: fitTime(time),
     event: 'timer',
     event_type: type,
@@ -29,27 +29,10 @@ function writeTimer(write: WriteMessage, type: 'start' | 'stop_all', time: numbe
   });
 }
 
-function writePauseBefore(write: WriteMessage, { time, pauseBefore }: Point) {
+function writePauseBefore(fit: FitEncoder, { time, pauseBefore }: Point) {
   if (!pauseBefore) return;
-  writeTimer(write, 'stop_all', time - pauseBefore.seconds, pauseBefore.auto);
-  writeTimer(write, 'start', time, pauseBefore.auto);
-}
-
-function writeRecord(write: WriteMessage, point: Point) {
-  const { hrBpm, cadenceRpm, distanceM, speedMps, powerW, targetW } = point;
-  // In the order of their field numbers, which spares the library most of its sorting.
-  const fields: Fields = {
-    heart_rate: hrBpm,
-    cadence: cadenceRpm,
-    distance: distanceM,
-    speed: speedMps,
-    power: powerW,
-    timestamp: fitTime(point.time),
-  };
-  // A record needs one value beside its time, and this one invents no reading.
-  if ((powerW ?? hrBpm ?? cadenceRpm ?? distanceM) === null) fields.activity_type = 'cycling';
-  const target = targetW === null ? undefined : [{ field_num: TARGET_POWER_FIELD, value: targetW }];
-  write('record', fields, target);
+  writeTimer(fit, 'stop_all', time - pauseBefore.seconds, pauseBefore.auto);
+  writeTimer(fit, 'start', time, pauseBefore.auto);
 }
 
 /** What a lap and the session have in common. */
@@ -75,18 +58,18 @@ const summaryFields = (totals: Totals): Fields => ({
   time_in_power_zone: totals.zoneSeconds,
 });
 
-function writeLaps(write: WriteMessage, laps: readonly ActivityLap[]) {
+function writeLaps(fit: FitEncoder, laps: readonly ActivityLap[]) {
   laps.forEach(({ points, totals, interval, ranOut }, index) => {
     points.forEach((point, second) => {
       // A pause between two laps has already been written, as the end of the earlier one.
-      if (second > 0 || index === 0) writePauseBefore(write, point);
-      writeRecord(write, point);
+      if (second > 0 || index === 0) writePauseBefore(fit, point);
+      fit.writeRecord(point);
     });
     const nextPoint = laps[index + 1]?.points[0];
-    if (nextPoint) writePauseBefore(write, nextPoint);
-    else writeTimer(write, 'stop_all', totals.endTime);
+    if (nextPoint) writePauseBefore(fit, nextPoint);
+    else writeTimer(fit, 'stop_all', totals.endTime);
     const trigger = ranOut ? 'time' : 'manual';
-    write('lap', {
+    fit.write('lap', {
       ...summaryFields(totals),
       message_index: index,
       event: 'lap',
@@ -97,11 +80,11 @@ function writeLaps(write: WriteMessage, laps: readonly ActivityLap[]) {
   });
 }
 
-function writeSession(write: WriteMessage, { totals, laps, ftpWatts, utcOffsetSec }: Activity) {
+function writeSession(fit: FitEncoder, { totals, laps, ftpWatts, utcOffsetSec }: Activity) {
   const timestamp = fitTime(totals.endTime);
   if (totals.zoneSeconds) {
     // In this message Garmin's devices put an empty bucket below zone 1.
-    write('time_in_zone', {
+    fit.write('time_in_zone', {
       timestamp,
       reference_mesg: 'session',
       reference_index: 0,
@@ -111,7 +94,7 @@ function writeSession(write: WriteMessage, { totals, laps, ftpWatts, utcOffsetSe
       functional_threshold_power: ftpWatts,
     });
   }
-  write('session', {
+  fit.write('session', {
     ...summaryFields(totals),
     message_index: 0,
     event: 'session',
@@ -122,7 +105,7 @@ function writeSession(write: WriteMessage, { totals, laps, ftpWatts, utcOffsetSe
     intensity_factor: totals.intensityFactor,
     threshold_power: ftpWatts,
   });
-  write('activity', {
+  fit.write('activity', {
     timestamp,
     local_timestamp: timestamp + utcOffsetSec,
     total_timer_time: totals.durationSec,
@@ -136,10 +119,10 @@ function writeSession(write: WriteMessage, { totals, laps, ftpWatts, utcOffsetSe
 /** The plan and the result in one file. Each summary follows its records, as some readers need. */
 export function writeFitActivity(activity: Activity) {
   checkFits(activity);
-  return encodeFit((write) => {
-    writeActivitySetup(write, activity);
-    writeTimer(write, 'start', activity.totals.startTime);
-    writeLaps(write, activity.laps);
-    writeSession(write, activity);
+  return FitEncoder.encode((fit) => {
+    writeActivitySetup(fit, activity);
+    writeTimer(fit, 'start', activity.totals.startTime);
+    writeLaps(fit, activity.laps);
+    writeSession(fit, activity);
   });
 }

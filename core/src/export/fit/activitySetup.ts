@@ -4,13 +4,11 @@ import { PLAUSIBLE } from '../../ride/readings';
 import type { Activity } from '../activity';
 import { zoneTopsW } from '../zones';
 import { INDOOR_CYCLING, PRODUCT, VERSION_HUNDREDTHS, writeFileHeading } from './common';
-import { fitTime, type WriteMessage } from './encoder';
+import { TARGET_POWER_FIELD, fitTime, type FitEncoder } from './encoder';
 import { stepInWatts, writeWorkoutSteps } from './workoutSteps';
 
 /** Random, and fixed for good: readers tell one app's developer fields from another's by it. */
 const APPLICATION_ID = [212, 28, 138, 222, 0, 219, 240, 28, 230, 130, 98, 70, 137, 48, 88, 9];
-
-export const TARGET_POWER_FIELD = 0;
 
 /** FIT's device types for Bluetooth LE; those for ANT+ differ. */
 const DEVICE_TYPES: Record<DeviceRole, number> = { hr: 1, power: 2, cadence: 5, trainer: 7 };
@@ -22,13 +20,13 @@ const MAX_SENSORS = 254;
 export const fitZoneTops = (ftpWatts: number) => [...zoneTopsW(ftpWatts), PLAUSIBLE.powerW.max];
 
 /** The profile has no field for it, so it goes under the name that Zwift has made usual. */
-function declareTargetPower(write: WriteMessage) {
-  write('developer_data_id', {
+function declareTargetPower(fit: FitEncoder) {
+  fit.write('developer_data_id', {
     application_id: APPLICATION_ID,
     developer_data_index: 0,
     application_version: VERSION_HUNDREDTHS,
   });
-  write('field_description', {
+  fit.write('field_description', {
     developer_data_index: 0,
     field_definition_number: TARGET_POWER_FIELD,
     fit_base_type_id: 'uint16',
@@ -38,9 +36,9 @@ function declareTargetPower(write: WriteMessage) {
   });
 }
 
-function writeDevices(write: WriteMessage, { devices, simulated, totals }: Activity) {
+function writeDevices(fit: FitEncoder, { devices, simulated, totals }: Activity) {
   const timestamp = fitTime(totals.startTime);
-  write('device_info', {
+  fit.write('device_info', {
     timestamp,
     device_index: 0,
     ...PRODUCT,
@@ -48,7 +46,7 @@ function writeDevices(write: WriteMessage, { devices, simulated, totals }: Activ
     source_type: 'local',
   });
   devices.slice(0, MAX_SENSORS).forEach(({ role, name }, index) =>
-    write('device_info', {
+    fit.write('device_info', {
       timestamp,
       device_index: index + 1,
       device_type: DEVICE_TYPES[role],
@@ -59,22 +57,22 @@ function writeDevices(write: WriteMessage, { devices, simulated, totals }: Activ
   );
 }
 
-export function writeActivitySetup(write: WriteMessage, activity: Activity) {
+export function writeActivitySetup(fit: FitEncoder, activity: Activity) {
   const { id, name, ftpWatts, maxHr, workout, totals } = activity;
-  writeFileHeading(write, 'activity', id, totals.startTime);
-  declareTargetPower(write);
-  writeDevices(write, activity);
-  write('sport', INDOOR_CYCLING);
-  write('zones_target', {
+  writeFileHeading(fit, 'activity', id, totals.startTime);
+  declareTargetPower(fit);
+  writeDevices(fit, activity);
+  fit.write('sport', INDOOR_CYCLING);
+  fit.write('zones_target', {
     functional_threshold_power: ftpWatts,
     pwr_calc_type: 'percent_ftp',
     max_heart_rate: maxHr,
   });
   fitZoneTops(ftpWatts).forEach((top, index) =>
-    write('power_zone', { message_index: index, high_value: top }),
+    fit.write('power_zone', { message_index: index, high_value: top }),
   );
   if (!workout) return;
   // No repeat steps here: with a step for each interval, every lap points at a step of its own.
   const steps = workout.intervals.map((interval) => stepInWatts(interval, ftpWatts));
-  writeWorkoutSteps(write, name, steps);
+  writeWorkoutSteps(fit, name, steps);
 }

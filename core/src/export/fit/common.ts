@@ -1,6 +1,6 @@
 import type { IntervalKind } from '../../workout/limits';
 import { AUTHOR } from '../formats';
-import { fitTime, type WriteMessage } from './encoder';
+import { fitTime, type FitEncoder } from './encoder';
 
 export const INDOOR_CYCLING = { sport: 'cycling', sub_sport: 'indoor_cycling' } as const;
 
@@ -25,16 +25,16 @@ function serialNumberOf(id: string) {
 }
 
 export function writeFileHeading(
-  write: WriteMessage,
+  fit: FitEncoder,
   type: 'activity' | 'workout',
   id: string,
   createdTime: number,
 ) {
-  write('file_id', {
+  fit.write('file_id', {
     type,
     ...PRODUCT,
     serial_number: serialNumberOf(id),
     time_created: fitTime(createdTime),
   });
-  write('file_creator', { software_version: VERSION_HUNDREDTHS });
+  fit.write('file_creator', { software_version: VERSION_HUNDREDTHS });
 }

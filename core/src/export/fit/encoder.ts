@@ -1,7 +1,8 @@
 // The only module that touches the FIT library. The library checks almost nothing, and writes a
 // valid checksum over wrong values, so every value is made safe here first.
-import { FitWriter, fit_messages, type FitDevInfo } from '@markw65/fit-file-writer';
+import { FitWriter, fit_messages } from '@markw65/fit-file-writer';
 import { strFromU8, strToU8 } from 'fflate';
+import type { Point } from '../points';
 import { writableText } from '../text';
 
 type MessageName = keyof typeof fit_messages;
@@ -36,57 +37,85 @@ const LARGEST: Partial<Record<string, number>> = {
   uint32z: 0xffff_ffff,
 };
 
-/** Returns what makes the library write the value, or undefined if the field cannot hold it. */
-type Encode = (value: Value) => Value | undefined;
-
-function encoderOf(profile: Profile): Encode {
-  if (profile.base_type === 'string') return (value) => encodeText(String(value));
-  const largest = LARGEST[profile.base_type ?? ''] ?? 0;
-  const scale = [profile.scale].flat()[0] ?? 1;
-  return (value) => {
-    if (typeof value === 'number') {
-      const stored = Math.round(value * scale);
-      if (!(stored >= 0 && stored <= largest)) return undefined;
-      // The library multiplies and then truncates: the quarter keeps 8.03 from becoming 8.029.
-      return scale === 1 ? stored : (stored + 0.25) / scale;
-    }
-    if (typeof value === 'string') return value;
-    // It does not scale arrays at all.
-    const stored = value.map((item) => Math.round(item * scale));
-    return stored.every((item) => item >= 0 && item <= largest) ? stored : undefined;
+/** What makes the library store exactly this number, or undefined if the field cannot hold it. */
+function numberEncoder({ base_type = '', scale: scales }: Profile) {
+  const largest = LARGEST[base_type] ?? 0;
+  const scale = [scales].flat()[0] ?? 1;
+  return (value: number | null, isInArray = false) => {
+    if (value === null) return undefined;
+    const stored = Math.round(value * scale);
+    if (!(stored >= 0 && stored <= largest)) return undefined;
+    // The library scales a lone number and then truncates: the quarter keeps 8.03 from becoming
+    // 8.029. It does not scale arrays at all.
+    return scale === 1 || isInArray ? stored : (stored + 0.25) / scale;
   };
 }
 
-const profiles: Record<MessageName, { fields: Record<string, Profile> }> = fit_messages;
-const encoders: Partial<Record<MessageName, Record<string, Encode>>> = {};
+function encodeValue(profile: Profile, value: Value) {
+  if (typeof value === 'string') return profile.base_type === 'string' ? encodeText(value) : value;
+  const encode = numberEncoder(profile);
+  if (typeof value === 'number') return encode(value);
+  const items = value.map((item) => encode(item, true));
+  return items.includes(undefined) ? undefined : items;
+}
 
-const encodersOf = (name: MessageName) =>
-  (encoders[name] ??= Object.fromEntries(
-    Object.entries(profiles[name].fields).map(([key, field]) => [key, encoderOf(field)]),
-  ));
+const PROFILES: Record<MessageName, { fields: Record<string, Profile> }> = fit_messages;
+
+const { fields: RECORD } = fit_messages.record;
+const encodeHeartRate = numberEncoder(RECORD.heart_rate);
+const encodeCadence = numberEncoder(RECORD.cadence);
+const encodeDistance = numberEncoder(RECORD.distance);
+const encodeSpeed = numberEncoder(RECORD.speed);
+const encodePower = numberEncoder(RECORD.power);
+
+/** The number of our one developer field. */
+export const TARGET_POWER_FIELD = 0;
 
 /** Messages that come again and again keep their definition; others give theirs back at once. */
-const REPEATED = new Set<MessageName>(['record', 'lap', 'event', 'workout_step', 'power_zone']);
+const REPEATED = new Set<MessageName>(['lap', 'event', 'workout_step', 'power_zone']);
 
-/** `developer` holds unscaled whole numbers for fields that a `field_description` has declared. */
-export type WriteMessage = (name: MessageName, fields: Fields, developer?: FitDevInfo[]) => void;
-
-/** The bytes of one file, whose messages `writeAll` writes in order. */
-export function encodeFit(writeAll: (write: WriteMessage) => void): Uint8Array<ArrayBuffer> {
+export class FitEncoder {
   // Garmin's own JavaScript decoder stops at a compressed timestamp.
-  const writer = new FitWriter({ noCompressedTimestamps: true });
-  writeAll((name, fields, developer) => {
-    const known = encodersOf(name);
-    const encoded: Fields = {};
-    for (const key in fields) {
-      const encode = known[key];
-      if (!encode) throw new Error(`The FIT message ${name} has no field ${key}`);
-      const value = fields[key];
-      if (value != null) encoded[key] = encode(value);
+  private readonly writer = new FitWriter({ noCompressedTimestamps: true });
+
+  /** The only way to a file, because the library corrupts one that is finished twice. */
+  static encode(writeAll: (fit: FitEncoder) => void): Uint8Array<ArrayBuffer> {
+    const fit = new FitEncoder();
+    writeAll(fit);
+    // The view's buffer has spare room at its end.
+    const view = fit.writer.finish();
+    return new Uint8Array(view.buffer, view.byteOffset, view.byteLength).slice();
+  }
+
+  write(name: MessageName, fields: Fields) {
+    const encoded = Object.entries(fields).map(([key, value]) => {
+      const profile = PROFILES[name].fields[key];
+      if (!profile) throw new Error(`The FIT message ${name} has no field ${key}`);
+      return [key, value == null ? undefined : encodeValue(profile, value)];
+    });
+    const message: object = Object.fromEntries(encoded);
+    this.writer.writeMessage(name, message, null, !REPEATED.has(name));
+  }
+
+  /** There is one for every second, so its fields are spelt out, in the library's own order. */
+  writeRecord({ time, hrBpm, cadenceRpm, distanceM, speedMps, powerW, targetW }: Point) {
+    const timestamp = fitTime(time);
+    const target = encodePower(targetW);
+    const developer =
+      target === undefined ? null : [{ field_num: TARGET_POWER_FIELD, value: target }];
+    if ((powerW ?? hrBpm ?? cadenceRpm ?? distanceM) === null) {
+      // A record needs one value beside its time, and this one invents no reading.
+      this.writer.writeMessage('record', { activity_type: 'cycling', timestamp }, developer);
+      return;
     }
-    writer.writeMessage(name, encoded as object, developer, !REPEATED.has(name));
-  });
-  // The view's buffer has spare room at its end.
-  const view = writer.finish();
-  return new Uint8Array(view.buffer, view.byteOffset, view.byteLength).slice();
+    const record = {
+      heart_rate: encodeHeartRate(hrBpm),
+      cadence: encodeCadence(cadenceRpm),
+      distance: encodeDistance(distanceM),
+      speed: encodeSpeed(speedMps),
+      power: encodePower(powerW),
+      timestamp,
+    };
+    this.writer.writeMessage('record', record, developer);
+  }
 }

@@ -3,7 +3,7 @@ import { findBlocks } from '../../workout/sets';
 import type { ExportableWorkout } from '../formats';
 import { writableText } from '../text';
 import { writeFileHeading } from './common';
-import { encodeFit, type Fields } from './encoder';
+import { FitEncoder, type Fields } from './encoder';
 import { repeatStep, stepInPercent, writeWorkoutSteps } from './workoutSteps';
 
 /** Repeat steps keep a long session under the step limit of a head unit. */
@@ -23,7 +23,7 @@ function stepsWithRepeats(intervals: readonly Step[]) {
 
 /** Targets are percentages, so that they follow the FTP set on the head unit. */
 export const writeFitWorkout = ({ id, name, intervals, updatedAt }: ExportableWorkout) =>
-  encodeFit((write) => {
-    writeFileHeading(write, 'workout', id, Math.floor(Date.parse(updatedAt) / 1000));
-    writeWorkoutSteps(write, writableText(name) || 'Workout', stepsWithRepeats(intervals));
+  FitEncoder.encode((fit) => {
+    writeFileHeading(fit, 'workout', id, Math.floor(Date.parse(updatedAt) / 1000));
+    writeWorkoutSteps(fit, writableText(name) || 'Workout', stepsWithRepeats(intervals));
   });

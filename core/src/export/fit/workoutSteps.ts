@@ -2,7 +2,7 @@ import type { Step } from '../../workout/intervals';
 import type { IntervalKind } from '../../workout/limits';
 import { targetWatts } from '../../workout/watts';
 import { INDOOR_CYCLING, INTENSITIES } from './common';
-import type { Fields, WriteMessage } from './encoder';
+import type { Fields, FitEncoder } from './encoder';
 
 const STEP_NAMES: Record<IntervalKind, string> = {
   warmup: 'Warm-up',
@@ -47,7 +47,7 @@ export const repeatStep = (firstStepIndex: number, rounds: number): Fields => ({
   target_value: rounds,
 });
 
-export function writeWorkoutSteps(write: WriteMessage, name: string, steps: readonly Fields[]) {
-  write('workout', { ...INDOOR_CYCLING, wkt_name: name, num_valid_steps: steps.length });
-  steps.forEach((step, index) => write('workout_step', { message_index: index, ...step }));
+export function writeWorkoutSteps(fit: FitEncoder, name: string, steps: readonly Fields[]) {
+  fit.write('workout', { ...INDOOR_CYCLING, wkt_name: name, num_valid_steps: steps.length });
+  steps.forEach((step, index) => fit.write('workout_step', { message_index: index, ...step }));
 }
