@@ -155,7 +155,7 @@ describe('a coach edit', () => {
 
   test('keeps its notes, but not its list of changes, after an edit by hand', () => {
     const edited = typeTarget(drafts.withCoachEdit(draftOf(saved), reply), 0, '60');
-    expect(edited.report).toEqual({ notes: ['Cut.'] });
+    expect(edited.report).toEqual({ job: 'edited', notes: ['Cut.'] });
   });
 
   test('renames only a workout that the coach named and the rider has not saved', () => {

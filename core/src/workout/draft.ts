@@ -17,6 +17,7 @@ export interface Content {
 
 export interface CoachReport {
   coach: CoachName;
+  job: 'built' | 'edited' | 'unchanged';
   notes: string[];
   /** Only while the coach's edit is the last thing that happened to the workout. */
   changes?: Change[];
@@ -82,7 +83,7 @@ export function editRows(
 /** Undoing the coach's edit also takes away what the coach said about it. */
 export function undoEdit(draft: Draft): Draft {
   const undone = withHistory(draft, undo(endTyping(draft).history));
-  return draft.report?.changes?.length ? { ...undone, report: null } : undone;
+  return draft.report?.changes ? { ...undone, report: null } : undone;
 }
 
 export const redoEdit = (draft: Draft) => withHistory(draft, redo(draft.history));
@@ -90,8 +91,8 @@ export const redoEdit = (draft: Draft) => withHistory(draft, redo(draft.history)
 export function withCoachEdit(draft: Draft, { workout, notes, coach }: CoachReply): Draft {
   const { present } = draft.history;
   const changes = changesBetween(intervalsOf(present.rows), workout.intervals);
-  const report = { coach, notes, changes };
-  if (changes.length === 0) return { ...draft, report };
+  if (changes.length === 0) return { ...draft, report: { coach, notes, job: 'unchanged' } };
+  const report = { coach, notes, job: 'edited', changes } as const;
   const name = present.isCoachsName && !draft.base.saved ? workout.name : present.name;
   const content = { ...present, name, rows: rowsOf(workout.intervals) };
   return { ...withContent(endTyping(draft), content), openId: null, report };

@@ -41,6 +41,12 @@ export const intervalsOf = (rows: readonly Row[]) => toIntervals(rows.flatMap(ex
 export const countIntervals = (rows: readonly Row[]) =>
   rows.reduce((count, row) => count + blockLength(row), 0);
 
+/** Where each row's intervals lie in the flat list, from `start` up to but not including `end`. */
+export function rowSpans(rows: readonly Row[]) {
+  let end = 0;
+  return rows.map((row) => ({ id: row.id, start: end, end: (end += blockLength(row)) }));
+}
+
 export const nextRowId = (rows: readonly Row[]) => Math.max(-1, ...rows.map((row) => row.id)) + 1;
 
 /** Whether the set ends in a recovery that its last round could do without. */

@@ -1,0 +1,76 @@
+import { lengthObstacle, type Draft } from '@smart-trainer/core/workout/draft';
+import { addRow } from '@smart-trainer/core/workout/rowEdits';
+import Plus from 'lucide-react-native/icons/plus';
+import type { Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Banner from '@/components/ui/Banner';
+import Chip from '@/components/ui/Chip';
+import Row from '@/components/ui/Row';
+import { CORNER, GAP } from '@/constants/Theme';
+import { changeRows, describeObstacle } from '@/services/editor/actions';
+import RowCard from './RowCard';
+import RowFields from './RowFields';
+
+interface RowListProps {
+  draft: Draft;
+  ftpWatts: number;
+  disabled: boolean;
+  openRowRef: Ref<View>;
+}
+
+export default function RowList({ draft, ftpWatts, disabled, openRowRef }: RowListProps) {
+  const { t } = useTranslation();
+  const { id } = draft.base;
+  const { rows } = draft.history.present;
+  const changedIds = new Set(draft.report?.changes?.map((change) => change.after?.start));
+  const obstacle = lengthObstacle(rows);
+  return (
+    <View style={styles.stack}>
+      {rows.length > 0 && (
+        <View
+          role="list"
+          aria-label={t('editor.intervals')}
+          aria-busy={disabled}
+          style={[styles.stack, disabled && styles.waiting]}
+        >
+          {rows.map((row) => (
+            <RowCard
+              key={row.id}
+              ref={row.id === draft.openId ? openRowRef : undefined}
+              draftId={id}
+              row={row}
+              ftpWatts={ftpWatts}
+              isChangedByCoach={changedIds.has(row.id)}
+            >
+              {row.id === draft.openId && (
+                <RowFields draftId={id} row={row} rows={rows} ftpWatts={ftpWatts} />
+              )}
+            </RowCard>
+          ))}
+        </View>
+      )}
+      {obstacle && <Banner tone="warning" message={describeObstacle(obstacle)} />}
+      <Row wrap>
+        {(['interval', 'set', 'recovery'] as const).map((kind) => (
+          <Chip
+            key={kind}
+            icon={Plus}
+            label={t(`editor.add.${kind}`)}
+            aria-label={t('editor.add.label', { what: t(`editor.add.${kind}`) })}
+            testID={`add-${kind}`}
+            disabled={disabled}
+            onPress={() => changeRows(id, (now) => addRow(now, kind))}
+            style={styles.add}
+          />
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: GAP.sm },
+  waiting: { pointerEvents: 'none' },
+  add: { flexGrow: 1, minHeight: 48, paddingHorizontal: GAP.sm, borderRadius: CORNER.input },
+});

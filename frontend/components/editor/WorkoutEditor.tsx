@@ -1,0 +1,125 @@
+import { savesAsCopy, statusOf } from '@smart-trainer/core/workout/draftMerge';
+import { plannedLoad } from '@smart-trainer/core/workout/load';
+import { intervalsOf } from '@smart-trainer/core/workout/rows';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Banner from '@/components/ui/Banner';
+import Screen from '@/components/ui/Screen';
+import { GAP } from '@/constants/Theme';
+import { useFtp } from '@/hooks/useFtp';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useReveal } from '@/hooks/useReveal';
+import { revertDraft } from '@/services/editor/actions';
+import { isWaiting, useEditor, type KeptDraft } from '@/stores/editor';
+import { useRecords } from '@/stores/records';
+import AskCoachCard from './AskCoachCard';
+import CoachReportCard from './CoachReportCard';
+import DraftExtras from './DraftExtras';
+import EditorFooter from './EditorFooter';
+import EditorHeader from './EditorHeader';
+import Overview from './Overview';
+import RowList from './RowList';
+import ZoneTimes from './ZoneTimes';
+
+interface WorkoutEditorProps {
+  draft: KeptDraft;
+}
+
+/** With less room than this, as above a keyboard, the chart scrolls away with the list. */
+const PINS_CHART_FROM = 480;
+const CHART_HEIGHT = { least: 84, most: 240, ofRoom: { narrow: 0.13, wide: 0.28 } };
+
+export default function WorkoutEditor({ draft }: WorkoutEditorProps) {
+  const { t } = useTranslation();
+  const { id } = draft.base;
+  const { rows } = draft.history.present;
+  const ftpWatts = useFtp();
+  const isWide = useIsWide();
+  const [room, setRoom] = useState(PINS_CHART_FROM);
+  const saved = useRecords((records) => records.workouts.find((workout) => workout.id === id));
+  const waiting = useEditor((editor) => isWaiting(editor.calls[id]));
+  const status = statusOf(draft, saved);
+  const intervals = useMemo(() => intervalsOf(rows), [rows]);
+  const load = useMemo(() => plannedLoad(intervals, ftpWatts), [intervals, ftpWatts]);
+  const { scrollRef, scrollProps, contentRef, openRowRef } = useReveal(
+    draft.openId,
+    rows.findIndex((row) => row.id === draft.openId),
+  );
+
+  const { least, most, ofRoom } = CHART_HEIGHT;
+  const chartHeight = Math.round(
+    Math.min(most, Math.max(least, room * ofRoom[isWide ? 'wide' : 'narrow'])),
+  );
+  const overview = <Overview {...{ draft, intervals, load, ftpWatts, chartHeight }} />;
+  const isPinned = room >= PINS_CHART_FROM;
+  const report = draft.report && (
+    <CoachReportCard
+      workout={draft.base}
+      report={draft.report}
+      ftpWatts={ftpWatts}
+      disabled={waiting}
+    />
+  );
+  const aside = (
+    <>
+      <AskCoachCard draft={draft} />
+      <ZoneTimes load={load} />
+      <DraftExtras draft={draft} status={status} disabled={waiting} />
+    </>
+  );
+
+  return (
+    <Screen
+      scrolls={false}
+      footer={<EditorFooter draft={draft} status={status} isWaiting={waiting} />}
+    >
+      <EditorHeader draft={draft} status={status} />
+      {savesAsCopy(status) && (
+        <Banner
+          tone="warning"
+          message={t(saved ? 'editor.changedElsewhere' : 'editor.deletedElsewhere')}
+          action={saved && { label: t('editor.useTheirs'), onPress: () => revertDraft(id) }}
+        />
+      )}
+      <View
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+        style={[styles.body, isWide && styles.columns]}
+      >
+        {isWide ? (
+          <View style={styles.side}>
+            {isPinned && overview}
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.stack}>
+              {!isPinned && overview}
+              {report}
+              {aside}
+            </ScrollView>
+          </View>
+        ) : (
+          isPinned && overview
+        )}
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          {...scrollProps}
+          style={styles.list}
+        >
+          <View ref={contentRef} collapsable={false} style={styles.stack}>
+            {!isWide && !isPinned && overview}
+            {!isWide && report}
+            <RowList {...{ draft, ftpWatts, openRowRef }} disabled={waiting} />
+            {!isWide && aside}
+          </View>
+        </ScrollView>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, gap: GAP.sm },
+  columns: { flexDirection: 'row', gap: GAP.md },
+  side: { flex: 1, gap: GAP.sm },
+  list: { flex: 1 },
+  stack: { gap: GAP.sm, paddingBottom: GAP.md },
+});
