@@ -46,6 +46,7 @@ export async function openSaved(page: Page, account: Account, workout: Workout) 
 }
 
 export async function askCoach(page: Page, instruction: string) {
+  await page.getByTestId('ask-coach').click();
   await page.getByTestId('coach-instruction').fill(instruction);
   await page.getByTestId('ask-coach').click();
 }

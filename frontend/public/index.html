@@ -20,7 +20,8 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      /* A text field shows its focus by its own border. */
+      :focus-visible:not(textarea, input:not([type='range'])) {
         outline: 2px solid #f8fafc;
         outline-offset: 2px;
       }

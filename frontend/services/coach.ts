@@ -1,5 +1,6 @@
 import type { CoachReply, EditRequest, GenerateRequest } from '@smart-trainer/core/account/coach';
 import { withCoachEdit, workoutOf } from '@smart-trainer/core/workout/draft';
+import { followSaved } from '@smart-trainer/core/workout/draftMerge';
 import { BUILD, setEntry, useEditor, type KeptDraft, type Ticket } from '@/stores/editor';
 import { useSession } from '@/stores/session';
 import { useSync } from '@/stores/sync';
@@ -7,7 +8,7 @@ import { newId } from '@/utils/newId';
 import { api, describeError } from './api';
 import { clock } from './clock';
 import { checkedWorkout } from './editor/actions';
-import { draftById, setChoices, startDraft, updateDraft } from './editor/drafts';
+import { draftById, savedWorkout, setChoices, startDraft, updateDraft } from './editor/drafts';
 import { hasStatus } from './http/ApiError';
 import { applyStanding, syncNow } from './records';
 
@@ -119,8 +120,9 @@ export async function askCoach(id: string) {
     ticket: draft.ticket,
     keepTicket: (ticket) => updateDraft(id, () => ({ ticket, openId: null })),
     onReply: (reply) =>
-      updateDraft(id, (asked) => ({
-        ...withCoachEdit(asked, reply),
+      updateDraft(id, (now) => ({
+        // The answer builds on the workout as it was when asked, which a sync may since have changed.
+        ...followSaved({ ...withCoachEdit(now, reply), base: draft.base }, savedWorkout(id)),
         instruction: '',
         ticket: undefined,
       })),

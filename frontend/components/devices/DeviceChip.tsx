@@ -30,8 +30,13 @@ function statusOf({ devices, control, radio }: ReturnType<typeof useDevices.getS
   return radio === 'off' || radio === 'denied' ? 'off' : 'connecting';
 }
 
+interface DeviceChipProps {
+  /** The icon alone, where a header has no room for the word. */
+  compact?: boolean;
+}
+
 /** How the equipment stands, in a word. Opens Devices. */
-export default function DeviceChip() {
+export default function DeviceChip({ compact }: DeviceChipProps) {
   const { t } = useTranslation();
   const status = useDevices(statusOf);
   const { icon: Glyph, tone } = LOOKS[status];
@@ -44,9 +49,11 @@ export default function DeviceChip() {
       style={styles.chip}
     >
       <Glyph size={16} color={TONES[tone]} strokeWidth={2.5} />
-      <Text variant="caption" tone="plain" numberOfLines={1} style={styles.label}>
-        {label}
-      </Text>
+      {!compact && (
+        <Text variant="caption" tone="plain" numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }

@@ -12,6 +12,7 @@ import IconButton from '@/components/ui/IconButton';
 import Row from '@/components/ui/Row';
 import Text from '@/components/ui/Text';
 import { GAP, PALETTE, SIZE, TYPE } from '@/constants/Theme';
+import { useIsWide } from '@/hooks/useIsWide';
 import { updateDraft } from '@/services/editor/drafts';
 import { goBack } from '@/utils/navigation';
 
@@ -25,6 +26,7 @@ export default function EditorHeader({ draft, status }: EditorHeaderProps) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const [isFocused, setFocused] = useState(false);
+  const isWide = useIsWide();
   const { id } = draft.base;
   const { name } = draft.history.present;
   const isNameless = name.trim() === '';
@@ -69,14 +71,14 @@ export default function EditorHeader({ draft, status }: EditorHeaderProps) {
           <Pencil size={14} color={PALETTE.muted} />
         </View>
       </View>
-      <DeviceChip />
+      <DeviceChip compact={!isWide} />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: 12, marginBottom: -GAP.xs },
-  title: { flex: 1 },
+  title: { flex: 1, maxWidth: SIZE.form, marginRight: 'auto' },
   // It reaches up behind the line above it, to be a thumb high without pushing the screen down.
   name: {
     ...TYPE.heading,

@@ -46,6 +46,7 @@ export default function Overview({ draft, intervals, load, ftpWatts, chartHeight
             key={name}
             label={t(`editor.figures.${name}`)}
             value={value}
+            unit={name === 'work' ? t('editor.figures.kJ') : undefined}
             testID={`planned-${name}`}
             style={styles.figure}
           />

@@ -13,8 +13,7 @@ import { useReveal } from '@/hooks/useReveal';
 import { revertDraft } from '@/services/editor/actions';
 import { isWaiting, useEditor, type KeptDraft } from '@/stores/editor';
 import { useRecords } from '@/stores/records';
-import AskCoachCard from './AskCoachCard';
-import CoachReportCard from './CoachReportCard';
+import CoachCard from './CoachCard';
 import DraftExtras from './DraftExtras';
 import EditorFooter from './EditorFooter';
 import EditorHeader from './EditorHeader';
@@ -53,17 +52,9 @@ export default function WorkoutEditor({ draft }: WorkoutEditorProps) {
   );
   const overview = <Overview {...{ draft, intervals, load, ftpWatts, chartHeight }} />;
   const isPinned = room >= PINS_CHART_FROM;
-  const report = draft.report && (
-    <CoachReportCard
-      workout={draft.base}
-      report={draft.report}
-      ftpWatts={ftpWatts}
-      disabled={waiting}
-    />
-  );
+  const coach = <CoachCard draft={draft} ftpWatts={ftpWatts} folds={!isWide} />;
   const aside = (
     <>
-      <AskCoachCard draft={draft} />
       <ZoneTimes load={load} />
       <DraftExtras draft={draft} status={status} disabled={waiting} />
     </>
@@ -91,7 +82,7 @@ export default function WorkoutEditor({ draft }: WorkoutEditorProps) {
             {isPinned && overview}
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.stack}>
               {!isPinned && overview}
-              {report}
+              {coach}
               {aside}
             </ScrollView>
           </View>
@@ -106,7 +97,7 @@ export default function WorkoutEditor({ draft }: WorkoutEditorProps) {
         >
           <View ref={contentRef} collapsable={false} style={styles.stack}>
             {!isWide && !isPinned && overview}
-            {!isWide && report}
+            {!isWide && coach}
             <RowList {...{ draft, ftpWatts, openRowRef }} disabled={waiting} />
             {!isWide && aside}
           </View>

@@ -7,7 +7,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '@/components/ui/Button';
-import Card from '@/components/ui/Card';
 import IconButton from '@/components/ui/IconButton';
 import Row from '@/components/ui/Row';
 import Text from '@/components/ui/Text';
@@ -16,7 +15,7 @@ import { useAllowance } from '@/hooks/useAllowance';
 import { updateDraft } from '@/services/editor/drafts';
 import { changeTitle, describeBlock } from './describe';
 
-interface CoachReportCardProps {
+interface CoachAnswerProps {
   workout: Workout;
   report: CoachReport;
   ftpWatts: number;
@@ -26,12 +25,7 @@ interface CoachReportCardProps {
 const CHANGES_AT_FIRST = 4;
 
 /** Which coach answered, what it had to say and, after an edit, what it changed. */
-export default function CoachReportCard({
-  workout,
-  report,
-  ftpWatts,
-  disabled,
-}: CoachReportCardProps) {
+export default function CoachAnswer({ workout, report, ftpWatts, disabled }: CoachAnswerProps) {
   const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
   const tier = workout.origin === 'pro_coach' ? 'pro' : 'free';
@@ -40,7 +34,7 @@ export default function CoachReportCard({
   const shown = showsAll ? changes : changes.slice(0, CHANGES_AT_FIRST);
 
   return (
-    <Card testID="coach-report" style={styles.card}>
+    <View testID="coach-report" style={styles.answer}>
       <Row gap="xs">
         <View role="status" style={styles.words}>
           <Text variant="field">
@@ -100,13 +94,18 @@ export default function CoachReportCard({
           onPress={() => setShowsAll(true)}
         />
       )}
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingLeft: GAP.md, paddingRight: GAP.xs, paddingVertical: GAP.sm, gap: GAP.xs },
+  answer: {
+    gap: GAP.xs,
+    paddingBottom: GAP.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: PALETTE.outline,
+  },
   words: { flex: 1 },
-  dismiss: { backgroundColor: 'transparent' },
-  item: { alignItems: 'flex-start', paddingRight: 12, paddingBottom: GAP.xs },
+  dismiss: { backgroundColor: 'transparent', marginRight: -GAP.sm },
+  item: { alignItems: 'flex-start', paddingBottom: GAP.xs },
 });
