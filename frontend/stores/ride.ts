@@ -4,9 +4,9 @@ import { create } from 'zustand';
 interface RideStore {
   /**
    * `looking`: this device's journals have not been read yet. `elsewhere`: another tab is
-   * recording. `saving`: the ride has ended and its Summary is about to open.
+   * recording. `closing`: the ride is over, but its screen has not been left yet.
    */
-  status: 'looking' | 'none' | 'elsewhere' | 'live' | 'saving';
+  status: 'looking' | 'none' | 'elsewhere' | 'live' | 'closing';
   /** The latest view. It outlives the ride, so that a screen which is closing has values to show. */
   view: RideView | null;
   isOnScreen: boolean;
@@ -24,4 +24,14 @@ export function useRideValue<T>(select: (view: RideView) => T): T {
     if (!view) throw new Error('There is no ride to show.');
     return select(view);
   });
+}
+
+/** For the Ride screen, while it has the focus. Returns what to do when it loses it. */
+export function markOnScreen() {
+  useRide.setState({ isOnScreen: true });
+  return () =>
+    useRide.setState(({ status }) => ({
+      isOnScreen: false,
+      status: status === 'closing' ? 'none' : status,
+    }));
 }

@@ -23,7 +23,7 @@ describe('a trainer that drops', () => {
       rig.takeTargets();
       await rig.pass(away - 0.5);
       expect(rig.view).toMatchObject({ powerW: null, cadenceRpm: null, targetW: 300 });
-      expect(rig.view.notice).toEqual({ kind: 'powerLost', pausesInSec: 31 - away });
+      expect(rig.view.notice).toEqual({ kind: 'powerLost' });
       rig.trainer.switchOn();
       await rig.pass(10.5);
       expect(rig.takeTargets()).toEqual([125, 160, 195, 230, 265, 300]);

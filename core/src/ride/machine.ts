@@ -4,7 +4,6 @@ import type { JournalEntry, RideSettings } from './journal';
 import { freeRideWatts, INTENSITY, RIDE_LIMITS } from './limits';
 import { beginRamp, nextEasing, nextRampStepAt, shownTarget } from './load';
 import {
-  AUTO_PAUSE_SEC,
   lengthenPause,
   LONGEST_GAP_MS,
   noticeSleep,
@@ -20,6 +19,7 @@ export type RideCommand =
   | { name: 'pause' | 'resume' | 'skip' | 'end' }
   | { name: 'adjust'; settings: Partial<RideSettings> };
 
+const AUTO_PAUSE_SEC = 30;
 /** A second that ends this long after the last step went by unwatched, and has no readings. */
 const UNWATCHED_MS = 2000;
 const NO_READINGS: Readings = { powerW: null, cadenceRpm: null, hrBpm: null, speedKph: null };

@@ -1,19 +1,19 @@
 import type { GuideOnlyReason, RideEquipment } from '../bluetooth/rideEquipment';
 import { intervalAt, plannedWatts } from './course';
 import { currentTarget, reliefEndsAtRpm } from './load';
-import { AUTO_PAUSE_SEC, endsByHandOnly } from './pauses';
+import { endsByHandOnly } from './pauses';
 import type { Moment, PauseCause, RideState } from './state';
 
 export type Notice =
   | { kind: 'paused'; cause: PauseCause }
-  | { kind: 'powerMeterLost' }
-  | { kind: 'powerLost'; pausesInSec: number }
+  | { kind: 'powerMeterLost' | 'powerLost' }
   | { kind: 'guideOnly'; reason: GuideOnlyReason }
   | { kind: 'relief'; watts: number; endsAtRpm: number }
   | { kind: 'ramp'; watts: number }
   | { kind: 'limited'; plannedW: number; watts: number }
   | { kind: 'connecting' | 'controlOff' | 'storeFull' | 'finished' }
-  | { kind: 'controlling' | 'noTrainer' | 'timerOnly' };
+  | { kind: 'controlling'; confirmedW: number | null }
+  | { kind: 'noTrainer' | 'timerOnly' };
 
 /** The one thing that the rider most needs to know: a glance has room for no more. */
 export function noticeFor(
@@ -32,7 +32,7 @@ export function noticeFor(
   if (equipment.canSwitchToTrainerPower() && !isHeldByRider) return { kind: 'powerMeterLost' };
   if (phase.name === 'paused') return { kind: 'paused', cause: phase.cause };
   if (idleSec > 0 && moment.readingsAt(moment.now).powerW === null) {
-    return { kind: 'powerLost', pausesInSec: AUTO_PAUSE_SEC - idleSec };
+    return { kind: 'powerLost' };
   }
   if (easing.name === 'relief' && easing.watts < targetW) {
     return { kind: 'relief', watts: easing.watts, endsAtRpm: reliefEndsAtRpm(state) };
@@ -46,6 +46,7 @@ export function noticeFor(
   if (targetW !== plannedW) return { kind: 'limited', plannedW, watts: targetW };
   if (isStoreFailing) return { kind: 'storeFull' };
   if (setup.workout && !intervalAt(setup, position.intervalIndex)) return { kind: 'finished' };
-  if (control.state === 'controlling') return { kind: 'controlling' };
+  if (control.state === 'controlling')
+    return { kind: 'controlling', confirmedW: control.confirmedW };
   return { kind: setup.workout || moment.hasPowerSource ? 'noTrainer' : 'timerOnly' };
 }

@@ -2,7 +2,6 @@ import type { JournalEntry } from './journal';
 import { beginRamp } from './load';
 import type { Moment, PauseCause, RideState } from './state';
 
-export const AUTO_PAUSE_SEC = 30;
 const PEDALLING = { aboveW: 20, forMs: 3000 };
 /** With no timer, packet or tick for longer than this, the device slept or the app was frozen. */
 export const LONGEST_GAP_MS = 5000;

@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     bottom: 0,
-    backgroundColor: `${PALETTE.screen}99`,
+    backgroundColor: `${PALETTE.card}80`,
     borderRightWidth: 2,
     borderRightColor: PALETTE.text,
   },

@@ -26,7 +26,12 @@ export default function ControlKey(props: ControlKeyProps) {
         fill !== undefined && styles.main,
       ]}
     >
-      <Glyph size={22 * layout.scale} color={TONES[ink]} strokeWidth={2.75} />
+      <Glyph
+        size={22 * layout.scale}
+        color={TONES[ink]}
+        fill={rest.role === 'switch' ? 'none' : TONES[ink]}
+        strokeWidth={2.25}
+      />
       <Text
         variant="strong"
         tone={ink}

@@ -2,14 +2,13 @@ import type { RideView } from '@smart-trainer/core/ride/view';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Text from '@/components/ui/Text';
-import { CORNER, PALETTE, type Tone } from '@/constants/Theme';
+import { CORNER, GAP, PALETTE, type Tone } from '@/constants/Theme';
 import { useRideValue } from '@/stores/ride';
 import type { Box } from './layout';
 import LiveText from './LiveText';
 
-export interface FigureProps {
+interface FigureProps {
   label: string;
-  unit?: string;
   value: (view: RideView) => string;
   box: Box;
   scale: number;
@@ -32,10 +31,10 @@ function widthInEms(text: string) {
 
 /** A live value, as large as its box allows. */
 export default function Figure(props: FigureProps) {
-  const { label, unit, value, box, scale, tone, fill, testID, children } = props;
+  const { label, value, box, scale, tone, fill, testID, children } = props;
   const ems = useRideValue((view) => widthInEms(value(view)));
   const labelSize = Math.round(Math.min(box.height / 5.2, 13 * scale));
-  const room = box.height - labelSize * 2 - (children ? 10 * scale : 0);
+  const room = box.height * 0.94 - labelSize * 1.7 - (children ? 10 * scale : 0);
   const fontSize = Math.floor(Math.min(room, (box.width - 8 * scale) / ems));
   return (
     <View accessible style={[styles.tile, box, fill !== undefined && { backgroundColor: fill }]}>
@@ -44,10 +43,9 @@ export default function Figure(props: FigureProps) {
         tone={fill ? 'ink' : 'muted'}
         numberOfLines={1}
         allowFontScaling={false}
-        style={{ fontSize: labelSize }}
+        style={[styles.label, { fontSize: labelSize }]}
       >
         {label}
-        {unit !== undefined && ` · ${unit}`}
       </Text>
       <Text
         variant="figure"
@@ -71,5 +69,6 @@ const styles = StyleSheet.create({
     backgroundColor: PALETTE.card,
     overflow: 'hidden',
   },
+  label: { paddingHorizontal: GAP.xs },
   value: { includeFontPadding: false },
 });

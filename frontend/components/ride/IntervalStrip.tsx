@@ -22,13 +22,13 @@ export default function IntervalStrip({ intervals, layout }: IntervalStripProps)
   const index = useRideValue((view) => view.intervalIndex);
   const nextW = useRideValue((view) => view.nextTargetW);
   const [current, next] = intervals.slice(index);
-  const scale = layout.scale * (layout.shape === 'wide' ? 1.2 : 1);
+  const scale = layout.scale * (layout.shape === 'wide' ? 1.35 : 1);
 
   const cadenceOf = ({ cadenceRpm }: Interval) =>
     cadenceRpm ? t('ride.interval.cadence', { rpm: cadenceRpm }) : undefined;
   const half = (testID: string, label: string, words: string, isNext = false) => (
     <View accessible testID={testID} style={isNext ? styles.next : styles.current}>
-      <Text variant="label" {...ONE_LINE} style={{ fontSize: 11 * scale }}>
+      <Text variant="label" {...ONE_LINE} style={{ fontSize: 11 * layout.scale }}>
         {label}
       </Text>
       <Text variant="heading" {...ONE_LINE} style={{ fontSize: 18 * scale }}>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useDevices } from '@/stores/devices';
 import { formatFigure } from '@/utils/format';
 import Figure from './Figure';
 import type { RideLayout } from './layout';
@@ -14,10 +15,12 @@ interface MainFiguresProps {
 export default function MainFigures({ layout }: MainFiguresProps) {
   const { t } = useTranslation();
   const { scale, gap } = layout;
+  const source = useDevices(
+    ({ devices }) => devices.find(({ supplies }) => supplies.includes('power'))?.name,
+  );
   const power = (
     <Figure
-      label={t('ride.power')}
-      unit={t('ride.unit.watts')}
+      label={source === undefined ? t('ride.power') : t('ride.powerFrom', { source })}
       value={(view) => formatFigure(view.powerW)}
       testID="ride-power"
       box={layout.power}
@@ -29,7 +32,6 @@ export default function MainFigures({ layout }: MainFiguresProps) {
   const target = (
     <Figure
       label={t('ride.target')}
-      unit={t('ride.unit.watts')}
       value={(view) => formatFigure(view.targetW)}
       tone="accent"
       testID="ride-target"

@@ -32,7 +32,7 @@ export default function MinorFigures({ layout, hasPlan }: MinorFiguresProps) {
       ) : (
         <Figure
           {...size}
-          label={t('ride.unit.kph')}
+          label={t('ride.speed')}
           value={(view) => formatFigure(view.speedKph, 1)}
           testID="ride-speed"
         />

@@ -6,6 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 import Button from '@/components/ui/Button';
 import Text from '@/components/ui/Text';
 import { CORNER, GAP, tint, TONES } from '@/constants/Theme';
+import { useDevices } from '@/stores/devices';
 import { useRideValue } from '@/stores/ride';
 import { describeNotice } from './describeNotice';
 import type { RideLayout } from './layout';
@@ -17,14 +18,16 @@ interface NoticeStripProps {
 /** Always there and always the same size, so that news never moves anything else. */
 export default function NoticeStrip({ layout }: NoticeStripProps) {
   const notice = useRideValue(useShallow((view) => view.notice));
-  const { message, tone, action } = describeNotice(notice);
+  const isBluetoothOff = useDevices(({ radio }) => radio === 'off' || radio === 'denied');
+  const { message, tone, action } = describeNotice(notice, isBluetoothOff);
   const { scale } = layout;
   const isProblem = tone === 'warning' || tone === 'danger';
-  const Glyph = isProblem ? CircleAlert : tone === 'success' ? CircleCheck : Info;
+  const isWell = tone === 'success' || notice.kind === 'controlling';
+  const Glyph = isProblem ? CircleAlert : isWell ? CircleCheck : Info;
   return (
     <View style={[styles.strip, { height: layout.notice, backgroundColor: tint(TONES[tone]) }]}>
       <View aria-hidden>
-        <Glyph size={20 * scale} color={TONES[tone]} />
+        <Glyph size={20 * scale} color={TONES[isWell ? 'success' : tone]} />
       </View>
       <Text
         role="status"

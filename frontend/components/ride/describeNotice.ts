@@ -11,7 +11,18 @@ interface NoticeWords {
   action?: { label: string; onPress: () => void };
 }
 
-export function describeNotice(notice: Notice): NoticeWords {
+const openDevices = () => router.push('/devices');
+
+const awaitsDevice = (notice: Notice) =>
+  notice.kind === 'paused'
+    ? notice.cause === 'noPower'
+    : notice.kind === 'powerLost' || notice.kind === 'connecting';
+
+export function describeNotice(notice: Notice, isBluetoothOff: boolean): NoticeWords {
+  if (isBluetoothOff && awaitsDevice(notice)) {
+    const action = { label: t('ride.devices'), onPress: openDevices };
+    return { message: t('ride.notice.bluetoothOff'), tone: 'danger', action };
+  }
   switch (notice.kind) {
     case 'paused':
       return {
@@ -43,7 +54,7 @@ export function describeNotice(notice: Notice): NoticeWords {
       return {
         message: t(`ride.notice.${notice.kind}`),
         tone: 'muted',
-        action: { label: t('ride.pair'), onPress: () => router.push('/devices') },
+        action: { label: t('ride.pair'), onPress: openDevices },
       };
     case 'finished':
       return {
@@ -52,7 +63,7 @@ export function describeNotice(notice: Notice): NoticeWords {
         action: { label: t('ride.saveRide'), onPress: saveRide },
       };
     case 'powerLost':
-      return { message: t('ride.notice.powerLost', notice), tone: 'warning' };
+      return { message: t('ride.notice.powerLost'), tone: 'warning' };
     case 'relief':
       return { message: t('ride.notice.relief', notice), tone: 'warning' };
     case 'limited':
@@ -65,6 +76,8 @@ export function describeNotice(notice: Notice): NoticeWords {
     case 'storeFull':
       return { message: t('ride.notice.storeFull'), tone: 'danger' };
     case 'controlling':
-      return { message: t('ride.notice.controlling'), tone: 'success' };
+      return notice.confirmedW === null
+        ? { message: t('ride.notice.sending'), tone: 'muted' }
+        : { message: t('ride.notice.holding', { watts: notice.confirmedW }), tone: 'muted' };
   }
 }

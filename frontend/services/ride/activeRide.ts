@@ -33,11 +33,10 @@ function show(view: RideView) {
 function letGo() {
   active?.releases.forEach((release) => release());
   active = null;
-  useRide.setState({ status: 'none' });
+  useRide.setState(({ isOnScreen }) => ({ status: isOnScreen ? 'closing' : 'none' }));
 }
 
 async function saveAndShow(ride: Ride) {
-  useRide.setState({ status: 'saving' });
   await saveFinishedRide(ride);
   const open = useRide.getState().isOnScreen ? router.replace : router.push;
   open(`/summary/${ride.id}`);

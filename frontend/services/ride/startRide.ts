@@ -31,7 +31,7 @@ async function begin(workout: WorkoutToRide | null, tappedAt: Instant) {
   await journalsRead();
   const { status } = useRide.getState();
   const { profile, standing } = useRecords.getState();
-  if (!profile || status === 'saving') return;
+  if (!profile) return;
   if (status === 'live') {
     showToast(t('ride.alreadyRiding'), 'accent');
     return router.push('/ride');
