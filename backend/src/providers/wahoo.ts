@@ -37,13 +37,14 @@ const uploadSchema = z.object({
 
 const faultSchema = z.object({ error: z.string() });
 
-function progressOf(reply: Reply): Progress {
+function progressOf(reply: Reply, knownTicket?: string): Progress {
   const { token, status, error, workout_id: remoteId } = requireBody(reply, uploadSchema);
   const isDuplicate = status === 'duplicate' || /duplicate/i.test(error ?? '');
   if (status === 'complete' || isDuplicate) return { state: 'done', remoteId: remoteId ?? null };
   if (status === 'error') return { state: 'rejected', reason: plainText(error ?? 'no reason') };
-  if (!token) throw new ProviderError('unreachable', 'an upload without a token');
-  return { state: 'processing', ticket: token };
+  const ticket = knownTicket ?? token;
+  if (!ticket) throw new ProviderError('unreachable', 'an upload without a token');
+  return { state: 'processing', ticket };
 }
 
 export function createWahooClient(settings: WahooSettings, now: () => Date): ProviderClient {
@@ -136,7 +137,7 @@ export function createWahooClient(settings: WahooSettings, now: () => Date): Pro
     async check(accessToken, ticket) {
       const reply = await call({ url: `${uploadsUrl}/${encodeURIComponent(ticket)}` }, accessToken);
       if (!reply.ok) throw errorFor(reply);
-      return progressOf(reply);
+      return progressOf(reply, ticket);
     },
   };
 }

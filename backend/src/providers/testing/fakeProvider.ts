@@ -105,6 +105,8 @@ export async function startFakeProvider() {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     /** What the rider does on the approval page. Without `scopes`, all that is asked is granted. */
     rider: { approves: true, scopes: undefined as string[] | undefined },
+    /** While it is stalled, every upload is still being processed. */
+    processing: { isStalled: false },
     received: [] as ReceivedFile[],
     /** Every token and code handed out, and the client secret. */
     secrets: [] as string[],

@@ -153,8 +153,11 @@ export async function startFakeStrava(now = () => new Date()) {
     return stravaUpload(201, { id, status: STRAVA_STATUS.processing });
   }
 
-  const check = ({ params }: Request<{ id: string }>) =>
-    uploads.get(params.id) ?? stravaFault(404, 'Upload', 'id', 'not found');
+  function check({ params: { id } }: Request<{ id: string }>) {
+    if (controls.processing.isStalled)
+      return stravaUpload(200, { id, status: STRAVA_STATUS.processing });
+    return uploads.get(id) ?? stravaFault(404, 'Upload', 'id', 'not found');
+  }
 
   app.get('/oauth/authorize', serve('authorize', authorize));
   app.post('/oauth/token', serve('token', token));

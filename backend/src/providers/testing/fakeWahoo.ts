@@ -133,8 +133,10 @@ export async function startFakeWahoo(now = () => new Date()) {
     return wahooUpload('pending', { token });
   }
 
-  const check = ({ params }: Request<{ token: string }>) =>
-    uploads.get(params.token) ?? { status: 404 };
+  function check({ params: { token } }: Request<{ token: string }>) {
+    if (controls.processing.isStalled) return wahooUpload('in_progress', { token });
+    return uploads.get(token) ?? { status: 404 };
+  }
 
   function deauthorize(_request: Request, grant: Grant) {
     grants.delete(grant);
