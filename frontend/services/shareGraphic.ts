@@ -1,9 +1,10 @@
+import { rideFileName } from '@smart-trainer/core/export/fileNames';
 import type { ExportedFile } from '@smart-trainer/core/export/formats';
+import type { Ride } from '@smart-trainer/core/ride/schema';
 import { toByteArray } from 'base64-js';
-import { format } from 'date-fns/format';
 import type { View } from 'react-native';
 
-export async function captureGraphic(view: View | null, startedAt: string): Promise<ExportedFile> {
+export async function captureGraphic(view: View | null, ride: Ride): Promise<ExportedFile> {
   // On desktop this brings html2canvas, which is too large for the first page.
   const { captureRef } = await import('react-native-view-shot');
   const base64 = await captureRef(view, {
@@ -13,7 +14,7 @@ export async function captureGraphic(view: View | null, startedAt: string): Prom
     useRenderInContext: true,
   });
   return {
-    name: `${format(startedAt, 'yyyy-MM-dd-HHmm')}-ride.png`,
+    name: rideFileName(ride, 'png'),
     mimeType: 'image/png',
     bytes: new Uint8Array(toByteArray(base64)),
   };

@@ -1,4 +1,4 @@
-import type { Activity } from './activity';
+import type { Ride } from '../ride/schema';
 import type { RideFormat } from './formats';
 
 const SLUG_LENGTH = 60;
@@ -28,8 +28,11 @@ const slug = (text: string) =>
     .replace(/-$/, '');
 
 /** Starts with the date and time where the ride was ridden, so that a folder sorts by date. */
-export function rideFileName({ totals, utcOffsetSec, workout }: Activity, format: RideFormat) {
-  const local = new Date((totals.startTime + utcOffsetSec) * 1000).toISOString();
+export function rideFileName(
+  { startedAt, utcOffsetMin, workout }: Ride,
+  format: RideFormat | 'png',
+) {
+  const local = new Date(Date.parse(startedAt) + utcOffsetMin * 60_000).toISOString();
   const title = workout ? slug(workout.name) || 'workout' : 'free-ride';
   return `${local.slice(0, 10)}-${local.slice(11, 13)}${local.slice(14, 16)}-${title}.${format}`;
 }

@@ -15,7 +15,7 @@ const RIDE_WRITERS = { fit: writeFitActivity, tcx: writeTcx };
 export function writeRide(ride: Ride, format: RideFormat): ExportedFile {
   const activity = toActivity(ride);
   return {
-    name: rideFileName(activity, format),
+    name: rideFileName(ride, format),
     mimeType: MIME_TYPES[format],
     bytes: RIDE_WRITERS[format](activity),
   };

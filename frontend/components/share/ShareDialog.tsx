@@ -8,7 +8,7 @@ import Dialog from '@/components/ui/Dialog';
 import { CORNER, PALETTE } from '@/constants/Theme';
 import { useFileExport } from '@/hooks/useFileExport';
 import { captureGraphic } from '@/services/shareGraphic';
-import ShareCard from './ShareCard';
+import ShareCard, { CARD_SIZE } from './ShareCard';
 
 interface ShareDialogProps {
   ride: Ride;
@@ -27,7 +27,7 @@ export default function ShareDialog({ onClose, ...card }: ShareDialogProps) {
 
   async function share() {
     setProblem(null);
-    setProblem(await run(() => captureGraphic(original.current, card.ride.startedAt)));
+    setProblem(await run(() => captureGraphic(original.current, card.ride)));
   }
 
   const label = t(Platform.OS === 'web' ? 'uploads.share.download' : 'uploads.share.send');
@@ -59,7 +59,11 @@ export default function ShareDialog({ onClose, ...card }: ShareDialogProps) {
 }
 
 const styles = StyleSheet.create({
-  preview: { aspectRatio: 4 / 5, borderRadius: CORNER.input, overflow: 'hidden' },
+  preview: {
+    aspectRatio: CARD_SIZE.width / CARD_SIZE.height,
+    borderRadius: CORNER.input,
+    overflow: 'hidden',
+  },
   hidden: { position: 'absolute', right: '100%' },
   original: { backgroundColor: PALETTE.screen },
 });

@@ -1,33 +1,33 @@
-import type { Ride, RideOverview } from '@smart-trainer/core/ride/schema';
+import type { Ride } from '@smart-trainer/core/ride/schema';
+import type { Summary } from '@smart-trainer/core/ride/summary';
 import Share from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
-import { useAttempt } from '@/hooks/useAttempt';
-import { loadRide } from '@/services/records';
 import ShareDialog from './ShareDialog';
 
 interface ShareRideButtonProps {
-  ride: RideOverview;
+  /** Null until its samples have been loaded. */
+  ride: Ride | null;
+  summary: Summary;
 }
 
-export default function ShareRideButton({ ride: { id, summary } }: ShareRideButtonProps) {
+export default function ShareRideButton({ ride, summary }: ShareRideButtonProps) {
   const { t } = useTranslation();
-  const { attempt, busyWith, problem } = useAttempt<'load'>();
-  const [shown, setShown] = useState<Ride | null>(null);
+  const [isOpen, setOpen] = useState(false);
   return (
     <>
       <Button
         variant="secondary"
         icon={Share}
         label={t('uploads.share.open')}
-        busy={busyWith === 'load'}
+        disabled={!ride}
         testID="share-graphic"
-        onPress={() => attempt('load', () => loadRide(id).then(setShown))}
+        onPress={() => setOpen(true)}
       />
-      {problem !== null && <Banner tone="warning" message={problem} />}
-      {shown && <ShareDialog ride={shown} summary={summary} onClose={() => setShown(null)} />}
+      {ride && isOpen && (
+        <ShareDialog ride={ride} summary={summary} onClose={() => setOpen(false)} />
+      )}
     </>
   );
 }

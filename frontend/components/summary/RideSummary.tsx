@@ -54,7 +54,7 @@ export default function RideSummary({ overview }: RideSummaryProps) {
             <UploadsCard ride={overview} />
           </View>
           <View style={stack}>
-            <ShareRideButton ride={overview} />
+            <ShareRideButton ride={ride} summary={overview.summary} />
             {overview.workout && <SaveWorkoutButton workout={overview.workout} />}
             <Button
               variant="secondary"

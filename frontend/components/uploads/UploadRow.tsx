@@ -35,7 +35,9 @@ export default function UploadRow({ ride, provider }: UploadRowProps) {
   const { t } = useTranslation();
   const connection = useRecords((records) => records.standing.connections[provider]);
   const { attempt, busyWith, problem } = useAttempt<'connect' | 'upload'>();
-  const upload = ride.uploads.find(({ target }) => target === provider);
+  const known = ride.uploads.find(({ target }) => target === provider);
+  // Nothing moves while the operator has the provider switched off.
+  const upload = connection !== 'unavailable' || known?.status === 'done' ? known : undefined;
   const named = { provider: PROVIDER_NAMES[provider] };
   const idleStatus =
     connection === 'connected'
