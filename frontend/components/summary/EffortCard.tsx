@@ -51,7 +51,7 @@ export default function EffortCard({ ride, chartHeight }: EffortCardProps) {
           ))}
         </Row>
       </View>
-      <Row wrap style={styles.legend}>
+      <View style={styles.legend}>
         {zones.map(({ zone, seconds }) => (
           <LegendItem
             key={zone}
@@ -70,12 +70,12 @@ export default function EffortCard({ ride, chartHeight }: EffortCardProps) {
         {hasHeartRate && (
           <LegendItem mark="line" color={PALETTE.text} label={t('summary.legend.heartRate')} />
         )}
-      </Row>
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   chart: { gap: GAP.xs },
-  legend: { columnGap: GAP.md, rowGap: GAP.xs },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GAP.md, rowGap: GAP.xs },
 });

@@ -15,6 +15,8 @@ interface RideChartProps {
 const SLICES = 240;
 /** Even an easy ride is drawn against FTP, so that it looks easy. */
 const LOWEST_TOP = 1.2;
+/** A steady effort at a zone's edge keeps one colour, rather than turn into stripes. */
+const WOBBLE = 0.04;
 /** Heart rate has a scale of its own, in the chart's upper part. */
 const HEART = { top: 0.03, height: 0.6, leastSpanBpm: 40 };
 
@@ -24,9 +26,11 @@ function draw({ samples, ftpWatts }: RideChartProps['ride'], height: number) {
   const powerY = (watts: number) => height * (1 - watts / topW);
   const zoneOf = zoneOfWatts(ftpWatts);
   const columns: Partial<Record<Zone, string>> = {};
+  let zone: Zone | null = null;
   for (const { startSec, endSec, value } of power) {
     if (value === null) continue;
-    const zone = zoneOf(value);
+    if (zone === null || zoneOf(value * (1 - WOBBLE)) > zone || zoneOf(value * (1 + WOBBLE)) < zone)
+      zone = zoneOf(value);
     const column = `M${startSec} ${height}V${powerY(value).toFixed(1)}H${endSec}V${height}z`;
     columns[zone] = (columns[zone] ?? '') + column;
   }

@@ -5,10 +5,9 @@ import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '@/components/ui/Button';
-import { describeError } from '@/services/api';
 import { saveWorkout } from '@/services/records';
-import { showToast } from '@/stores/feedback';
 import { useRecords } from '@/stores/records';
+import { attempt } from '@/utils/attempt';
 import { newId } from '@/utils/newId';
 
 interface SaveWorkoutButtonProps {
@@ -28,20 +27,16 @@ export default function SaveWorkoutButton({ workout }: SaveWorkoutButtonProps) {
   async function save() {
     setBusy(true);
     const now = new Date().toISOString();
-    try {
-      await saveWorkout({
-        ...workout,
-        id: newId(),
-        saved: true,
-        durationSec: totalSeconds(workout.intervals),
-        createdAt: now,
-        updatedAt: now,
-        version: 0,
-      });
-      showToast(t('summary.workoutSaved'));
-    } catch (error) {
-      showToast(describeError(error), 'danger');
-    }
+    const copy = {
+      ...workout,
+      id: newId(),
+      saved: true,
+      durationSec: totalSeconds(workout.intervals),
+      createdAt: now,
+      updatedAt: now,
+      version: 0,
+    };
+    await attempt(saveWorkout(copy), t('summary.workoutSaved'));
     setBusy(false);
   }
 
