@@ -104,7 +104,9 @@ export class DeviceLink {
 
   private comeUp(connection: Connection, capabilities: Capability[], batteryPct: number | null) {
     this.connection = connection;
-    this.capabilities = capabilities;
+    // What was learnt from its packets stays; what was guessed from its advertisement goes.
+    const learnt = this.lastSeen === undefined ? [] : this.capabilities;
+    this.capabilities = [...new Set([...capabilities, ...learnt])];
     this.batteryPct = batteryPct;
     this.hasConnected = true;
     this.lastSeen = this.clock.wallTime();

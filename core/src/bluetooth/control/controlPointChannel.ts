@@ -12,6 +12,7 @@ export type Outcome = ControlResult | 'unanswered' | 'unsent';
 /** Pairs each command with its answer. The caller sends one command at a time. */
 export class ControlPointChannel {
   private isOpen = false;
+  private writing: Promise<void> | null = null;
   private pending: { opCode: number | undefined; answer(result: ControlResult): void } | null =
     null;
 
@@ -56,13 +57,23 @@ export class ControlPointChannel {
         },
       };
       this.pending = pending;
-      this.connection.write('controlPoint', command).then(
-        () => {
-          isAcknowledged = true;
-          if (result) finish(result);
-        },
-        () => finish('unsent'),
-      );
+      const transmit = () => {
+        if (this.pending !== pending) return;
+        this.writing = this.connection.write('controlPoint', command).then(
+          () => {
+            this.writing = null;
+            isAcknowledged = true;
+            if (result) finish(result);
+          },
+          () => {
+            this.writing = null;
+            finish('unsent');
+          },
+        );
+      };
+      // A write that was given up on may still be under way, and must not land after this one.
+      if (this.writing) void this.writing.then(transmit);
+      else transmit();
       const limitMs = opCode === OP_CODES.requestControl ? GRANT_LIMIT_MS : ANSWER_LIMIT_MS;
       const cancelTimer = this.clock.after(limitMs, () =>
         finish(isAcknowledged ? 'unanswered' : 'unsent'),

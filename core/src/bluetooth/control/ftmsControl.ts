@@ -42,6 +42,7 @@ export class FtmsControl implements TrainerControl {
   private canSimulate = false;
   private isGranted = false;
   private owesHalt = false;
+  private owesRelease = false;
   /** What the trainer is known to hold. A command that is under way or failed leaves it unknown. */
   private held: number | 'unloaded' | 'unknown' = 'unknown';
   private failures = 0;
@@ -59,6 +60,7 @@ export class FtmsControl implements TrainerControl {
   setLoad(load: WantedLoad) {
     const isNewRide = isRiding(load) && !isRiding(this.load);
     if (haltOf(load) !== haltOf(this.load)) this.owesHalt = true;
+    if (load.kind === 'unloaded') this.owesRelease = true;
     this.load = load;
     if (isNewRide) this.retry();
     this.proceed();
@@ -75,7 +77,7 @@ export class FtmsControl implements TrainerControl {
   async release() {
     this.close();
     await this.work;
-    if (this.isGranted && this.load && this.held !== 'unloaded') await this.sendUnload();
+    await this.letGo();
   }
 
   close() {
@@ -115,7 +117,8 @@ export class FtmsControl implements TrainerControl {
   }
 
   private nextStep(): Promise<void> | null {
-    if (this.isClosed || this.status.state === 'guideOnly') return null;
+    if (this.isClosed) return null;
+    if (this.status.state === 'guideOnly') return this.owesRelease ? this.letGo() : null;
     if (!this.isGranted) return this.requestControl();
     const halt = haltOf(this.load);
     if (this.status.state === 'connecting' || (this.isHalted && !halt)) return this.start();
@@ -130,8 +133,8 @@ export class FtmsControl implements TrainerControl {
     const outcome = await this.channel.send(COMMANDS.requestControl());
     this.isGranted = outcome === 'success';
     if (this.isGranted) this.failures = 0;
-    else if (outcome === 'not-supported') await this.giveUp('unsupported');
-    else if (isRefusal(outcome) && this.wasLostLately()) await this.giveUp('taken');
+    else if (outcome === 'not-supported') this.giveUp('unsupported');
+    else if (isRefusal(outcome) && this.wasLostLately()) this.giveUp('taken');
     else await this.countFailure(outcome);
   }
 
@@ -165,7 +168,7 @@ export class FtmsControl implements TrainerControl {
     } else if (outcome === 'control-not-permitted') this.loseControl('refused');
     else if (wanted === 'unloaded' && this.canSimulate && isRefusal(outcome)) {
       this.canSimulate = false;
-    } else if (outcome === 'not-supported') await this.giveUp('unsupported');
+    } else if (outcome === 'not-supported') this.giveUp('unsupported');
     else if (outcome === 'invalid-parameter' && wanted !== 'unloaded') await this.narrowTo(wanted);
     else await this.countFailure(outcome);
   }
@@ -186,15 +189,20 @@ export class FtmsControl implements TrainerControl {
   }
 
   private async countFailure(outcome: Outcome) {
-    if (++this.failures >= TRIES) await this.giveUp(isRefusal(outcome) ? 'refused' : 'noAnswer');
+    if (++this.failures >= TRIES) this.giveUp(isRefusal(outcome) ? 'refused' : 'noAnswer');
     else if (outcome !== 'unanswered') await wait(this.context.clock, RETRY_DELAY_MS);
   }
 
-  private async giveUp(reason: GuideOnlyReason) {
+  private giveUp(reason: GuideOnlyReason) {
     this.failures = 0;
+    this.owesRelease = true;
     this.announce({ state: 'guideOnly', reason });
-    // Otherwise the last target that got through could stay on for the rest of the ride.
-    if (this.isGranted && this.load && !this.isClosed) await this.sendUnload();
+  }
+
+  /** One try, whatever the answer: a trainer that is left or given up on must not keep its target. */
+  private async letGo() {
+    this.owesRelease = false;
+    if (this.isGranted && this.load && this.held !== 'unloaded') await this.sendUnload();
   }
 
   private onStatus(bytes: Uint8Array) {
