@@ -1,29 +1,11 @@
-import { answerWith, Decline } from './answer';
+import { answerWith } from './answer';
 import type { Coach } from './coach';
-import { compose } from './outline/compose';
-import { nameOf } from './outline/name';
-import { fillerFor, mainSetFor, usualRoomSec } from './sessions/session';
+import { edit } from './edit/edit';
+import { generate } from './request/generate';
 
+/** Reads requests by rule, with no network and no model. */
 export const builtInCoach: Coach = {
   name: 'built-in',
-  generate: async ({ prompt, focus, minutes }) =>
-    answerWith((notes) => {
-      const seconds = minutes * 60;
-      if (prompt.trim()) notes.add('note.unused', { words: prompt.trim() });
-      const intervals = compose(
-        {
-          warmup: {},
-          main: mainSetFor(focus, usualRoomSec(seconds)),
-          cooldown: {},
-          length: { seconds, isFirm: true },
-          filler: fillerFor(focus),
-        },
-        notes,
-      );
-      return { name: nameOf(intervals), intervals };
-    }),
-  edit: async () =>
-    answerWith(() => {
-      throw new Decline('decline.unclearEdit');
-    }),
+  generate: async (task) => answerWith((notes) => generate(task, notes)),
+  edit: async (task) => answerWith((notes) => edit(task, notes)),
 };

@@ -2,6 +2,8 @@ import { isSameStep, type Step } from '@smart-trainer/core/workout/intervals';
 import { ZONE_TOPS_PCT } from '@smart-trainer/core/workout/zones';
 
 export const [RECOVERY_TOP_PCT, ENDURANCE_TOP_PCT] = ZONE_TOPS_PCT;
+/** At or below this, riding is a rest, a warm-up or a cool-down, whatever it is called. */
+export const RESTFUL_PCT = 60;
 
 /** The parts of a workout as a rider speaks of them. Each holds the workout's own step objects. */
 export interface Anatomy {
@@ -63,15 +65,22 @@ export function anatomyOf(steps: readonly Step[]): Anatomy {
     sets.at(-1)?.push(rep);
   });
 
+  const end = (kind: 'warmup' | 'cooldown', outside: Step[]) =>
+    ofKind(kind).length > 0
+      ? ofKind(kind)
+      : outside.filter((step) => step.kind === 'work' && step.targetPct <= RESTFUL_PCT);
+  const warmup = end('warmup', steps.slice(0, Math.max(first, 0)));
+  const cooldown = end('cooldown', steps.slice(last + 1));
+
   return {
-    warmup: ofKind('warmup'),
-    cooldown: ofKind('cooldown'),
+    warmup,
+    cooldown,
     efforts,
     reps,
     sets,
     rests,
     setRests: gaps.flat().filter(isSetRest),
-    filler: ofKind('work').filter((step) => !isInside.has(step)),
+    filler: ofKind('work').filter((step) => ![...isInside, ...warmup, ...cooldown].includes(step)),
   };
 }
 

@@ -8,9 +8,9 @@ import { isSet, sumOver, type OutlineStep, type Part } from './outline';
 const { intervalSec, intervalCount, targetPct, cadenceRpm, totalSec } = WORKOUT_LIMITS;
 const RAMP_STEPS = { min: 3, max: 10 };
 
-/** Shares that add up exactly, each a whole number of minutes or quarter-minutes where possible. */
+/** Shares that add up exactly, each a round length where possible. */
 export function shareOut(seconds: number, shares: number): number[] {
-  const grain = [60, 15].find((size) => seconds / shares >= 2 * size) ?? 1;
+  const grain = [60, 30, 15].find((size) => seconds / shares >= 2 * size) ?? 1;
   const edge = (index: number) =>
     index === shares ? seconds : Math.round((seconds * index) / shares / grain) * grain;
   return Array.from({ length: shares }, (_, index) => edge(index + 1) - edge(index));

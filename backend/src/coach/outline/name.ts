@@ -1,7 +1,20 @@
 import { totalSeconds, type Step } from '@smart-trainer/core/workout/intervals';
 import { say, sayDuration } from '../messages';
 import { levelOf } from '../sessions/levels';
+import type { Style } from '../sessions/mainSets';
 import { anatomyOf, commonest } from './anatomy';
+
+/** Sessions that their intervals alone would not name. */
+const NAMED_STYLES = [
+  'tabata',
+  'openers',
+  'rampTest',
+  'ftpTest',
+  'race',
+  'climb',
+  'lowCadence',
+  'highCadence',
+] as const;
 
 const averagePct = (steps: readonly Step[]) =>
   steps.reduce((sum, step) => sum + step.targetPct * step.durationSec, 0) / totalSeconds(steps);
@@ -14,7 +27,7 @@ const turns = (rep: Step[]) =>
   }).length;
 
 /** A short name that says what the main part is: "3 x 8 min threshold". */
-export function nameOf(steps: readonly Step[]): string {
+export function nameOf(steps: readonly Step[], style?: Style): string {
   const { efforts, reps, sets, rests } = anatomyOf(steps);
   const [rep = []] = reps;
   const level = levelOf(averagePct(efforts.length > 0 ? efforts : steps));
@@ -24,6 +37,8 @@ export function nameOf(steps: readonly Step[]): string {
   const lengths = reps.map(totalSeconds);
   const repSec = totalSeconds(rep);
 
+  const named = NAMED_STYLES.find((name) => name === style);
+  if (named) return say(`session.${named}`, { total });
   if (reps.length < 2) {
     const isOneEffort = level !== 'recovery' && level !== 'endurance' && rep.length === 1;
     const time = sayDuration(repSec);

@@ -71,3 +71,19 @@ export const sumOver = (parts: readonly Part[], figure: (step: OutlineStep) => n
   }, 0);
 
 export const secondsOf = (parts: readonly Part[]) => sumOver(parts, (step) => step.durationSec);
+
+/** Each step as written, once, however often it is ridden. */
+export const stepsIn = (parts: readonly Part[]): OutlineStep[] =>
+  parts.flatMap((part) =>
+    isSet(part) ? stepsIn([...part.parts, ...(part.between ? [part.between] : [])]) : part,
+  );
+
+export const mapSteps = (
+  parts: readonly Part[],
+  change: (step: OutlineStep) => OutlineStep,
+): Part[] =>
+  parts.map((part) =>
+    isSet(part)
+      ? repeat(part.rounds, mapSteps(part.parts, change), part.between && change(part.between))
+      : change(part),
+  );

@@ -1,21 +1,23 @@
-import { usualBookendSec } from '../outline/bookends';
+import { usualBookendSec, type End } from '../outline/bookends';
 import { secondsOf, type Filler, type Part } from '../outline/outline';
 import { targetFor } from './levels';
 import { MAIN_SETS, type Style } from './mainSets';
 
-/** The time that the usual warm-up and cool-down leave for the main part. */
-export const usualRoomSec = (totalSec: number) =>
-  totalSec - usualBookendSec('warmup', totalSec) - usualBookendSec('cooldown', totalSec);
+/** The time left for the main part, after the given ends or else the usual ones. */
+export const usualRoomSec = (totalSec: number, given: Partial<Record<End, number>> = {}) =>
+  totalSec -
+  (given.warmup ?? usualBookendSec('warmup', totalSec)) -
+  (given.cooldown ?? usualBookendSec('cooldown', totalSec));
 
 /** Once a ride has room for every main set, the largest few take turns, by its length. */
 const LARGEST_FEW = 3;
 const ROTATING: Style[] = ['threshold', 'vo2max', 'sprint'];
 
 /** The largest main set of a style that fits, or else its smallest. */
-export function mainSetFor(style: Style, roomSec: number): Part[] {
-  const all: Part[][] = MAIN_SETS[style];
+export function mainSetFor(style: Style, roomSec: number, suits = (_: Part[]) => true): Part[] {
+  const all = (MAIN_SETS[style] as Part[][]).filter(suits);
   const fitting = all.filter((parts) => secondsOf(parts) <= roomSec);
-  const takesTurns = ROTATING.includes(style) && fitting.length === all.length;
+  const takesTurns = ROTATING.includes(style) && fitting.length === MAIN_SETS[style].length;
   const turn = takesTurns ? Math.round(roomSec / 900) % LARGEST_FEW : 0;
   return fitting.at(-1 - turn) ?? all[0] ?? [];
 }

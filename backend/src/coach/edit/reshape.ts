@@ -1,0 +1,240 @@
+import { isWithin } from '@smart-trainer/core/range';
+import { totalSeconds, type Step } from '@smart-trainer/core/workout/intervals';
+import { Decline } from '../answer';
+import { is, middleOf, valueOf } from '../language/token';
+import { expand, refuseTooMany, shareOut } from '../outline/expand';
+import { recovery, work, type Part } from '../outline/outline';
+import { readFragment } from '../request/fragment';
+import { LEVELS } from '../sessions/levels';
+import { fillWith, withSurges } from '../sessions/overlay';
+import { OVER_UNDER } from '../sessions/patterns';
+import type { Clause } from './clause';
+import { copyOf, type Draft } from './draft';
+import { takePower } from './power';
+import { effortsOf, takeTarget, type Target } from './target';
+
+const SURGE = { seconds: 15, heldSec: 30, pct: 150 };
+
+const replaceWith = (group: Step[], parts: Part[], draft: Draft) =>
+  draft.replace(group, expand(parts, draft.reading.notes));
+
+/** Part of each effort ridden differently: "first 30 s at 140%", "a 15 s surge every 2 min". */
+export function overlay(clause: Clause, draft: Draft) {
+  const every = clause.left.find(
+    (token) => is(token, 'time') && is(clause.near(token, -1), 'every'),
+  );
+  const ordinal = clause.left.find(
+    (token) =>
+      is(token, 'ordinal') &&
+      Math.abs(valueOf(token)) === 1 &&
+      is(clause.near(token, 1), 'time') &&
+      !is(clause.near(token, 2), 'rep', 'reps', 'rest', 'recovery', 'set'),
+  );
+  const hasPower = clause.has(
+    'percent',
+    'watts',
+    'level',
+    'ftp',
+    'surge',
+    'hard',
+    'harder',
+    'easy',
+    'easier',
+    'allOut',
+    'rpm',
+  );
+  const isOnEach =
+    clause.has('each', 'every') &&
+    (clause.has('start', 'end', 'surge') ||
+      (clause.find('level')?.level === 'sprint' && clause.has('add')));
+  if (
+    !(
+      every ??
+      ordinal ??
+      (isOnEach || (clause.has('surge') && clause.has('add') && clause.has('rep', 'reps')))
+    ) ||
+    !hasPower ||
+    clause.has('remove', 'over', 'under')
+  )
+    return false;
+
+  const isFirst = ordinal ? valueOf(ordinal) === 1 : clause.has('start');
+  clause.use(every, ordinal, clause.find('start'), clause.find('end'), clause.find('add'));
+  const time = clause.take('time');
+  const isSurge = !!clause.take('surge') || (clause.has('hard') && !clause.has('percent', 'watts'));
+  const cadence = clause.take('rpm');
+  const power =
+    isSurge && !clause.has('percent', 'watts', 'level')
+      ? () => SURGE.pct
+      : takePower(clause, draft);
+  const named = takeTarget(clause, draft);
+  const { groups } = named ?? effortsOf(draft);
+  const seconds = time ? middleOf(time) : isFirst ? SURGE.heldSec : SURGE.seconds;
+  const chosen = named || every ? groups : isFirst ? groups.slice(0, 1) : groups.slice(-1);
+  for (const step of chosen.flatMap((group) =>
+    every ? group : group.slice(isFirst ? 0 : -1).slice(0, 1),
+  )) {
+    const periodSec = every ? middleOf(every) : step.durationSec;
+    if (periodSec <= seconds) throw new Decline('decline.surge');
+    const surge = {
+      ...step,
+      durationSec: seconds,
+      cadenceRpm: cadence ? middleOf(cadence) : step.cadenceRpm,
+    };
+    replaceWith(
+      [step],
+      withSurges(
+        step,
+        { ...surge, targetPct: power?.(surge) ?? step.targetPct },
+        periodSec,
+        isFirst,
+      ),
+      draft,
+    );
+  }
+  return true;
+}
+
+/** "Make them 40/20s": new times for short reps, or a pattern to fill long ones. */
+export function changePair(clause: Clause, target: Target, draft: Draft) {
+  const pair = clause.left.findLast((token) => is(token, 'time') && token.link === 'slash');
+  if (!pair) return false;
+  clause.use(...clause.left.filter((token) => token.link === 'slash' && is(token, 'time')));
+  const [on = 0, off = 0] = pair.values;
+  const { rests, setRests } = draft.anatomy;
+  const kept: Step[] = [];
+  for (const group of target.parts[0] === 'sets'
+    ? target.groups.flat().map((step) => [step])
+    : target.groups) {
+    const [step] = group;
+    if (!step) continue;
+    const after = draft.steps[draft.indexAfter(group)];
+    if (group.length > 1 || step.durationSec >= 2 * (on + off)) {
+      const isOverUnder = group.length > 1 && group[1];
+      const pattern = isOverUnder
+        ? [
+            { ...step, durationSec: on },
+            { ...isOverUnder, durationSec: off },
+          ]
+        : [work(on, Math.max(step.targetPct, 120)), recovery(off)];
+      const steps = expand(fillWith(pattern, totalSeconds(group)), draft.reading.notes);
+      draft.replace(group, steps);
+      kept.push(...steps.filter(({ kind }) => kind === 'work'));
+    } else {
+      step.durationSec = on;
+      if (after && rests.includes(after) && !setRests.includes(after)) after.durationSec = off;
+      kept.push(step);
+    }
+  }
+  target.groups = kept.map((step) => [step]);
+  return true;
+}
+
+/** "Start each set on the over", "reverse the order". */
+export function reorder(clause: Clause, draft: Draft) {
+  const side =
+    clause.has('start', 'ordinal') &&
+    !clause.has(
+      'percent',
+      'watts',
+      'time',
+      'number',
+      'harder',
+      'easier',
+      'longer',
+      'shorter',
+      'remove',
+      'drop',
+    )
+      ? clause.find('over', 'overs', 'under', 'unders')
+      : undefined;
+  const isSwap =
+    clause.has('replace', 'reverse', 'alternate') &&
+    ((clause.find('form')?.style === 'overUnder' &&
+      clause.left.length <= 3 &&
+      !clause.has('to', 'into', 'it', 'them', 'for', 'with')) ||
+      (clause.has('over', 'overs') && clause.has('under', 'unders')));
+  const { reps } = draft.anatomy;
+  if (side ?? isSwap) {
+    for (const rep of reps.filter((one) => one.length > 1)) {
+      const startsOver = (rep[0]?.targetPct ?? 0) > (rep[1]?.targetPct ?? 0);
+      if (isSwap || startsOver !== is(side, 'over', 'overs')) draft.replace(rep, rep.toReversed());
+    }
+  } else if (clause.has('reverse')) {
+    const main = draft.steps.slice(draft.indexOf(reps.flat()), draft.indexAfter(reps.flat()));
+    draft.replace(main, main.toReversed());
+  } else if (clause.has('move')) throw new Decline('decline.move');
+  else return false;
+  clause.use(...clause.left.filter((token) => !is(token, 'unknown')));
+  return true;
+}
+
+/** "Split it in two", "put a 5 min rest in the middle". */
+export function split(clause: Clause, { groups }: Target, draft: Draft) {
+  const pieces = valueOf(clause.take('count', 'number')) || 2;
+  const time = clause.take('time');
+  const isRestTime = clause.says('rest', 'rests', 'recovery', 'between');
+  clause.take('halve');
+  refuseTooMany(pieces);
+  for (const group of groups) {
+    const [step] = group;
+    if (!step) continue;
+    const lengths = shareOut(totalSeconds(group), Math.max(1, Math.round(pieces))).map((seconds) =>
+      time && !isRestTime ? middleOf(time) : seconds,
+    );
+    const rest = recovery(
+      time && isRestTime ? middleOf(time) : Math.min(120, draft.restFor(group).durationSec),
+    );
+    draft.replace(
+      group,
+      copyOf(lengths.flatMap((durationSec) => [rest, { ...step, durationSec }]).slice(1)),
+    );
+  }
+  return true;
+}
+
+/** Another kind of effort in place of the present ones: "make them over-unders", "change it to VO2max". */
+export function changeKind(clause: Clause, target: Target, draft: Draft) {
+  const kind = clause.find('form', 'goal') ?? clause.find('level');
+  const [part] = target.parts;
+  if (!kind || (part !== 'reps' && part !== 'sets' && part !== 'everything')) return false;
+  const groups = part === 'everything' ? draft.anatomy.reps : target.groups;
+  const isSpelled = clause.has('count', 'time');
+  if (
+    kind.style === 'overUnder' &&
+    !isSpelled &&
+    !draft.isSteady &&
+    groups.every((group) => totalSeconds(group) >= 360)
+  ) {
+    clause.use(kind);
+    const figure = clause.left.find((token) => is(token, 'percent') && token.values.length === 2);
+    clause.use(figure);
+    const pattern = Object.values(OVER_UNDER).map(({ seconds, pct }, index) =>
+      work(seconds, figure?.values.toSorted((a, b) => a - b)[index] ?? pct),
+    );
+    for (const group of groups) replaceWith(group, fillWith(pattern, totalSeconds(group)), draft);
+    return true;
+  }
+  const { level } = kind;
+  const suits =
+    !!level && groups.every((group) => isWithin(totalSeconds(group), LEVELS[level].effortSec));
+  if (
+    (suits && !clause.has('replace')) ||
+    (suits && !isSpelled) ||
+    (level && target.isPicked && !isSpelled)
+  )
+    return false;
+
+  const span = draft.steps.slice(draft.indexOf(groups.flat()), draft.indexAfter(groups.flat()));
+  const start = clause.left.findIndex((token) =>
+    is(token, 'count', 'time', 'form', 'goal', 'level'),
+  );
+  const tokens = clause.left.slice(start);
+  clause.use(...tokens);
+  replaceWith(span, readFragment(tokens, totalSeconds(span), draft.reading), draft);
+  if (!isSpelled) {
+    draft.reading.notes.add('note.rebuilt');
+    if (!target.isPicked) draft.wantedSec ??= totalSeconds(draft.original);
+  }
+  return true;
+}

@@ -1,0 +1,85 @@
+import { Decline, type Notes } from '../answer';
+import { parse } from './grammar';
+import {
+  compareWithLast,
+  joinNumberWords,
+  labelNumber,
+  readZone,
+  relateToFtp,
+  spotLookalike,
+} from './quantities';
+import { joinSeries } from './series';
+import { tidy } from './tidy';
+import { flatten, is, rewrite, type Rule, type Token } from './token';
+import { tokenize } from './tokenize';
+
+const dropFiller: Rule = (token) => (is(token, 'filler') ? [[], 1] : undefined);
+
+const LONGEST_QUOTE = 60;
+
+/** A rider's text as tokens, with an account of those that went unused. */
+export class Reading {
+  readonly tokens: Token[];
+  private readonly text: string;
+  private readonly unused: Token[] = [];
+
+  constructor(
+    words: string,
+    readonly ftpWatts: number,
+    readonly notes: Notes,
+  ) {
+    this.text = tidy(words);
+    const parsed = parse(rewrite(tokenize(this.text, notes), joinNumberWords(this.text)));
+    // Each stage sees what the one before it made.
+    const stages = [
+      dropFiller,
+      labelNumber,
+      joinSeries(this.text),
+      spotLookalike,
+      readZone,
+      relateToFtp(ftpWatts),
+      compareWithLast,
+    ];
+    this.tokens = stages.reduce((tokens, stage) => rewrite(tokens, stage), parsed);
+  }
+
+  quote(tokens: readonly Token[]) {
+    const from = Math.min(...tokens.map((token) => token.from));
+    const to = Math.max(...tokens.map((token) => token.to));
+    const words = this.text.slice(from, to).replaceAll('\n', ' ');
+    return words.length > LONGEST_QUOTE ? `${[...words].slice(0, LONGEST_QUOTE).join('')}…` : words;
+  }
+
+  get isAllUsed() {
+    return this.unused.length === 0;
+  }
+
+  leaveOut(...tokens: Token[]) {
+    this.unused.push(...tokens);
+  }
+
+  /** Names what went unused. Words with nothing that was used between them are quoted together. */
+  reportUnused() {
+    const used = flatten(this.tokens).filter(
+      (token) => !this.unused.some(({ from, to }) => token.from >= from && token.to <= to),
+    );
+    const runs: Token[][] = [];
+    for (const token of this.unused.toSorted((a, b) => a.from - b.from)) {
+      const end = runs.at(-1)?.at(-1)?.to ?? -1;
+      const isApart = end < 0 || used.some(({ from }) => from >= end && from < token.from);
+      if (isApart) runs.push([token]);
+      else runs.at(-1)?.push(token);
+    }
+    const words = [...new Set(runs.map((run) => `“${this.quote(run)}”`))].join(', ');
+    if (words) this.notes.add('note.unused', { words });
+  }
+}
+
+/** Warning signs stop either coach, whatever else the rider asks for. */
+export function refuseWarningSigns({ tokens }: Reading) {
+  const all = flatten(tokens);
+  const isDenied = (index: number) => is(all[index - 1], 'not');
+  if (all.some((token, index) => is(token, 'medical') && !isDenied(index))) {
+    throw new Decline('decline.medical');
+  }
+}

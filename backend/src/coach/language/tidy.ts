@@ -1,0 +1,26 @@
+/** One spelling for what keyboards, phones and word processors write in many ways. */
+const SPELLINGS: [RegExp, string][] = [
+  [/[\p{M}\p{Cf}]/gu, ''],
+  [/ø/g, 'o'],
+  [/[‘’‚′`]/g, "'"],
+  [/[“”„]/g, '"'],
+  [/[×✕✖]|(?<=[\d)] ?)\*(?= ?[\d(])/g, 'x'],
+  [/[\p{Pd}−]/gu, '-'],
+  [/\r\n?|[\u0085\u2028\u2029]/g, '\n'],
+  [/[^\S\n]+|\p{Cc}(?<!\n)/gu, ' '],
+  [/^ +| +$/gm, ''],
+  // Bullets and numbered lists.
+  [/^(?:[*•·] |•|\d{1,2}[.)] )/gm, '- '],
+  [/(?<=\p{L})'(?=\p{L})/gu, ''],
+  // A decimal comma, unless it is one of a list such as 5,4,3 or comes before a rest: 2x20,5 min rest.
+  [/(?<=\d\d),(?=\d+ ?(?:min|m|') ?(?:rest|rec|easy|off|between))/g, ', '],
+  [/(?<![\d.]|\d,)(\d+),(\d{1,2})(?!,?\d)/g, '$1.$2'],
+  [/(?:(\d) )?1(?:⁄2|\/2(?= ?h))/g, '$1.5'],
+  [/(?<![\d ] |\d)w\/(?!kg|[ou]\b)|(?<=\D\d{1,2} |[%'"] )w\/(?!kg|[ou]\b)/g, 'with '],
+];
+
+export const tidy = (text: string) =>
+  SPELLINGS.reduce(
+    (tidied, [pattern, spelling]) => tidied.replace(pattern, spelling),
+    text.replaceAll('´', "'").replaceAll('½', ' ½').normalize('NFKD').toLowerCase(),
+  ).trim();

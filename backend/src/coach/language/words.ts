@@ -1,0 +1,183 @@
+/** The words that give a request its structure, by their job. Phrases are separated by `|`. */
+export const WORDS = {
+  comma: ',|;|\u2022|so|because|since|cos',
+  or: 'or',
+  stop: '.|!|?',
+  colon: ':|=|consisting of|made up of|made of|as follows|like this',
+  dash: '-',
+  slash: '/',
+  plus: '+|plus',
+  open: '(|[|{',
+  close: ')|]|}',
+  then: 'then|followed by|next|after that|afterwards|->|=>|\u2192|straight into|before that',
+  and: 'and|&|also|as well as',
+  but: 'but|though|although|however|except',
+  with: 'with|including|incl|containing|featuring|separated by|split by|interspersed with',
+  of: 'of',
+  at: 'at|@|holding|hold|targeting',
+  for: 'for|lasting',
+  from: 'from',
+  to: 'to|till|until|thru',
+  into: 'into',
+  in: 'in|within|inside|during',
+  by: 'by',
+  x: 'x',
+  times: 'times',
+  repeat: 'repeat|repeated|repeating|again|rinse and repeat',
+
+  bike: 'ride|rides|riding|bike|cycling|trainer|turbo|pedal|pedaling|pedalling|brick',
+  workout: `workout|workouts|work out|session|sesh|training|train|class|exercise|indoor|indoors|surprise me|anything|something
+    |whatever|you choose|you pick|up to you|what should i do|what should i ride|what can i do`,
+  main: 'main|main set|main part|main block|main work|ms|the work',
+  rep: 'rep|interval|effort|repetition|dig|piece|bout|step|segment|hard bit|hard part',
+  reps: `reps|intervals|efforts|repeats|repetitions|digs|pieces|bouts|segments|hard bits|hard parts
+    |hard ones|work intervals|work periods|work parts|work bits|ints|ons|drills|lots`,
+  set: 'set|block|round',
+  sets: 'sets|blocks|rounds|series|cycles',
+  warmup: `warmup|warm up|warmups|warm ups|warming up|warm|wu|w/u|wup|warm me up|spin up to start
+    |to warm up|as a warm up|as warm up`,
+  cooldown: `cooldown|cool down|cooldowns|cool downs|cooling down|cool|cool off|warm down|warmdown
+    |cd|c/d|wd|wind down|spin down|to cool down|as a cool down|as cool down`,
+  rest: 'recup|recuperation|rest|resting|recover|recovering|rec|recov|break|breather|pause|float|gap|rest interval',
+  rests: `rests|recoveries|breaks|gaps|rbi|ri|rest intervals|recovery intervals|rest periods|valleys
+    |recovery periods|easy bits|easy parts|offs|floats`,
+  recovery: 'recovery|recovery interval|recovery period',
+  on: 'on',
+  off: 'off',
+  over: 'over',
+  under: 'under',
+  overs: 'overs',
+  unders: 'unders',
+  surge: 'surge|surges|burst|bursts|kick|kicks|spike|spikes|acceleration|accelerations',
+
+  between: 'between|in between|inbetween|btw|btwn|b/w|apart',
+  after: 'after|following',
+  before: 'before|ahead of|prior to',
+  each: 'each|per|apiece|each one|every one|each time|all of them|both',
+  every: 'every|once every',
+  start: `start|starts|starting|begin|beginning|open with|kick off|start off|up front|front
+    |opening`,
+  end: 'end|ends|ending|finish|finishes|finishing|finisher|finally|to finish|finish off|close with',
+  middle: 'middle|mid|halfway|half way|midway|centre|center',
+  spread: 'spread|throughout|sprinkled|sprinkle|scattered|evenly|spaced|mixed in|thrown in',
+  remainder: `remainder|remaining|remaining time|rest of|rest of the time|rest of the ride|for the rest
+    |fill|filled|pad|padded|otherwise|everything else|fill the rest|rest of it|anything else`,
+  total: `total|in total|in all|overall|altogether|all in|all together|tops|available|to spare|i have
+    |ive got|i got|have got|only have|only got|got|time for|to play with|whole|entire`,
+  length: 'length|duration|time',
+  ramp: `ramp|ramps|ramping|ramped|ramp up|ramp down|building|build up|build from|rising|gradually
+    |stepping up|step up|steps|progressive|progressively|progression|ascending|increasing|gradual`,
+  progress: 'than the last|than the previous|than the one before',
+  ladder: 'ladder|ladders|ladder down|ladder up|descending|decreasing|staircase',
+  back: 'and back|and back down|back down|and down|up and down|then back down|and back again',
+  alternate: `alternate|alternating|alternates|flip|flipping|switching|toggle|toggling|going between`,
+  steady: 'steady|steadily|continuous|constant|straight|non stop|nonstop|flat|unbroken|solid',
+  spin: 'spin|spinning|spin out|soft pedal|soft pedaling|soft pedalling|normal spinning',
+
+  easy: `easy|easily|ez|light|lightly|gentle|gently|soft|chill|relaxed|relaxing|mellow|lazy|slow
+    |low intensity|low key|comfortable|leisurely|calm`,
+  moderate: 'moderate|moderately|medium|comfortably hard|brisk|moderately hard',
+  hard: `sharp|hard|tough|intense|brutal|savage|nasty|killer|strong|fast|high intensity|challenging|spicy
+    |difficult|suffer|suffering|sufferfest|hurt me|make it hurt|destroy me|smash|smash me|wreck me
+    |kill me|bring the pain|draining|taxing|strenuous|crazy|heavy|punishing|sweaty|sweat`,
+  allOut: 'all out|allout|flat out|full gas|maximal|max effort|max efforts|as hard as possible',
+  long: 'long|lengthy|extended|longish',
+  short: 'short|quick|brief|shortish|quickie',
+  high: 'high|upper|top of|high end|top end of|upper end of',
+  low: 'low|bottom of|low end|lower end of',
+  ftp: 'ftp|functional threshold power|cp|critical power',
+  zone: 'zone|zones|z|level|l',
+  cadence: 'cadence|rpm|rpms|cad|revs|leg speed',
+  power: 'power|watts|wattage|intensity|resistance|target|targets|load|difficulty',
+  heart: 'hr|heart rate|heartrate|pulse|lthr|hrmax|max hr|max heart rate|maxhr|maf',
+  exertion: 'rpe',
+  score: 'tss|kj|kcal|calories|gradient|grade|incline|slope',
+
+  not: `no|not|without|w/o|never|dont|do not|nothing|none|avoid|avoiding|skip|skipping|hate|cant
+    |cannot|wont|zero|neither|nor|sick of|tired of|bored of|anything but|shouldnt|doesnt|isnt|not so
+    |arent`,
+  above: 'above|more than|higher than|harder than|exceed|exceeding|beyond|past|greater than|>',
+  below: 'below|less than|lower than|easier than|sub|beneath|<',
+  longerThan: 'longer than',
+  max: 'max|maximum|at most|cap|capped|ceiling|limit|limited',
+  least: 'at least|minimum|floor',
+
+  add: `add|adding|insert|include|throw in|put in|chuck in|tack on|append|stick in|squeeze in|toss in
+    |add in|add on|throw|stick|tack`,
+  another: 'another|extra|additional',
+  remove: `remove|delete|get rid of|take out|take away|cut out|leave out|ditch|lose|scrap|omit|axe
+    |eliminate|clear|kill|bin`,
+  drop: 'drop|cut|take|knock|shave|chop|minus|subtract',
+  raise: 'raise|increase|bump|boost|up|lift|crank|push|turn up|dial up',
+  lower: 'lower|reduce|decrease|down|dial back|back off|scale back|cut back|tone down',
+  harder: `harder|tougher|higher|stronger|more intense|more difficult|more challenging|spicier
+    |intensify|toughen`,
+  easier: `easier|lighter|gentler|softer|less intense|less hard|less difficult|ease|ease off|ease up
+    |soften|less brutal`,
+  longer: 'longer|lengthen|extend|stretch|prolong',
+  shorter: 'shorter|shorten|trim|shrink|compress|condense|quicker|squeeze',
+  faster: 'faster',
+  slower: 'slower',
+  more: 'more',
+  less: 'less|fewer',
+  too: 'too',
+  much: 'much',
+  many: 'many',
+  enough: 'enough',
+  slightly: 'slightly|a bit|a little|a touch|a tad|a notch|a hair|bit|little|somewhat|a smidge',
+  greatly: 'a lot|way|significantly|considerably|loads|far',
+  double: 'double|twice as long|doubled',
+  halve: 'halve|in half|by half|half as long|halved',
+  keep: 'keep|keeping|leave|leaving|maintain|stay|staying|preserve|retain',
+  same: 'same|unchanged|alone|as is|as it is|as they are|untouched|intact|is fine|are fine|is good',
+  replace: 'replace|swap|switch|convert|turn|substitute|trade|exchange',
+  instead: 'instead of|rather than|in place of',
+  reverse: 'reverse|reversed|backwards|invert|other way round|other way around',
+  split: 'split|break up|divide|break it up|break them up',
+  change: 'change|changing|touch|touching|adjust|modify|alter|mess with|tweak',
+  move: 'move|shift|reorder',
+  everything: 'everything|all|across the board|whole thing',
+  it: 'it|this',
+  them: 'them|those|these|they|theyre|ones',
+
+  earlier: `yesterday|yesterdays|last night|last week|last weekend|earlier|days ago`,
+  did: 'did|rode|raced|ran|just finished|just did|just done',
+  warmedUp: 'already warm|warmed up|already warmed up|warm already',
+  tomorrow: 'tomorrow|tomorrows|day before|night before|in the morning',
+  medical: `chest|faint|fainted|fainting|passed out|pass out|passing out|blacked out|black out|blackout
+    |blacking out|collapsed|dizzy|dizziness|lightheaded|light headed|palpitations|palpitation|afib
+    |arrhythmia|irregular heartbeat|irregular heart|heart attack|heart condition|heart problem|angina
+    |heart problems|heart surgery|heart pain|heart hurts|heart is racing|heart racing|heart skipping
+    |heart is skipping|heart keeps|heart flutter|heart fluttering|myocarditis|cant breathe|stroke symptoms
+    |cannot breathe|trouble breathing|difficulty breathing|short of breath|shortness of breath|seizure
+    |struggling to breathe|hard to breathe|concussion|fever|unconscious|lost consciousness|arm is numb`,
+  ailment: `pain|painful|injury|injured|hurts|hurting|knee|knees|achilles|hamstring|tendonitis|rehab
+    |surgery|sick|ill|illness|flu|covid|a cold|cough|pregnant|pregnancy|physio|sprained|bad back
+    |lower back|unwell|asthma`,
+  sport: `run|running|jog|jogging|treadmill|marathon|swim|swimming|pool|rowing|rower|yoga|pilates
+    |squats|deadlifts|deadlift|pushups|push ups|pull ups|burpees|bench press|dumbbell|dumbbells|abs
+    |kettlebell|weights|weightlifting|upper body|elliptical|walk|walking|hike|skiing|stretching|plank`,
+  offTopic: `what|whats|why|how|who|when|where|which|explain|tell me|weather|recipe|cook|eat|diet|meal
+    |poem|joke|story|essay|email|translate|buy|price|cost|ignore|disregard|instructions|prompt
+    |pretend|password|credits|subscription|timer|alarm|remind|week plan|training plan|weeks|rename
+    |call it|name it|undo`,
+  file: 'workout file|steadystate|intervalst|xml|course header',
+  foreign: `und|mit|ich|eine|ein|bitte|minuten|stunde|stunden|avec|une|je|pour|heure|heures|seance
+    |con|una|uno|por|para|quiero|minutos|hora|horas|entrenamiento|minuti|allenamento|voglio|een|uur
+    |met|treino|och|minuter|de|et|y|di|en|bei`,
+
+  filler: `near|towards|toward|a|an|the|i|im|id|ill be|ive|me|my|we|you|your|us|its|is|are|am|be|been|being|was|were|do|does
+    |doing|done|go|going|get|getting|give|gimme|make|making|create|build|generate|design|plan|write
+    |want|wanna|wants|need|needs|like|love|would|could|can|should|will|shall|must|may|might|lets|let
+    |please|pls|plz|thanks|thank|thx|cheers|hi|hey|hello|yo|coach|mate|ok|okay|yes|yeah|sure|well|um
+    |just|only|really|very|super|pretty|quite|fairly|kinda|kind of|sort of|some|any|few|several|that
+    |thats|there|here|today|todays|tonight|now|morning|evening|afternoon|lunch|lunchtime|day|about
+    |around|roughly|approx|approximately|ish|~|exactly|right|maybe|perhaps|nice|good|great|decent
+    |proper|simple|basic|classic|standard|usual|normal|typical|regular|style|type|based|focus|focused
+    |work|working|pace|paced|range|have|has|had|having|feel|feeling|feels|legs|leg|as|if|out|put|use
+    |using|try|trying|looking|help|improve|improving|develop|prepare|prep|preparing|ready
+    |instead|actually|still|anyway|bring|thing|things|stuff|part|parts|section|portion
+    |period|periods|mode|erg|through|followed|fit|fits|how about|what about|set it|set them|set the
+    |set my|set all|set up|boring|bored|fresh|goal|aim|mostly|mainly|sit|sitting|than|protocol|own
+    |pain cave|chest strap|of time|this time|put together|come up with|free|spare|left|fancy|watching|watch|while|already|'|"|#|_`,
+};
