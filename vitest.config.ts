@@ -17,7 +17,11 @@ export default defineConfig({
     setupFiles: ['core/src/testing/seed.ts'],
     projects: [
       project('unit', '{core,frontend}/**/*.test.ts'),
-      project('backend', '{backend,e2e}/**/*.test.ts'),
+      project('backend', '{backend,e2e}/**/*.test.ts', { env: { TEST_DATABASE_URL: '' } }),
+      // The same tests again, less those that have a database of their own or none.
+      project('postgres', 'backend/src/{routes,providers}/**/*.test.ts', {
+        globalSetup: 'backend/src/testing/postgresSetup.ts',
+      }),
       project('reference', REFERENCE_TESTS, { exclude: ['**/node_modules/**'] }),
     ],
   },

@@ -5,10 +5,13 @@ import type { Range } from './range';
 export const idField = z.uuid().check(z.toLowerCase());
 
 /** Any ISO time with an offset, kept in UTC so that two times compare as text. */
-export const timeField = z.pipe(
-  z.iso.datetime({ offset: true }),
-  z.transform((time) => new Date(time).toISOString()),
-);
+export const timeField = z
+  .pipe(
+    z.iso.datetime({ offset: true }),
+    z.transform((time) => new Date(time).toISOString()),
+  )
+  // An offset can push a time past the years that this field reads back.
+  .check(z.regex(/^\d{4}-/, { error: 'must lie in the years 0 to 9999' }));
 
 export const numberWithin = ({ min, max }: Range) => z.number().check(z.gte(min), z.lte(max));
 

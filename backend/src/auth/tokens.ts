@@ -5,6 +5,7 @@ import jwt from 'jsonwebtoken';
 import type { Context } from '../context';
 import { signedOut } from '../failures';
 import { addSession, findSessionUser, rotateSession } from '../models/sessions';
+import { withAccount } from '../models/users';
 
 const ACCESS_TOKEN_SEC = 15 * 60;
 
@@ -15,7 +16,9 @@ const accessTokenFor = ({ keys, now }: Context, sessionId: string) =>
 
 export async function issueTokens(context: Context, userId: string): Promise<TokenPair> {
   const refreshToken = randomBytes(32).toString('base64url');
-  const sessionId = await addSession(context.db, userId, refreshToken, context.now());
+  const sessionId = await withAccount(context.db, userId, (tx) =>
+    addSession(tx, userId, refreshToken, context.now()),
+  );
   return { accessToken: accessTokenFor(context, sessionId), refreshToken };
 }
 

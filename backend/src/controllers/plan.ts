@@ -1,10 +1,9 @@
-import { nextVersion } from '@smart-trainer/core/account/conflict';
 import { planItemSchema } from '@smart-trainer/core/account/plan';
 import type { RequestHandler } from 'express';
 import { found } from '../failures';
 import { findPlanItem } from '../models/planItems';
 import { withAccount } from '../models/users';
-import { asDeleted, mergePlanItem } from '../services/library';
+import { asDeleted, impliedVersion, mergePlanItem } from '../services/library';
 import { addressedFieldsOf, idOf, parse } from '../validation';
 import { owned } from './owned';
 
@@ -14,7 +13,7 @@ export const putPlanItem: RequestHandler = async (req, res) => {
     const held = await findPlanItem(tx, userId, idOf(req));
     const sent = parse(planItemSchema, {
       done: false,
-      ...nextVersion(held, context.now()),
+      ...impliedVersion(held, context.now()),
       ...addressedFieldsOf(req),
     });
     return mergePlanItem(tx, userId, sent, context.now());

@@ -1,14 +1,18 @@
 import type { RideFormat } from '@smart-trainer/core/export/formats';
 import { rideFile } from '@smart-trainer/core/export/rideFile';
-import { rideSchema } from '@smart-trainer/core/ride/schema';
 import type { RequestHandler } from 'express';
 import { found } from '../failures';
+import { findProfile } from '../models/profiles';
 import { addRide, findRide } from '../models/rides';
-import { fieldsOf, idOf, parse } from '../validation';
+import { fieldsOf, idOf } from '../validation';
 import { owned } from './owned';
+import { parseRide } from './rideInput';
 
 export const postRide: RequestHandler = async (req, res) => {
-  res.json(owned(req, await addRide(req.context.db, req.userId, parse(rideSchema, fieldsOf(req)))));
+  const { context, userId } = req;
+  const profile = await findProfile(context.db, userId);
+  const ride = parseRide(fieldsOf(req), profile?.ftpWatts);
+  res.json(owned(req, await addRide(context.db, userId, ride)));
 };
 
 export const getRide: RequestHandler = async (req, res) => {

@@ -1,10 +1,9 @@
-import { nextVersion } from '@smart-trainer/core/account/conflict';
 import { workoutSchema } from '@smart-trainer/core/workout/schema';
 import type { RequestHandler } from 'express';
 import { found } from '../failures';
 import { withAccount } from '../models/users';
 import { findWorkout } from '../models/workouts';
-import { asDeleted, mergeWorkout } from '../services/library';
+import { asDeleted, impliedVersion, mergeWorkout } from '../services/library';
 import { addressedFieldsOf, idOf, parse } from '../validation';
 import { owned } from './owned';
 
@@ -22,7 +21,7 @@ export const putWorkout: RequestHandler = async (req, res) => {
       origin: 'manual',
       saved: true,
       createdAt: held?.createdAt ?? now.toISOString(),
-      ...nextVersion(held, now),
+      ...impliedVersion(held, now),
       ...addressedFieldsOf(req),
     });
     return mergeWorkout(tx, userId, sent, now);

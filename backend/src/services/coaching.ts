@@ -33,7 +33,7 @@ async function askCoach(context: Context, userId: string, call: CoachCall): Prom
   const profile = await findProfile(context.db, userId);
   const answer = await call.ask(profile?.ftpWatts ?? ASSUMED_FTP_WATTS).catch((error: unknown) => {
     if (!(error instanceof CoachFailure)) throw error;
-    context.log.warn({ err: error }, 'the coach failed');
+    context.log.warn({ cause: String(error.cause) }, error.message);
     throw coachFailed(error.message);
   });
   if (answer.declined) throw new ApiFailure('declined', answer.reason);

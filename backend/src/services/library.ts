@@ -6,11 +6,14 @@ import type { Db } from '../database/database';
 import { findPlanItem, planItemsOf, storePlanItem } from '../models/planItems';
 import { findWorkout, storeWorkout } from '../models/workouts';
 
+type Deletable = Versioned & { deletedAt?: string | null };
+
+/** The stamp for a write that came without one: it replaces a live record, never a deleted one. */
+export const impliedVersion = (held: Deletable | undefined, now: Date) =>
+  nextVersion(held?.deletedAt ? null : held, now);
+
 /** A delete is one more version. Deleting again changes nothing. */
-export const asDeleted = <Stored extends Versioned & { deletedAt?: string | null }>(
-  record: Stored,
-  now: Date,
-): Stored =>
+export const asDeleted = <Stored extends Deletable>(record: Stored, now: Date): Stored =>
   record.deletedAt
     ? record
     : { ...record, ...nextVersion(record, now), deletedAt: now.toISOString() };

@@ -1,9 +1,12 @@
 import * as z from 'zod/mini';
 import { PASSWORD_LENGTH } from './limits';
 
+/** Any script, but no control character or half of a surrogate pair, which no database stores. */
+const EMAIL = /^[^\s@"\p{Cc}\p{Cs}]{1,64}@[^\s@\p{Cc}\p{Cs}]+$/u;
+
 export const emailSchema = z.pipe(
   z.string().check(z.trim(), z.toLowerCase(), z.maxLength(254)),
-  z.email({ pattern: z.regexes.unicodeEmail }),
+  z.email({ pattern: EMAIL }),
 );
 
 const passwordOfAtLeast = (length: number) =>
