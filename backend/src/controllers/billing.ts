@@ -2,16 +2,19 @@ import { PRO_PERIODS } from '@smart-trainer/core/account/entitlement';
 import type { Request, RequestHandler } from 'express';
 import * as z from 'zod/mini';
 import { ApiFailure } from '../failures';
+import { getAccountState } from '../models/accountState';
 import { grantPro } from '../models/entitlements';
 import { withAccount } from '../models/users';
-import { getStanding } from '../services/standing';
+import { standingOf } from '../services/standing';
 import { fieldsOf, parse } from '../validation';
 import { owned } from './owned';
 
 const purchaseSchema = z.object({ period: z.enum(PRO_PERIODS) });
 
 async function standingReply(req: Request) {
-  const { entitlement, credits, ...rest } = await getStanding(req.context, req.userId);
+  const { context, userId } = req;
+  const state = await getAccountState(context.db, userId, context.now());
+  const { entitlement, credits, ...rest } = standingOf(context, state);
   return { entitlement: owned(req, entitlement), credits: owned(req, credits), ...rest };
 }
 

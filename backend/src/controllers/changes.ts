@@ -5,13 +5,13 @@ import type { Request, RequestHandler } from 'express';
 import * as z from 'zod/mini';
 import type { Db } from '../database/database';
 import { ApiFailure } from '../failures';
-import { changeOf, cursorAt, FIRST_CURSOR, latestCursor } from '../models/changes';
+import { getAccountState, type AccountState } from '../models/accountState';
+import { changeOf, cursorAt, FIRST_CURSOR } from '../models/changes';
 import { changedPlanItems } from '../models/planItems';
-import { findProfile } from '../models/profiles';
 import { changedRides } from '../models/rides';
 import type { Changed, ChangeSpan } from '../models/synced';
 import { changedWorkouts } from '../models/workouts';
-import { getStanding } from '../services/standing';
+import { standingOf } from '../services/standing';
 import { parse } from '../validation';
 import { owned } from './owned';
 
@@ -28,22 +28,22 @@ const querySchema = z.object({
 });
 
 interface Span extends ChangeSpan {
-  latest: string;
+  account: AccountState;
 }
 
 /** Ends at the last change committed so far, so the queries that follow need no transaction. */
-async function spanOf({ context: { db }, userId, query }: Request): Promise<Span> {
+async function spanOf({ context: { db, now }, userId, query }: Request): Promise<Span> {
   const { cursor, since = cursor, limit } = parse(querySchema, query);
-  const latest = await latestCursor(db, userId);
-  const after = changeOf(since || FIRST_CURSOR);
-  if (after > 0 && since !== latest && since !== (await cursorAt(db, userId, after))) {
+  const start = since || FIRST_CURSOR;
+  const account = await getAccountState(db, userId, now(), start);
+  if (!account.knowsCursor) {
     throw new ApiFailure('cursor_unknown', 'since is not known here. Ask again without it.');
   }
   return {
     userId,
-    after,
-    upTo: changeOf(latest),
-    latest,
+    account,
+    after: changeOf(start),
+    upTo: changeOf(account.latestCursor),
     // The extra row tells whether there is another page.
     limit: Math.min(limit, PAGE_SIZE) + 1,
     withDeleted: Boolean(since),
@@ -54,7 +54,9 @@ async function spanOf({ context: { db }, userId, query }: Request): Promise<Span
 async function paging(req: Request, span: Span, rows: Changed<object>[]) {
   const firstLeftOut = rows.map((row) => row.change).sort((a, b) => a - b)[span.limit - 1];
   const more = firstLeftOut !== undefined;
-  const cursor = more ? await cursorAt(req.context.db, req.userId, firstLeftOut - 1) : span.latest;
+  const cursor = more
+    ? await cursorAt(req.context.db, req.userId, firstLeftOut - 1)
+    : span.account.latestCursor;
   return {
     page: { cursor, more },
     itemsOf: <Stored extends object>(changed: Changed<Stored>[]) =>
@@ -83,23 +85,22 @@ export const listPlan = listOf(changedPlanItems, (a, b) => earlierFirst(a.date, 
 export const listRides = listOf(changedRides, (a, b) => earlierFirst(b.startedAt, a.startedAt));
 
 export const getChanges: RequestHandler = async (req, res) => {
-  const { context, userId } = req;
+  const { context } = req;
   const span = { ...(await spanOf(req)), withDeleted: true };
   const isQuiet = span.after === span.upTo;
-  const [profile, standing, workouts, plan, rides] = await Promise.all([
-    findProfile(context.db, userId),
-    getStanding(context, userId),
+  const [workouts, plan, rides] = await Promise.all([
     isQuiet ? [] : changedWorkouts(context.db, span),
     isQuiet ? [] : changedPlanItems(context.db, span),
     isQuiet ? [] : changedRides(context.db, span),
   ]);
   const { page, itemsOf } = await paging(req, span, [...workouts, ...plan, ...rides]);
+  const { account } = span;
   res.json({
-    profile: profile ? owned(req, profile) : null,
+    profile: account.profile && owned(req, account.profile),
     workouts: itemsOf(workouts),
     plan: itemsOf(plan),
     rides: itemsOf(rides),
-    standing,
+    standing: standingOf(context, account),
     ...page,
   } satisfies Changes);
 };

@@ -5,6 +5,9 @@ import { WORKOUT_LIMITS } from '@smart-trainer/core/workout/limits';
 import * as z from 'zod/mini';
 import { parse } from '../validation';
 
+/** The same rules as generated code, which reads samples some forty times as fast. */
+const compiledRideSchema = z.compile(rideSchema);
+
 /** Counts the items without reading them. */
 const listOfAtMost = (max: number) =>
   z.optional(
@@ -47,7 +50,7 @@ function endOf({ startedAt, samples, pauses }: Ride) {
 /** A ride from a request. What can be worked out from the rest, or from the profile, may be left out. */
 export function parseRide(fields: Record<string, unknown>, profileFtpWatts?: number): Ride {
   parse(sizesSchema, fields);
-  const ride = parse(rideSchema, {
+  const ride = parse(compiledRideSchema, {
     mode: fields.workout || fields.workoutId ? 'structured' : 'free',
     state: 'completed',
     ftpWatts: profileFtpWatts,

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, type Placeholder } from 'drizzle-orm';
 import { pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { changeNumber } from '../database/columns';
 import type { Db } from '../database/database';
@@ -17,10 +17,18 @@ export const changes = pgTable(
 
 export const FIRST_CURSOR = '0';
 
-const cursorOf = (row?: { change: number; tag: string }) =>
+export const cursorOf = (row?: { change: number; tag: string } | null) =>
   row ? `${row.change}-${row.tag}` : FIRST_CURSOR;
 
 export const changeOf = (cursor: string) => Number.parseInt(cursor);
+
+export const latestChange = (db: Db, userId: string | Placeholder) =>
+  db
+    .select()
+    .from(changes)
+    .where(eq(changes.userId, userId))
+    .orderBy(desc(changes.change))
+    .limit(1);
 
 /**
  * The number for a record that changes in this transaction. The rider stays locked until the
@@ -28,19 +36,10 @@ export const changeOf = (cursor: string) => Number.parseInt(cursor);
  */
 export async function nextChange(tx: Db, userId: string): Promise<number> {
   await lockAccount(tx, userId);
-  const change = changeOf(await latestCursor(tx, userId)) + 1;
+  const [latest] = await latestChange(tx, userId);
+  const change = (latest?.change ?? 0) + 1;
   await tx.insert(changes).values({ userId, change, tag: randomBytes(4).toString('hex') });
   return change;
-}
-
-export async function latestCursor(db: Db, userId: string) {
-  const [row] = await db
-    .select()
-    .from(changes)
-    .where(eq(changes.userId, userId))
-    .orderBy(desc(changes.change))
-    .limit(1);
-  return cursorOf(row);
 }
 
 export async function cursorAt(db: Db, userId: string, change: number) {

@@ -23,14 +23,15 @@ export const freeEdits = pgTable(
   (table) => [primaryKey({ columns: [table.userId, table.workoutId] })],
 );
 
+const { monthKey, createdUsed, editsUsed, freeCreatedUsed } = creditLedgers;
+export const creditColumns = { monthKey, createdUsed, editsUsed, freeCreatedUsed };
+
 export async function getCredits(db: Db, userId: string, now: Date): Promise<Credits> {
-  const [row] = await db
-    .select()
+  const [credits] = await db
+    .select(creditColumns)
     .from(creditLedgers)
-    .where(and(eq(creditLedgers.userId, userId), eq(creditLedgers.monthKey, monthKeyOf(now))));
-  if (!row) return unusedCredits(now);
-  const { userId: _owner, ...credits } = row;
-  return credits;
+    .where(and(eq(creditLedgers.userId, userId), eq(monthKey, monthKeyOf(now))));
+  return credits ?? unusedCredits(now);
 }
 
 export const storeCredits = (tx: Db, userId: string, credits: Credits) =>

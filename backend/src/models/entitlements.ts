@@ -29,7 +29,7 @@ export const entitlements = pgTable('entitlements', {
 });
 type EntitlementRow = typeof entitlements.$inferSelect;
 
-function toEntitlement(row: EntitlementRow | null | undefined, now: Date): Entitlement {
+export function toEntitlement(row: EntitlementRow | null | undefined, now: Date): Entitlement {
   if (!row) return FREE_ENTITLEMENT;
   const { period, status, expiresAt, source } = row;
   const pro = { tier: 'pro', period, status, expiresAt: expiresAt.toISOString(), source } as const;

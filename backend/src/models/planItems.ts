@@ -1,9 +1,9 @@
 import type { PlanItem } from '@smart-trainer/core/account/plan';
-import { and, eq, not } from 'drizzle-orm';
+import { and, eq, not, or } from 'drizzle-orm';
 import { boolean, pgTable, uuid } from 'drizzle-orm/pg-core';
 import type { Db } from '../database/database';
 import { nextChange } from './changes';
-import { changedIn, ownRecord, syncedColumns, syncedKeys, type ChangeSpan } from './synced';
+import { changeReader, ownRecord, syncedColumns, syncedKeys, withDeleted } from './synced';
 
 export const planItems = pgTable(
   'plan_items',
@@ -43,10 +43,7 @@ export async function storePlanItem(tx: Db, userId: string, record: PlanItem) {
     .onConflictDoUpdate({ target: [planItems.userId, planItems.id], set });
 }
 
-export const changedPlanItems = (db: Db, span: ChangeSpan) =>
-  db
-    .select({ change: planItems.change, record: planItems.record })
-    .from(planItems)
-    .where(and(changedIn(planItems, span), span.withDeleted ? undefined : not(planItems.deleted)))
-    .orderBy(planItems.change)
-    .limit(span.limit);
+export const changedPlanItems = changeReader<PlanItem>(
+  planItems,
+  or(not(planItems.deleted), withDeleted),
+);

@@ -6,7 +6,7 @@ import { pgTable } from 'drizzle-orm/pg-core';
 import { bytes } from '../database/columns';
 import type { Db } from '../database/database';
 import { nextChange } from './changes';
-import { changedIn, ownRecord, syncedColumns, syncedKeys } from './synced';
+import { changeReader, ownRecord, syncedColumns, syncedKeys } from './synced';
 import type { Changed, ChangeSpan } from './synced';
 import { uploadsByRide } from './uploads';
 import { withAccount } from './users';
@@ -22,8 +22,6 @@ export const rides = pgTable(
   },
   (table) => syncedKeys('rides', table),
 );
-
-const overviewColumns = { change: rides.change, record: rides.record };
 
 /** Every ride that leaves this module passes through here. */
 async function withUploads(
@@ -41,7 +39,7 @@ async function withUploads(
 
 export async function findRideOverview(db: Db, userId: string, id: string) {
   const rows = await db
-    .select(overviewColumns)
+    .select({ change: rides.change, record: rides.record })
     .from(rides)
     .where(ownRecord(rides, userId, id));
   const [row] = await withUploads(db, userId, rows);
@@ -82,12 +80,7 @@ export async function markRideChanged(tx: Db, userId: string, id: string) {
     .where(ownRecord(rides, userId, id));
 }
 
-export async function changedRides(db: Db, span: ChangeSpan) {
-  const rows = await db
-    .select(overviewColumns)
-    .from(rides)
-    .where(changedIn(rides, span))
-    .orderBy(rides.change)
-    .limit(span.limit);
-  return withUploads(db, span.userId, rows);
-}
+const readChanged = changeReader<StoredRide>(rides);
+
+export const changedRides = async (db: Db, span: ChangeSpan) =>
+  withUploads(db, span.userId, await readChanged(db, span));

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
-import { and, eq, gt, lte, or } from 'drizzle-orm';
+import { and, eq, gt, lte, or, sql } from 'drizzle-orm';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { digestOf } from '../auth/keys';
 import { moment } from '../database/columns';
 import type { Db } from '../database/database';
+import { preparedOnce } from '../database/prepared';
 import { ownerId } from './users';
 
 /** Long enough to outlast a summer of riding outdoors. */
@@ -52,11 +53,16 @@ export async function rotateSession(db: Db, token: string, successor: string, no
   return session?.id;
 }
 
-export async function findSessionUser(db: Db, id: string) {
-  const [session] = await db
+const selectUser = preparedOnce((db) =>
+  db
     .select({ userId: sessions.userId })
     .from(sessions)
-    .where(eq(sessions.id, id));
+    .where(eq(sessions.id, sql.placeholder('id')))
+    .prepare('session_user'),
+);
+
+export async function findSessionUser(db: Db, id: string) {
+  const [session] = await selectUser(db).execute({ id });
   return session?.userId;
 }
 

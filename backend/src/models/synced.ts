@@ -1,7 +1,9 @@
 // What the tables of workouts, plan items and rides have in common.
-import { and, eq, gt, lte } from 'drizzle-orm';
-import { index, json, primaryKey, uuid, type PgColumn } from 'drizzle-orm/pg-core';
+import { and, eq, getTableName, gt, lte, sql, type SQL } from 'drizzle-orm';
+import { index, json, primaryKey, uuid, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
 import { changeNumber } from '../database/columns';
+import type { Db } from '../database/database';
+import { preparedOnce } from '../database/prepared';
 import { ownerId } from './users';
 
 type SyncedTable = Record<'userId' | 'id' | 'change', PgColumn>;
@@ -37,5 +39,30 @@ export interface Changed<Stored> {
   record: Stored;
 }
 
-export const changedIn = (table: SyncedTable, { userId, after, upTo }: ChangeSpan) =>
-  and(eq(table.userId, userId), gt(table.change, after), lte(table.change, upTo));
+/** True when the span asks for deletions too. */
+export const withDeleted = sql`${sql.placeholder('withDeleted')}::boolean`;
+
+/** Reads a table's rows that changed in a span, oldest change first. */
+export function changeReader<Stored>(
+  table: PgTable & SyncedTable & { record: PgColumn & { _: { data: Stored } } },
+  filter?: SQL,
+) {
+  const select = preparedOnce((db) =>
+    db
+      .select({ change: table.change, record: table.record })
+      .from(table)
+      .where(
+        and(
+          eq(table.userId, sql.placeholder('userId')),
+          gt(table.change, sql.placeholder('after')),
+          lte(table.change, sql.placeholder('upTo')),
+          filter,
+        ),
+      )
+      .orderBy(table.change)
+      .limit(sql.placeholder('limit'))
+      .prepare(`changed_${getTableName(table)}`),
+  );
+  return (db: Db, span: ChangeSpan) =>
+    select(db).execute({ ...span }) as Promise<Changed<Stored>[]>;
+}

@@ -30,7 +30,7 @@ export async function findUserByEmail(db: Db, email: string) {
 }
 
 /** The account may have been deleted since its token was checked. */
-function stillThere<Row>([row]: Row[]): Row {
+export function stillThere<Row>([row]: Row[]): Row {
   if (!row) throw signedOut();
   return row;
 }

@@ -1,9 +1,9 @@
 import type { Workout } from '@smart-trainer/core/workout/schema';
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import { pgTable, text } from 'drizzle-orm/pg-core';
 import type { Db } from '../database/database';
 import { nextChange } from './changes';
-import { changedIn, ownRecord, syncedColumns, syncedKeys, type ChangeSpan } from './synced';
+import { changeReader, ownRecord, syncedColumns, syncedKeys, withDeleted } from './synced';
 
 export const workouts = pgTable(
   'workouts',
@@ -33,15 +33,7 @@ export async function storeWorkout(tx: Db, userId: string, record: Workout, isDr
     .onConflictDoUpdate({ target: [workouts.userId, workouts.id], set });
 }
 
-export const changedWorkouts = (db: Db, span: ChangeSpan) =>
-  db
-    .select({ change: workouts.change, record: workouts.record })
-    .from(workouts)
-    .where(
-      and(
-        changedIn(workouts, span),
-        span.withDeleted ? ne(workouts.shelf, 'draft') : eq(workouts.shelf, 'library'),
-      ),
-    )
-    .orderBy(workouts.change)
-    .limit(span.limit);
+export const changedWorkouts = changeReader<Workout>(
+  workouts,
+  or(eq(workouts.shelf, 'library'), and(eq(workouts.shelf, 'removed'), withDeleted)),
+);

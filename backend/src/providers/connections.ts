@@ -18,16 +18,17 @@ import { markRideChanged } from '../models/rides';
 import { failQueuedUploads, forgetRemoteIds } from '../models/uploads';
 import { removeUser, withAccount } from '../models/users';
 import { isTrouble, type Grant, type Tokens } from './client';
-import { offered, type ProviderContext } from './providers';
+import type { ProviderContext } from './providers';
 import { openTokens, sealTokens } from './seal';
 
 const REVOKE_RETRY_MS = [200, 2000];
 /** A slow provider does not hold up the rider's request: after this, revoking goes on behind it. */
 const REVOKE_WAIT_MS = 5000;
 
-export async function connectionStatuses(context: ProviderContext, userId: string) {
-  const { db, providers } = context;
-  const held = offered(providers).length > 0 ? await listConnections(db, userId) : [];
+export function connectionStatuses(
+  { providers }: ProviderContext,
+  held: Pick<Connection, 'provider' | 'isDead'>[],
+) {
   function statusOf(provider: Provider): ConnectionStatus {
     if (!providers[provider]) return 'unavailable';
     const connection = held.find((row) => row.provider === provider);

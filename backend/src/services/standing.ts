@@ -1,20 +1,11 @@
 import type { Standing } from '@smart-trainer/core/account/replies';
 import type { Context } from '../context';
-import { getCredits } from '../models/credits';
-import { getEntitlement } from '../models/entitlements';
+import type { AccountState } from '../models/accountState';
 import { connectionStatuses } from '../providers/connections';
 
-export async function getStanding(context: Context, userId: string): Promise<Standing> {
-  const { db, settings, now } = context;
-  const [entitlement, credits, connections] = await Promise.all([
-    getEntitlement(db, userId, now()),
-    getCredits(db, userId, now()),
-    connectionStatuses(context, userId),
-  ]);
-  return {
-    entitlement,
-    credits,
-    billing: settings.BILLING,
-    connections,
-  };
-}
+export const standingOf = (context: Context, state: AccountState): Standing => ({
+  entitlement: state.entitlement,
+  credits: state.credits,
+  billing: context.settings.BILLING,
+  connections: connectionStatuses(context, state.connections),
+});

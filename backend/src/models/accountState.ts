@@ -1,0 +1,57 @@
+import { monthKeyOf, unusedCredits } from '@smart-trainer/core/account/credits';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Db } from '../database/database';
+import { preparedOnce } from '../database/prepared';
+import { changeOf, changes, cursorOf, FIRST_CURSOR, latestChange } from './changes';
+import { connections } from './connections';
+import { creditColumns, creditLedgers } from './credits';
+import { entitlements, toEntitlement } from './entitlements';
+import { profiles } from './profiles';
+import { stillThere, users } from './users';
+
+const selectState = preparedOnce((db) => {
+  const latest = latestChange(db, sql.placeholder('userId')).as('latest');
+  return db
+    .select({
+      latest: { change: latest.change, tag: latest.tag },
+      seen: { change: changes.change, tag: changes.tag },
+      profile: profiles.record,
+      entitlement: entitlements,
+      credits: creditColumns,
+      connection: { provider: connections.provider, isDead: connections.isDead },
+    })
+    .from(users)
+    .leftJoin(latest, eq(latest.userId, users.id))
+    .leftJoin(
+      changes,
+      and(eq(changes.userId, users.id), eq(changes.change, sql.placeholder('seen'))),
+    )
+    .leftJoin(profiles, eq(profiles.userId, users.id))
+    .leftJoin(entitlements, eq(entitlements.userId, users.id))
+    .leftJoin(
+      creditLedgers,
+      and(
+        eq(creditLedgers.userId, users.id),
+        eq(creditLedgers.monthKey, sql.placeholder('monthKey')),
+      ),
+    )
+    .leftJoin(connections, eq(connections.userId, users.id))
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('account_state');
+});
+
+/** All that a sync with nothing new needs, in one query. `since` is the device's cursor. */
+export async function getAccountState(db: Db, userId: string, now: Date, since = FIRST_CURSOR) {
+  const monthKey = monthKeyOf(now);
+  const rows = await selectState(db).execute({ userId, monthKey, seen: changeOf(since) });
+  const { latest, seen, profile, entitlement, credits } = stillThere(rows);
+  return {
+    latestCursor: cursorOf(latest),
+    knowsCursor: cursorOf(seen) === since,
+    profile,
+    entitlement: toEntitlement(entitlement, now),
+    credits: credits ?? unusedCredits(now),
+    connections: rows.flatMap(({ connection }) => connection ?? []),
+  };
+}
+export type AccountState = Awaited<ReturnType<typeof getAccountState>>;
