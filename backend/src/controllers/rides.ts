@@ -1,17 +1,21 @@
 import type { RideFormat } from '@smart-trainer/core/export/formats';
 import { rideFile } from '@smart-trainer/core/export/rideFile';
 import type { RequestHandler } from 'express';
+import pLimit from 'p-limit';
 import { found } from '../failures';
 import { findProfile } from '../models/profiles';
-import { addRide, findRide } from '../models/rides';
+import { addRide, findRide, packRide } from '../models/rides';
 import { fieldsOf, idOf } from '../validation';
 import { owned } from './owned';
 import { parseRide } from './rideInput';
 
+/** Rides take turns at the processor, so that small requests get in between them. */
+const inTurn = pLimit(1);
+
 export const postRide: RequestHandler = async (req, res) => {
   const { context, userId } = req;
   const profile = await findProfile(context.db, userId);
-  const ride = parseRide(fieldsOf(req), profile?.ftpWatts);
+  const ride = await inTurn(() => packRide(parseRide(fieldsOf(req), profile?.ftpWatts)));
   res.json(owned(req, await addRide(context.db, userId, ride)));
 };
 

@@ -1,5 +1,6 @@
 import { monthKeyOf, unusedCredits } from '@smart-trainer/core/account/credits';
 import { and, eq, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import type { Db } from '../database/database';
 import { preparedOnce } from '../database/prepared';
 import { changeOf, changes, cursorOf, FIRST_CURSOR, latestChange } from './changes';
@@ -10,7 +11,7 @@ import { profiles } from './profiles';
 import { stillThere, users } from './users';
 
 const selectState = preparedOnce((db) => {
-  const latest = latestChange(db, sql.placeholder('userId')).as('latest');
+  const latest = alias(changes, 'latest');
   return db
     .select({
       latest: { change: latest.change, tag: latest.tag },
@@ -21,7 +22,10 @@ const selectState = preparedOnce((db) => {
       connection: { provider: connections.provider, isDead: connections.isDead },
     })
     .from(users)
-    .leftJoin(latest, eq(latest.userId, users.id))
+    .leftJoin(
+      latest,
+      and(eq(latest.userId, users.id), eq(latest.change, latestChange(sql.placeholder('userId')))),
+    )
     .leftJoin(
       changes,
       and(eq(changes.userId, users.id), eq(changes.change, sql.placeholder('seen'))),

@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
-import { and, desc, eq, type Placeholder } from 'drizzle-orm';
+import { and, eq, sql, type Placeholder } from 'drizzle-orm';
 import { pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { changeNumber } from '../database/columns';
 import type { Db } from '../database/database';
-import { lockAccount, ownerId } from './users';
+import { ownerId, stillThere } from './users';
 
 /**
  * A rider's changes, numbered 1, 2, 3… A server restored from a backup gives out the same numbers
@@ -22,24 +22,21 @@ export const cursorOf = (row?: { change: number; tag: string } | null) =>
 
 export const changeOf = (cursor: string) => Number.parseInt(cursor);
 
-export const latestChange = (db: Db, userId: string | Placeholder) =>
-  db
-    .select()
-    .from(changes)
-    .where(eq(changes.userId, userId))
-    .orderBy(desc(changes.change))
-    .limit(1);
+/** The number of the rider's latest change, or 0. */
+export const latestChange = (userId: string | Placeholder) =>
+  sql`(select coalesce(max(change), 0) from ${changes} own where own.user_id = ${userId})`;
 
 /**
- * The number for a record that changes in this transaction. The rider stays locked until the
- * commit, so the numbers are in commit order and a cursor can never pass over a change.
+ * The number for a record that changes in this transaction. Call it inside `withAccount`: its lock
+ * puts the numbers in commit order, so that a cursor can never pass over a change.
  */
 export async function nextChange(tx: Db, userId: string): Promise<number> {
-  await lockAccount(tx, userId);
-  const [latest] = await latestChange(tx, userId);
-  const change = (latest?.change ?? 0) + 1;
-  await tx.insert(changes).values({ userId, change, tag: randomBytes(4).toString('hex') });
-  return change;
+  const tag = randomBytes(4).toString('hex');
+  const added = await tx
+    .insert(changes)
+    .values({ userId, change: sql`${latestChange(userId)} + 1`, tag })
+    .returning({ change: changes.change });
+  return stillThere(added).change;
 }
 
 export async function cursorAt(db: Db, userId: string, change: number) {

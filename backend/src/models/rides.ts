@@ -57,21 +57,24 @@ export async function findRide(db: Db, userId: string, id: string) {
   return overview && { ...overview.record, samples };
 }
 
-/** A ride never changes: one that is already here is returned as it was first stored. */
-export async function addRide(db: Db, userId: string, ride: Ride): Promise<RideOverview> {
-  const { samples, ...facts } = ride;
-  const record = { ...facts, summary: summarize(samples, ride.ftpWatts) };
-  const packed = await promisify(gzip)(JSON.stringify(samples), { level: 3 });
-  return withAccount(db, userId, async (tx) => {
-    const held = await findRideOverview(tx, userId, ride.id);
-    if (held) return held;
-    const change = await nextChange(tx, userId);
-    await tx.insert(rides).values({ userId, id: ride.id, change, record, samples: packed });
-    return { ...record, uploads: [] };
-  });
+export async function packRide({ samples, ...facts }: Ride) {
+  return {
+    record: { ...facts, summary: summarize(samples, facts.ftpWatts) },
+    samples: await promisify(gzip)(JSON.stringify(samples), { level: 3 }),
+  };
 }
 
-/** Makes devices fetch the ride's overview again. Call it in the transaction that changes an upload. */
+/** A ride never changes: one that is already here is returned as it was first stored. */
+export const addRide = (db: Db, userId: string, packed: Awaited<ReturnType<typeof packRide>>) =>
+  withAccount(db, userId, async (tx): Promise<RideOverview> => {
+    const { id } = packed.record;
+    const held = await findRideOverview(tx, userId, id);
+    if (held) return held;
+    await tx.insert(rides).values({ userId, id, change: await nextChange(tx, userId), ...packed });
+    return { ...packed.record, uploads: [] };
+  });
+
+/** Makes devices fetch the ride's overview again. Call it in the `withAccount` that changes an upload. */
 export async function markRideChanged(tx: Db, userId: string, id: string) {
   const change = await nextChange(tx, userId);
   await tx

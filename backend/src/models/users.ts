@@ -43,14 +43,15 @@ export const setPasswordHash = (db: Db, userId: string, passwordHash: string) =>
 
 export const removeUser = (db: Db, userId: string) => db.delete(users).where(eq(users.id, userId));
 
-export const lockAccount = async (tx: Db, userId: string) =>
-  stillThere(
-    await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update'),
-  );
-
 /** A transaction that has the rider's data to itself, across all processes. */
 export const withAccount = <Result>(db: Db, userId: string, work: (tx: Db) => Promise<Result>) =>
   db.transaction(async (tx) => {
-    await lockAccount(tx, userId);
+    stillThere(
+      await tx
+        .select({ id: users.id })
+        .from(users)
+        .where(eq(users.id, userId))
+        .for('no key update'),
+    );
     return work(tx);
   });

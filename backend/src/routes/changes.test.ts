@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { beforeEach, expect, it } from 'vitest';
 import { changes } from '../models/changes';
 import { markRideChanged } from '../models/rides';
+import { withAccount } from '../models/users';
 import { aPlanItem } from '../testing/records';
 import { TEST_PROFILE, type TestRider } from '../testing/server';
 import { failure, serverForSuite, times } from '../testing/suite';
@@ -78,7 +79,7 @@ it('pages a list by `since` or by `cursor`, newest ride first', async () => {
 it('sends a ride again when it is marked as changed', async () => {
   const id = await addRecord(2);
   const { cursor } = await sync();
-  await server.db.transaction((tx) => markRideChanged(tx, rider.id, id));
+  await withAccount(server.db, rider.id, (tx) => markRideChanged(tx, rider.id, id));
   expect(idsIn(await sync(`since=${cursor}`))).toEqual([id]);
 });
 
