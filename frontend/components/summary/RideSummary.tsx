@@ -8,6 +8,7 @@ import { rideDate, rideName } from '@/components/history/rideLabels';
 import ShareRideButton from '@/components/share/ShareRideButton';
 import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
+import Columns from '@/components/ui/Columns';
 import Screen from '@/components/ui/Screen';
 import Skeleton from '@/components/ui/Skeleton';
 import UploadsCard from '@/components/uploads/UploadsCard';
@@ -28,10 +29,8 @@ const CHART_FRAME = 120;
 /** The figures show at once; the chart and the files wait for the samples. */
 export default function RideSummary({ overview }: RideSummaryProps) {
   const { t } = useTranslation();
-  const isWide = useIsWide();
   const { ride, problem, retry } = useWholeRide(overview.id);
-  const chartHeight = isWide ? 180 : 120;
-  const stack = [styles.stack, isWide && styles.half];
+  const chartHeight = useIsWide() ? 180 : 120;
 
   return (
     <Screen title={rideName(overview)} eyebrow={rideDate(overview)} backTo="/history">
@@ -48,23 +47,27 @@ export default function RideSummary({ overview }: RideSummaryProps) {
             action={{ label: t('common.retry'), onPress: retry }}
           />
         )}
-        <View style={[styles.stack, isWide && styles.sideBySide]}>
-          <View style={stack}>
-            <ExportRideCard ride={ride} />
-            <UploadsCard ride={overview} />
-          </View>
-          <View style={stack}>
-            <ShareRideButton ride={ride} summary={overview.summary} />
-            {overview.workout && <SaveWorkoutButton workout={overview.workout} />}
-            <Button
-              variant="secondary"
-              icon={History}
-              label={t('summary.toHistory')}
-              testID="to-history"
-              onPress={() => router.dismissTo('/history')}
-            />
-          </View>
-        </View>
+        <Columns
+          first={
+            <>
+              <ExportRideCard ride={ride} />
+              <UploadsCard ride={overview} />
+            </>
+          }
+          second={
+            <>
+              <ShareRideButton ride={ride} summary={overview.summary} />
+              {overview.workout && <SaveWorkoutButton workout={overview.workout} />}
+              <Button
+                variant="secondary"
+                icon={History}
+                label={t('summary.toHistory')}
+                testID="to-history"
+                onPress={() => router.dismissTo('/history')}
+              />
+            </>
+          }
+        />
       </View>
     </Screen>
   );
@@ -72,6 +75,4 @@ export default function RideSummary({ overview }: RideSummaryProps) {
 
 const styles = StyleSheet.create({
   stack: { gap: GAP.md },
-  sideBySide: { flexDirection: 'row' },
-  half: { flex: 1 },
 });
