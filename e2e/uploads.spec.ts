@@ -1,5 +1,6 @@
 import { FIRST_STRAVA_ACTIVITY_ID } from '../backend/src/providers/testing/fakeStrava';
 import { wahooUpload } from '../backend/src/providers/testing/fakeWahoo';
+import { startUploadWorker } from '../backend/src/providers/uploadWorker';
 import { aRide } from '../core/src/testing/records';
 import { expectAccessible } from './support/access';
 import { openTab, signIn } from './support/account';
@@ -22,6 +23,7 @@ async function openRide(page, account, ride = aRide()) {
 
 test('acceptance 12: an upload to Strava goes from pending to done and stores a remoteId', async ({
   page,
+  app,
   account,
   strava,
 }) => {
@@ -38,14 +40,14 @@ test('acceptance 12: an upload to Strava goes from pending to done and stores a 
   await openTab(page, 'History');
   await page.getByRole('button', { name: /Free ride/ }).click();
   const row = page.getByTestId('upload-strava');
-  // Each state lasts until the test has seen it.
-  const outage = { status: 503 };
-  strava.answerNext('send', outage, outage);
-  strava.processing.isStalled = true;
+  // The worker and then Strava are held back, so that each state lasts until it has been seen.
+  await app.context.uploadWorker.stop();
   await press(page, 'Upload to Strava');
   await expect(row).toContainText('Pending');
+  const sending = strava.holdNext('send');
+  app.context.uploadWorker = startUploadWorker(app.context);
   await expect(row).toContainText('Uploading');
-  strava.processing.isStalled = false;
+  (await sending)();
   await expect(row).toContainText('Done');
   await expect(row.getByRole('link', { name: 'View on Strava' })).toBeVisible();
   await expectAccessible(page);

@@ -10,23 +10,31 @@ import Row from '@/components/ui/Row';
 import Screen from '@/components/ui/Screen';
 import Text from '@/components/ui/Text';
 import { usePaywall } from '@/hooks/usePaywall';
+import { useHasPro } from '@/hooks/usePro';
 import { localBilling } from '@/services/billing/localBilling';
 import { useRecords } from '@/stores/records';
 
 export default function PaywallScreen() {
   const { t } = useTranslation();
-  const billingMode = useRecords((records) => records.standing.billing);
+  const { billing: billingMode, entitlement } = useRecords((records) => records.standing);
   const { products, busyWith, problem, purchase, restore } = usePaywall(localBilling);
-  const [period, setPeriod] = useState<ProPeriod>('monthly');
+  const [period, setPeriod] = useState<ProPeriod>(entitlement.period ?? 'monthly');
+  const isCurrent = useHasPro() && entitlement.status === 'active' && entitlement.period === period;
 
   const footer = (
     <>
-      {problem !== null && <Banner tone="warning" message={problem} />}
+      {problem === null ? (
+        <Text variant="caption" tone="pro" centered>
+          {t(`pro.paywall.billing.${billingMode}`)}
+        </Text>
+      ) : (
+        <Banner tone="warning" message={problem} />
+      )}
       <Button
         variant="pro"
-        label={t(`pro.period.${period}.buy`)}
+        label={t(isCurrent ? 'pro.paywall.current' : `pro.period.${period}.buy`)}
         busy={busyWith === 'purchase'}
-        disabled={busyWith === 'restore'}
+        disabled={isCurrent || busyWith === 'restore'}
         testID="purchase"
         onPress={() => purchase(period)}
       />
@@ -35,6 +43,9 @@ export default function PaywallScreen() {
 
   return (
     <Screen hero={<PaywallHeader />} footer={footer}>
+      <Text variant="heading" level={2}>
+        {t('pro.paywall.plans')}
+      </Text>
       <Row wrap gap="md" role="radiogroup" aria-label={t('pro.paywall.plans')}>
         {products.map((product) => (
           <PlanCard
@@ -45,7 +56,6 @@ export default function PaywallScreen() {
           />
         ))}
       </Row>
-      <Banner tone="pro" message={t(`pro.paywall.billing.${billingMode}`)} />
       <Text variant="heading" level={2}>
         {t('pro.paywall.included')}
       </Text>

@@ -52,6 +52,7 @@ export const ZONE_COLORS: Record<Zone, string> = {
 
 export const GRADIENTS = {
   header: [PALETTE.card, PALETTE.screen],
+  share: ['#0C4A6E', PALETTE.screen, PALETTE.screen],
   entry: [PALETTE.screen, PALETTE.card],
   pro: [PALETTE.gold, PALETTE.deepGold],
 } as const;

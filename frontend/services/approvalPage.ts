@@ -1,5 +1,4 @@
 import { PHONE_ACCOUNT_URL } from '@smart-trainer/core/account/uploads';
-import { parse } from 'expo-linking';
 import { router } from 'expo-router';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
@@ -10,5 +9,6 @@ export async function visitApprovalPage(url: string) {
   const result = await openAuthSessionAsync(url, PHONE_ACCOUNT_URL);
   if (result.type !== 'success') return;
   // Android also hands the link to the router; iOS gives it to this call alone.
-  router.dismissTo({ pathname: '/account', params: parse(result.url).queryParams ?? {} });
+  const params = Object.fromEntries(new URL(result.url).searchParams);
+  router.navigate({ pathname: '/account', params });
 }

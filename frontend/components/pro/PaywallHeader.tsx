@@ -9,7 +9,7 @@ import Column from '@/components/ui/Column';
 import IconButton from '@/components/ui/IconButton';
 import Row from '@/components/ui/Row';
 import Text from '@/components/ui/Text';
-import { CORNER, GAP, GRADIENTS, SIZE } from '@/constants/Theme';
+import { CORNER, GAP, GRADIENTS, PALETTE, SIZE } from '@/constants/Theme';
 import { useHasPro } from '@/hooks/usePro';
 import { useRecords } from '@/stores/records';
 import { goBack } from '@/utils/navigation';
@@ -51,7 +51,9 @@ export default function PaywallHeader() {
 const styles = StyleSheet.create({
   header: {
     paddingBottom: GAP.lg,
-    marginBottom: GAP.lg,
+    marginBottom: GAP.md,
+    borderBottomWidth: 1,
+    borderColor: PALETTE.hairline,
     borderBottomLeftRadius: CORNER.header,
     borderBottomRightRadius: CORNER.header,
   },

@@ -50,12 +50,12 @@ export default function ShareCard({ ride, summary, width }: ShareCardProps) {
     if (hasReadings) return <RideChart ride={ride} height={CHART_HEIGHT} />;
     if (ride.workout)
       return <WorkoutChart intervals={ride.workout.intervals} height={CHART_HEIGHT} />;
-    return <Bike size={CHART_HEIGHT} color={PALETTE.sky} strokeWidth={1} />;
+    return <Bike size={CHART_HEIGHT} color={PALETTE.sky} />;
   }
 
   return (
     <View style={{ width, height: CARD_SIZE.height * scale }}>
-      <LinearGradient colors={GRADIENTS.header} style={[styles.card, { transform: [{ scale }] }]}>
+      <LinearGradient colors={GRADIENTS.share} style={[styles.card, { transform: [{ scale }] }]}>
         <View style={styles.heading}>
           <Row spread>
             <PrintedText style={styles.date}>{rideDate(ride)}</PrintedText>
@@ -89,13 +89,13 @@ export default function ShareCard({ ride, summary, width }: ShareCardProps) {
 const styles = StyleSheet.create({
   card: { ...CARD_SIZE, padding: GAP.lg, paddingBottom: GAP.md, transformOrigin: 'top left' },
   heading: { flex: 1, gap: 6 },
-  date: { ...TYPE.label, fontSize: 11, color: TONES.accent },
+  date: { ...TYPE.label, fontSize: 11, color: TONES.plain },
   demo: { ...TYPE.label, fontSize: 11, color: TONES.warning },
   name: { ...TYPE.hero, color: TONES.plain },
   picture: { alignItems: 'center' },
   figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 12, paddingVertical: GAP.md },
   figure: { width: '33.3%' },
-  value: { ...TYPE.title, fontSize: 22, lineHeight: 26, color: TONES.plain },
+  value: { ...TYPE.title, fontSize: 22, lineHeight: 26, height: 28, color: TONES.plain },
   unit: { fontSize: 11, fontWeight: '700', letterSpacing: 0, color: TONES.muted },
   label: { fontSize: 10, lineHeight: 13, fontWeight: '700', color: TONES.muted },
   brand: { paddingTop: 12, borderTopWidth: 1, borderTopColor: PALETTE.outline },

@@ -2,7 +2,7 @@ import type { Ride } from '@smart-trainer/core/ride/schema';
 import type { Summary } from '@smart-trainer/core/ride/summary';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Banner from '@/components/ui/Banner';
 import Dialog from '@/components/ui/Dialog';
 import { CORNER, PALETTE } from '@/constants/Theme';
@@ -17,12 +17,17 @@ interface ShareDialogProps {
 }
 
 const IMAGE_WIDTH_PX = 1080;
+const ASPECT = CARD_SIZE.width / CARD_SIZE.height;
+/** The preview shrinks to leave the title and buttons in view, but never to a stamp. */
+const HEIGHT = { aroundPreview: 260, leastPreview: 200 };
 
 export default function ShareDialog({ onClose, ...card }: ShareDialogProps) {
   const { t } = useTranslation();
   const { busy, run } = useFileExport();
   const [problem, setProblem] = useState<string | null>(null);
   const [previewWidth, setPreviewWidth] = useState(0);
+  const { height } = useWindowDimensions();
+  const maxWidth = ASPECT * Math.max(HEIGHT.leastPreview, height - HEIGHT.aroundPreview);
   const original = useRef<View>(null);
 
   async function share() {
@@ -42,7 +47,7 @@ export default function ShareDialog({ onClose, ...card }: ShareDialogProps) {
     >
       <View
         testID="share-preview"
-        style={styles.preview}
+        style={[styles.preview, { maxWidth }]}
         onLayout={({ nativeEvent }) => setPreviewWidth(nativeEvent.layout.width)}
       >
         {/* A capture has the screen's own density, so a full-size copy waits out of sight. */}
@@ -60,7 +65,9 @@ export default function ShareDialog({ onClose, ...card }: ShareDialogProps) {
 
 const styles = StyleSheet.create({
   preview: {
-    aspectRatio: CARD_SIZE.width / CARD_SIZE.height,
+    width: '100%',
+    alignSelf: 'center',
+    aspectRatio: ASPECT,
     borderRadius: CORNER.input,
     overflow: 'hidden',
   },

@@ -20,7 +20,8 @@ export default function ConnectionsCard() {
     // The card may be below the fold, so a toast speaks first. A failure also stays on the card.
     showToast(message, outcome === 'connected' ? 'success' : 'danger');
     setFailure(outcome === 'connected' ? null : message);
-    router.setParams({ provider: undefined, outcome: undefined });
+    // So that a reload does not say it again.
+    router.replace('/account');
   }, [returnedFrom, outcome, t]);
 
   return (
