@@ -9,7 +9,7 @@ import ConnectionsCard from './ConnectionsCard';
 import UploadsCard from './UploadsCard';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
-jest.mock('@/services/records', () => ({ syncNow: jest.fn() }));
+jest.mock('@/services/records', () => ({ syncNow: async () => {}, sendRideNow: async () => {} }));
 
 const APPROVAL_PAGE = 'http://127.0.0.1/oauth/authorize';
 

@@ -11,6 +11,7 @@ import Button from '@/components/ui/Button';
 import { TONES, type Tone } from '@/constants/Theme';
 import { useAttempt } from '@/hooks/useAttempt';
 import { connect } from '@/services/connections';
+import { sendRideNow } from '@/services/records';
 import { requestUpload } from '@/services/uploads';
 import { useRecords } from '@/stores/records';
 import ConnectButton from './ConnectButton';
@@ -45,6 +46,9 @@ export default function UploadRow({ ride, provider }: UploadRowProps) {
       : t(`uploads.connections.status.${connection}`);
   const hasReconnected = upload?.code === 'reconnect' && connection === 'connected';
 
+  // On desktop, connecting leaves the page, and a full device holds the ride in memory only.
+  const sendThenConnect = () => sendRideNow(ride.id).then(() => connect(provider));
+
   function action() {
     if (upload && isUnderWay(upload)) return <ActivityIndicator aria-hidden color={TONES.accent} />;
     if (upload?.status === 'done') {
@@ -61,7 +65,7 @@ export default function UploadRow({ ride, provider }: UploadRowProps) {
           provider={provider}
           again={connection === 'reconnect'}
           busy={busyWith === 'connect'}
-          onPress={() => attempt('connect', () => connect(provider))}
+          onPress={() => attempt('connect', sendThenConnect)}
         />
       );
     }
