@@ -42,3 +42,7 @@ export async function signIn(page: Page, { email, password }: Pick<Account, 'ema
 
 export const openTab = (page: Page, name: 'Home' | 'Library' | 'Plan' | 'History' | 'Account') =>
   page.getByRole('tab', { name }).click();
+
+/** As another device or program would. */
+export const postRide = (account: Account, ride: object) =>
+  account.api.post('/api/rides', { data: ride, failOnStatusCode: true });
