@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads what a fixture needs from this pattern. */
 import { startFakeStrava } from '../../backend/src/providers/testing/fakeStrava';
 import { startFakeWahoo } from '../../backend/src/providers/testing/fakeWahoo';
 import { createAccount } from './account';
