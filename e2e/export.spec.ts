@@ -128,6 +128,28 @@ test('a ride exports offline, after an FTP change, to the bytes of the API', asy
   expect(writers()).toHaveLength(1);
 });
 
+test.describe('with no service worker', () => {
+  test.use({ serviceWorkers: 'block' });
+
+  test('a first export offline says so, and works once online', async ({
+    page,
+    context,
+    account,
+  }) => {
+    const ride = aRide();
+    await postRide(account, ride);
+    await signIn(page, account);
+    await page.goto(`/summary/${ride.id}`);
+    await expect(page.getByTestId('ride-chart')).toBeVisible();
+    await context.setOffline(true);
+    await page.getByTestId('export-fit').click();
+    await expect(page.getByText('Go online and try again.')).toBeVisible();
+    await context.setOffline(false);
+    expect(readWithGarmin((await fromSummary(page, 'fit')).bytes).recordMesgs).toHaveLength(120);
+    await expect(page.getByText('Go online and try again.')).toBeHidden();
+  });
+});
+
 test('a ride with no samples gets a message, in the app and from the API', async ({
   page,
   account,

@@ -51,6 +51,22 @@ test('History is newest first, draws only nearby rows and reaches the oldest', a
   await expect(page).toHaveURL('/history');
 });
 
+test('rides from the first and last years that the API takes are listed', async ({
+  page,
+  account,
+}) => {
+  const endedAt = '9999-12-31T23:59:59.000Z';
+  await postRide(account, aRide(9, { startedAt: endedAt, endedAt, utcOffsetMin: 840 }));
+  await postRide(account, aRide(9, { startedAt: '0001-01-01T00:00:00.000Z', utcOffsetMin: -840 }));
+  await signIn(page, account);
+  await openTab(page, 'History');
+  const rows = page.getByTestId('ride-list').getByTestId('ride-row');
+  await expect(rows).toContainText(['1 Jan 10000', '31 Dec']);
+  await rows.last().getByRole('button').click();
+  await page.getByTestId('export-fit').click();
+  await expect(page.getByRole('alert')).toContainText('dated outside');
+});
+
 test('a workout saved from a Summary keeps its origin, and is saved once', async ({
   page,
   account,

@@ -1,3 +1,4 @@
+import { localStart } from '../ride/localStart';
 import type { Ride } from '../ride/schema';
 import type { RideFormat } from './formats';
 
@@ -28,12 +29,9 @@ const slug = (text: string) =>
     .replace(/-$/, '');
 
 /** Starts with the date and time where the ride was ridden, so that a folder sorts by date. */
-export function rideFileName(
-  { startedAt, utcOffsetMin, workout }: Ride,
-  format: RideFormat | 'png',
-) {
-  const local = new Date(Date.parse(startedAt) + utcOffsetMin * 60_000).toISOString();
-  const title = workout ? slug(workout.name) || 'workout' : 'free-ride';
+export function rideFileName(ride: Ride, format: RideFormat | 'png') {
+  const local = localStart(ride);
+  const title = ride.workout ? slug(ride.workout.name) || 'workout' : 'free-ride';
   return `${local.slice(0, 10)}-${local.slice(11, 13)}${local.slice(14, 16)}-${title}.${format}`;
 }
 

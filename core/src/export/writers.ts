@@ -1,5 +1,5 @@
-// The one door to the FIT and ZIP libraries: load it with `import()`, and nothing behind it by any
-// other path. The web bundler moves whatever two lazy modules share into the first page.
+// The one door to the FIT and ZIP libraries: the app loads it with `import()`, and reaches them by
+// no other path. The web bundler moves whatever two lazy modules share into the first page.
 import type { Ride } from '../ride/schema';
 import { toActivity } from './activity';
 import { rideFileName, workoutFileName } from './fileNames';

@@ -12,7 +12,9 @@ export function describeRideProblem(error: unknown) {
 }
 
 /** Why a file could not be made or saved. The system's own words say what is full or forbidden. */
-export const describeFailure = (error: unknown) =>
-  error instanceof ExportError
-    ? describeRideProblem(error)
-    : t('export.failed', { reason: wordsOf(error) });
+export function describeFailure(error: unknown) {
+  if (error instanceof ExportError) return describeRideProblem(error);
+  // Expo's name for a failed `import()`: offline, in a browser that has not stored the app yet.
+  if (error instanceof Error && error.name === 'AsyncRequireError') return t('export.notLoaded');
+  return t('export.failed', { reason: wordsOf(error) });
+}

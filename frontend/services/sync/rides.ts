@@ -1,4 +1,5 @@
 import { nextVersion } from '@smart-trainer/core/account/conflict';
+import { localStart } from '@smart-trainer/core/ride/localStart';
 import type { Ride, RideOverview } from '@smart-trainer/core/ride/schema';
 import { summarize } from '@smart-trainer/core/ride/summary';
 import { packSamples, unpackSamples } from '../deviceStore/samples';
@@ -11,12 +12,8 @@ export const overviewOf = ({ samples, ...ride }: Ride): RideOverview => ({
   uploads: [],
 });
 
-/** The rider's calendar day when the ride began. */
-const dayOf = ({ startedAt, utcOffsetMin }: Ride) =>
-  new Date(Date.parse(startedAt) + utcOffsetMin * 60_000).toISOString().slice(0, 10);
-
 async function markPlanDone(tx: Writer, ride: Ride, now: Date) {
-  const day = dayOf(ride);
+  const day = localStart(ride).slice(0, 10);
   const item = (await tx.list('plan')).find(
     ({ workoutId, date, done, deletedAt }) =>
       workoutId === ride.workoutId && date === day && !done && !deletedAt,

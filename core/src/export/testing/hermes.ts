@@ -15,13 +15,17 @@ const BINARIES: Record<string, string> = {
   'win32-x64': 'win64-bin/hermes.exe',
 };
 
+const binary = BINARIES[`${process.platform}-${process.arch}`];
+
+/** False where Hermes has no build, as on Linux for Arm. */
+export const hasHermes = binary !== undefined;
+
 /**
  * Compiles a module as React Native would, runs it, and parses each line that it `print`s as JSON.
  * Its imports are relative to `folder`, and it finds `input` in a global of that name.
  */
 export function runOnHermes(source: string, folder: string, input: unknown = null): any[] {
-  const binary = BINARIES[`${process.platform}-${process.arch}`];
-  if (!binary) throw new Error(`Hermes has no build for ${process.platform} on ${process.arch}`);
+  if (!hasHermes) throw new Error(`Hermes has no build for ${process.platform} on ${process.arch}`);
   const { outputFiles } = buildSync({
     stdin: { contents: source, resolveDir: folder },
     bundle: true,
