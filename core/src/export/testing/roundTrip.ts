@@ -7,8 +7,9 @@ import { rideFile } from '../rideFile';
 import { readTcx, readWithFitParser, readWithGarmin } from './decode';
 
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
+// Adding 0 turns -0 into the 0 that a file holds.
 const round = (value: number | null, steps = 1) =>
-  value === null ? undefined : Math.round(value * steps) / steps;
+  value === null ? undefined : Math.round(value * steps) / steps + 0;
 const seconds = (time: Date | string) => new Date(time).getTime() / 1000;
 const startOf = (ride: Ride) => Math.floor(seconds(ride.startedAt));
 
@@ -128,7 +129,7 @@ function expectConsistent(ride: Ride, fit: any) {
 
   const [activity] = fit.activityMesgs;
   const localTime = activity.localTimestamp + seconds('1989-12-31T00:00:00Z');
-  expect(localTime - seconds(session.timestamp)).toBe(ride.utcOffsetMin * 60 + 0);
+  expect(localTime - seconds(session.timestamp)).toBe(ride.utcOffsetMin * 60);
 }
 
 function expectTcxAgrees(ride: Ride, tcx: any, fit: any) {
