@@ -6,7 +6,7 @@ const MESSAGES = {
   fit_laps: 'This ride has more than the 4,096 laps that FIT holds. Export it as TCX.',
 } as const;
 
-export type ExportProblem = keyof typeof MESSAGES;
+type ExportProblem = keyof typeof MESSAGES;
 
 /** Something that no file of the wanted kind can hold. Trying again will not help. */
 export class ExportError extends Error {

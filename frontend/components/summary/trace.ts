@@ -3,7 +3,7 @@ import type { Metric } from '@smart-trainer/core/ride/readings';
 import type { Sample } from '@smart-trainer/core/ride/schema';
 
 /** A stretch of a ride that is drawn as one column. Null where the sensor gave nothing. */
-export interface Slice {
+interface Slice {
   startSec: number;
   endSec: number;
   value: number | null;

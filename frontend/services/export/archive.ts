@@ -1,7 +1,7 @@
 import type { ExportedFile, RideFormat } from '@smart-trainer/core/export/formats';
 import type { Ride } from '@smart-trainer/core/ride/schema';
 
-export interface ArchiveJob<Listed> {
+interface ArchiveJob<Listed> {
   rides: readonly Listed[];
   format: RideFormat;
   load: (ride: Listed) => Promise<Ride>;
