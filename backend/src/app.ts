@@ -3,7 +3,7 @@ import express from 'express';
 import type { Context } from './context';
 import { answerFailure, noSuchRoute } from './middleware/errors';
 import { logRequest } from './middleware/requestLog';
-import { securityHeaders } from './middleware/securityHeaders';
+import { apiPolicy, securityHeaders } from './middleware/securityHeaders';
 import { api } from './routes/api';
 import { webApp } from './routes/webApp';
 
@@ -14,6 +14,7 @@ export function createApp(context: Context, webDir?: string) {
   app.request.context = context;
 
   app.use(logRequest, securityHeaders(context.publicUrl));
+  app.use('/api', apiPolicy);
   app.use('/api', cors({ origin: CORS_ORIGINS, exposedHeaders: ['Content-Disposition'] }), api);
   if (webDir) app.use(webApp(webDir));
   return app.use(noSuchRoute, answerFailure);

@@ -25,3 +25,9 @@ export const securityHeaders = (publicUrl: string) =>
     crossOriginOpenerPolicy: false,
     originAgentCluster: false,
   });
+
+/** An API reply loads nothing, and the page's long policy would be a seventh of a quiet sync. */
+export const apiPolicy = helmet.contentSecurityPolicy({
+  useDefaults: false,
+  directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+});
