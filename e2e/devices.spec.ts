@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/access';
 import { signIn, type Account } from './support/account';
-import { addDevice, deviceCard, installBike, trainerState } from './support/bike';
+import { addDevice, deviceCard, installBike, pairDevices, trainerState } from './support/bike';
 import { expect, test } from './support/fixtures';
 
 async function openDevices(page: Page, account: Account) {
@@ -71,16 +71,35 @@ test.describe('with Web Bluetooth', () => {
     await page.getByTestId('add-device').click();
     await page.evaluate(() => {
       virtualBike.choose('hr');
-      virtualBike.configure('hr', { latencyMs: 3000, connectTimeoutMs: 0 });
+      virtualBike.configure('hr', { connectTimeoutMs: Infinity });
+      // The strap goes to sleep just after the click has chosen it.
+      addEventListener('click', () => setTimeout(() => virtualBike.setPower('hr', false)), true);
     });
     await page.getByTestId('add-device').click();
     await expect(page.getByText('Connecting…')).toBeVisible();
     await page.evaluate(() => {
-      virtualBike.setPower('hr', false);
-      virtualBike.configure('hr', { latencyMs: 20 });
+      virtualBike.setAvailable(false);
+      virtualBike.setPower('hr', true);
     });
     await expect(page.getByText(/Could not connect to Virtual HR/)).toBeVisible();
     await expect(page.getByTestId('paired-device')).toHaveCount(0);
+  });
+
+  test('a trainer can be paired and forgotten during a ride', async ({ page }) => {
+    await page.getByTestId('back').click();
+    await page.getByTestId('free-ride').click();
+    await expect(page.getByTestId('ride-power')).toHaveText('—');
+    await pairDevices(page, 'trainer');
+    await expect(page.getByTestId('ride-power')).toHaveText(/^\d+$/);
+
+    await page.getByTestId('device-chip').filter({ visible: true }).click();
+    await page.getByRole('button', { name: 'Forget Virtual Trainer' }).click();
+    await page.getByTestId('confirm').click();
+    await expect.poll(async () => (await trainerState(page)).connected).toEqual([]);
+    expect(await page.evaluate(() => virtualBike.writes.at(-1)?.op)).toBe('setSimulation');
+    await page.getByTestId('back').filter({ visible: true }).click();
+    await expect(page.getByTestId('ride-power')).toHaveText('—');
+    await expect(page.getByTestId('pause')).toBeVisible();
   });
 
   test('after a reload one tap pairs a device again, unless it was forgotten', async ({ page }) => {

@@ -6,10 +6,10 @@ import { possibleRoles, sourceOf, withBestRoles, withoutDevice, withRole } from 
 import type { Roles } from './roles';
 import type { Transport } from './transport';
 
-export type PairingOutcome = 'paired' | 'unreachable' | 'unsupported' | 'forgotten';
+type PairingOutcome = 'paired' | 'unreachable' | 'unsupported' | 'forgotten';
 
 /** A preview only shows its readings in the scan list; `leaving` lasts until it is unloaded. */
-export type Membership = 'preview' | 'pairing' | 'paired' | 'demo' | 'leaving';
+type Membership = 'preview' | 'pairing' | 'paired' | 'demo' | 'leaving';
 
 export interface SavedPairings {
   devices: KnownDevice[];

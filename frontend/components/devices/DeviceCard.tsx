@@ -15,7 +15,7 @@ import { askToConfirm } from '@/stores/feedback';
 import ControlBadge from './ControlBadge';
 import ControlNotice from './ControlNotice';
 import FigureTile from './FigureTile';
-import { figuresOf, iconOf, ROLE_ICONS } from './looks';
+import { figuresOf, iconOf } from './looks';
 import PairAgainButton from './PairAgainButton';
 
 interface DeviceCardProps {
@@ -95,7 +95,7 @@ export default function DeviceCard({ device, title }: DeviceCardProps) {
           {otherRoles.map((role) => (
             <Chip
               key={role}
-              icon={ROLE_ICONS[role]}
+              style={styles.role}
               label={t(`devices.use.${role}`)}
               onPress={() => equipment.pairings.assign(id, role)}
             />
@@ -109,5 +109,6 @@ export default function DeviceCard({ device, title }: DeviceCardProps) {
 const styles = StyleSheet.create({
   head: { gap: 12 },
   words: { flex: 1 },
+  role: { flexGrow: 1, flexBasis: 140 },
   figures: { alignItems: 'stretch' },
 });

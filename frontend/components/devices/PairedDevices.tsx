@@ -2,13 +2,16 @@ import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import { useTranslation } from 'react-i18next';
 import Banner from '@/components/ui/Banner';
 import EmptyState from '@/components/ui/EmptyState';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useDevices } from '@/stores/devices';
 import DeviceCard from './DeviceCard';
 import { hasTwinMeters, titleAmong } from './looks';
 
 export default function PairedDevices() {
   const { t } = useTranslation();
-  const devices = useDevices((state) => state.devices);
+  const { devices, earlier } = useDevices();
+  // On a narrow screen, earlier devices are of more use at the top than an explanation.
+  const hasRoom = useIsWide() || earlier.length === 0;
   const paired = devices.filter(({ status }) => status === 'paired' || status === 'demo');
   return (
     <>
@@ -16,7 +19,7 @@ export default function PairedDevices() {
       {paired.map((device) => (
         <DeviceCard key={device.id} device={device} title={titleAmong(device, devices)} />
       ))}
-      {paired.length === 0 && (
+      {paired.length === 0 && hasRoom && (
         <EmptyState
           icon={Bluetooth}
           title={t('devices.empty.title')}

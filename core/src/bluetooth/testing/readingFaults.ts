@@ -6,7 +6,7 @@ import type { FakeDevice } from './fakeDevices';
 import type { CharacteristicName } from '../gatt';
 
 /** Packets in hex, with what they hold. */
-export interface QuirkyPackets {
+interface QuirkyPackets {
   withDistance: { hex: string; powerW: number; cadenceRpm: number };
   speedOnly: string;
   powerOnly: { hex: string; powerW: number };
