@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { expect, type Page } from '@playwright/test';
 
-export const DEVICE_NAMES = {
+const DEVICE_NAMES = {
   trainer: 'Virtual Trainer',
   power: 'Virtual Power Meter',
   cadence: 'Virtual Cadence',
