@@ -191,3 +191,14 @@ test('a page that was already on its way does not undo newer credits', async () 
   await syncing;
   expect(app.records().standing.credits.freeCreatedUsed).toBe(1);
 });
+
+test('a ride whose samples the server fails on holds up no older one', async () => {
+  const { app, rider } = await launchSignedIn();
+  const [older, newer] = [1, 2].map((day) => aRide(5, { startedAt: `2027-01-0${day}T10:00:00Z` }));
+  phone.meddle(`get /rides/${newer.id}`, answerWith(500, { code: 'internal', message: 'Failed.' }));
+  for (const ride of [older, newer]) await rider.post('/rides', ride);
+  await app.syncNow();
+  await eventually(async () =>
+    expect(await app.currentStore().read((tx) => tx.keys('samples'))).toEqual([older.id]),
+  );
+});

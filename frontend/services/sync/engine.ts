@@ -84,8 +84,9 @@ export function createSyncEngine(store: DeviceStore, remote: Remote) {
           const ride = await fetchRide(id);
           await store.write((tx) => putSamples(tx, ride));
         } catch (error) {
-          // A restored server lacks it until the device that rode it has sent it again.
-          if (!hasStatus(error, 404)) throw error;
+          // One ride must not hold up the older ones. A restored server, for one, lacks a ride
+          // until a device that holds it has sent it again.
+          if (!hasStatus(error, 404, 500)) throw error;
         }
       }
     },
