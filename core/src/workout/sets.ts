@@ -14,10 +14,11 @@ export interface Block {
 export const blockLength = ({ steps, rounds, skipsLastRecovery }: Omit<Block, 'start'>) =>
   steps.length * rounds - Number(skipsLastRecovery);
 
-export const expandBlock = (block: Omit<Block, 'start'>): Step[] =>
-  Array.from({ length: block.rounds }, () => block.steps)
-    .flat()
-    .slice(0, blockLength(block));
+export function expandBlock(block: Omit<Block, 'start'>): Step[] {
+  const steps: Step[] = [];
+  for (let round = 0; round < block.rounds; round++) steps.push(...block.steps);
+  return steps.slice(0, blockLength(block));
+}
 
 /** A set's heading costs less than a row, so that "2 x 20" is a set and not three rows. */
 const HEADING_COST = 0.5;

@@ -36,7 +36,7 @@ export default function LabelledChart({
   const topPct = chartTopPct(intervals);
   const bars = barsOf(intervals).map((bar, index) => ({
     ...bar,
-    text: t('common.watts', { watts: targetWatts(ftpWatts, bar.targetPct) }),
+    watts: targetWatts(ftpWatts, bar.targetPct),
     isSelected: selected !== undefined && index >= selected.start && index < selected.end,
   }));
   const labels = width > 0 ? placeLabels(bars, { width, height, totalSec, topPct }) : [];
@@ -86,7 +86,7 @@ export default function LabelledChart({
             centered
             style={[styles.label, box]}
           >
-            {bar.text}
+            {t('common.watts', { watts: bar.watts })}
           </Text>
         ))}
       </View>

@@ -11,7 +11,7 @@ const labelsOf = (steps, selected = -1) =>
   placeLabels(
     barsOf(steps).map((bar, at) => ({
       ...bar,
-      text: `${bar.targetPct * 2} W`,
+      watts: bar.targetPct * 2,
       isSelected: at === selected,
     })),
     { width: WIDTH, height: 100, totalSec: totalSeconds(steps), topPct: chartTopPct(steps) },
@@ -26,9 +26,9 @@ test('bars of one zone share a path', () => {
 });
 
 test('a short recovery between efforts is labelled only while it is selected', () => {
-  const texts = (selected) => labelsOf(THRESHOLD_INTERVALS, selected).map(({ bar }) => bar.text);
-  expect(texts(-1)).toEqual(['200 W', '200 W', '200 W', '110 W', '90 W']);
-  expect(texts(2)).toContain('100 W');
+  const watts = (selected) => labelsOf(THRESHOLD_INTERVALS, selected).map(({ bar }) => bar.watts);
+  expect(watts(-1)).toEqual([200, 200, 200, 110, 90]);
+  expect(watts(2)).toContain(100);
 });
 
 test('the selected bar always has its label, and labels stay inside and apart', () => {

@@ -1,7 +1,7 @@
 import type { Bar } from './geometry';
 
 export interface LabelledBar extends Bar {
-  text: string;
+  watts: number;
   isSelected: boolean;
 }
 
@@ -21,12 +21,13 @@ interface Box {
 }
 
 export const LABEL_HEIGHT = 16;
-const LETTER_WIDTH = 7.2;
+const DIGIT_WIDTH = 7;
+const UNIT_WIDTH = 17;
 
 const sharesColumns = (a: Box, b: Box) => a.left < b.left + b.width && b.left < a.left + a.width;
 
 /**
- * Puts labels over as many bars as have room: selected bars first, then the others by size. A
+ * Puts watts over as many bars as have room: selected bars first, then the others by size. A
  * selected bar's label may cover a taller neighbour, but no label covers another.
  */
 export function placeLabels(bars: readonly LabelledBar[], plot: Plot) {
@@ -45,7 +46,7 @@ export function placeLabels(bars: readonly LabelledBar[], plot: Plot) {
   const placed: (Box & { bar: LabelledBar })[] = [];
   for (const top of byImportance) {
     const { bar } = top;
-    const width = bar.text.length * LETTER_WIDTH + 2;
+    const width = String(bar.watts).length * DIGIT_WIDTH + UNIT_WIDTH;
     const centred = top.left + (top.width - width) / 2;
     const label = { ...top, width, left: Math.max(0, Math.min(plot.width - width, centred)) };
     const coversLabel = placed.some(
@@ -56,7 +57,7 @@ export function placeLabels(bars: readonly LabelledBar[], plot: Plot) {
     const coversBar = tops.some(
       (other) => sharesColumns(label, other) && other.bottom > top.bottom,
     );
-    const isSaid = placed.some((other) => other.bar.text === bar.text);
+    const isSaid = placed.some((other) => other.bar.watts === bar.watts);
     const fits = !coversBar && (!isSaid || top.width > width / 2);
     if (fits || (bar.isSelected && !isSaid)) placed.push(label);
   }

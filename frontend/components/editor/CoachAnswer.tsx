@@ -101,9 +101,9 @@ export default function CoachAnswer({ workout, report, ftpWatts, disabled }: Coa
 const styles = StyleSheet.create({
   answer: {
     gap: GAP.xs,
-    paddingBottom: GAP.xs,
-    borderBottomWidth: 1,
-    borderBottomColor: PALETTE.outline,
+    paddingTop: GAP.sm,
+    borderTopWidth: 1,
+    borderTopColor: PALETTE.outline,
   },
   words: { flex: 1 },
   dismiss: { backgroundColor: 'transparent', marginRight: -GAP.sm },

@@ -54,14 +54,6 @@ export default function CoachCard({ draft, ftpWatts, folds }: CoachCardProps) {
 
   return (
     <Card style={styles.card}>
-      {draft.report && (
-        <CoachAnswer
-          workout={draft.base}
-          report={draft.report}
-          ftpWatts={ftpWatts}
-          disabled={isWaiting(call)}
-        />
-      )}
       {showsField && (
         <TextField
           ref={field}
@@ -110,6 +102,14 @@ export default function CoachCard({ draft, ftpWatts, folds }: CoachCardProps) {
         />
       ) : (
         showsField && <CoachCallNotice call={call} onRetry={ask} />
+      )}
+      {draft.report && (
+        <CoachAnswer
+          workout={draft.base}
+          report={draft.report}
+          ftpWatts={ftpWatts}
+          disabled={isWaiting(call)}
+        />
       )}
     </Card>
   );

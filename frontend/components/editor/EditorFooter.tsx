@@ -1,10 +1,10 @@
-import { redoEdit, undoEdit, type Draft } from '@smart-trainer/core/workout/draft';
+import { redoEdit, undoEdit } from '@smart-trainer/core/workout/draft';
 import { savesAsCopy, type DraftStatus } from '@smart-trainer/core/workout/draftMerge';
 import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Button from '@/components/ui/Button';
@@ -16,26 +16,33 @@ import { updateDraft } from '@/services/editor/drafts';
 import { startRide } from '@/services/ride/startRide';
 
 interface EditorFooterProps {
-  draft: Draft;
+  draftId: string;
+  canUndo: boolean;
+  canRedo: boolean;
   status: DraftStatus;
   /** The coach is at work on the intervals. */
   isWaiting: boolean;
 }
 
-export default function EditorFooter({ draft, status, isWaiting }: EditorFooterProps) {
+export default memo(function EditorFooter({
+  draftId,
+  canUndo,
+  canRedo,
+  status,
+  isWaiting,
+}: EditorFooterProps) {
   const { t } = useTranslation();
   const [isSaving, setSaving] = useState(false);
-  const { id } = draft.base;
 
   async function save() {
     setSaving(true);
-    const savedId = await saveDraft(id);
+    const savedId = await saveDraft(draftId);
     setSaving(false);
-    if (savedId && savedId !== id) router.replace(`/workout/${savedId}`);
+    if (savedId && savedId !== draftId) router.replace(`/workout/${savedId}`);
   }
 
   function ride() {
-    const workout = checkedWorkout(id);
+    const workout = checkedWorkout(draftId);
     if (workout) void startRide(workout);
   }
 
@@ -46,15 +53,15 @@ export default function EditorFooter({ draft, status, isWaiting }: EditorFooterP
           icon={Undo}
           label={t('editor.undo')}
           testID="undo"
-          disabled={isWaiting || draft.history.past.length === 0}
-          onPress={() => void updateDraft(id, undoEdit)}
+          disabled={isWaiting || !canUndo}
+          onPress={() => void updateDraft(draftId, undoEdit)}
         />
         <IconButton
           icon={Redo}
           label={t('editor.redo')}
           testID="redo"
-          disabled={isWaiting || draft.history.future.length === 0}
-          onPress={() => void updateDraft(id, redoEdit)}
+          disabled={isWaiting || !canRedo}
+          onPress={() => void updateDraft(draftId, redoEdit)}
         />
       </Row>
       <Row style={styles.main}>
@@ -77,7 +84,7 @@ export default function EditorFooter({ draft, status, isWaiting }: EditorFooterP
       </Row>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   main: { flex: 1, maxWidth: 400 },

@@ -1,9 +1,9 @@
-import { endTyping, rename, type Draft } from '@smart-trainer/core/workout/draft';
+import { endTyping, rename } from '@smart-trainer/core/workout/draft';
 import type { DraftStatus } from '@smart-trainer/core/workout/draftMerge';
 import { WORKOUT_LIMITS } from '@smart-trainer/core/workout/limits';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,18 +17,17 @@ import { updateDraft } from '@/services/editor/drafts';
 import { goBack } from '@/utils/navigation';
 
 interface EditorHeaderProps {
-  draft: Draft;
+  draftId: string;
+  name: string;
   status: DraftStatus;
 }
 
 /** The title is the workout's name, and is typed in place. */
-export default function EditorHeader({ draft, status }: EditorHeaderProps) {
+export default memo(function EditorHeader({ draftId, name, status }: EditorHeaderProps) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const [isFocused, setFocused] = useState(false);
   const isWide = useIsWide();
-  const { id } = draft.base;
-  const { name } = draft.history.present;
   const isNameless = name.trim() === '';
   return (
     <Row style={[styles.header, { paddingTop: top + 12 }]}>
@@ -36,7 +35,7 @@ export default function EditorHeader({ draft, status }: EditorHeaderProps) {
         icon={ArrowLeft}
         label={t('common.back')}
         testID="back"
-        onPress={() => goBack(draft.base.saved ? '/library' : '/')}
+        onPress={() => goBack(status === 'new' ? '/' : '/library')}
       />
       <View style={styles.title}>
         <Text
@@ -59,11 +58,11 @@ export default function EditorHeader({ draft, status }: EditorHeaderProps) {
           keyboardAppearance="dark"
           enterKeyHint="done"
           selectTextOnFocus={name === t('editor.newName')}
-          onChangeText={(typed) => void updateDraft(id, (old) => rename(old, typed))}
+          onChangeText={(typed) => void updateDraft(draftId, (old) => rename(old, typed))}
           onFocus={() => setFocused(true)}
           onBlur={() => {
             setFocused(false);
-            void updateDraft(id, endTyping);
+            void updateDraft(draftId, endTyping);
           }}
           style={[styles.name, isFocused && styles.focused]}
         />
@@ -74,7 +73,7 @@ export default function EditorHeader({ draft, status }: EditorHeaderProps) {
       <DeviceChip compact={!isWide} />
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { gap: 12, marginBottom: -GAP.xs },

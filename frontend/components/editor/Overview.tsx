@@ -8,7 +8,7 @@ import LabelledChart from '@/components/chart/LabelledChart';
 import Card from '@/components/ui/Card';
 import Row from '@/components/ui/Row';
 import Stat from '@/components/ui/Stat';
-import { GAP } from '@/constants/Theme';
+import { GAP, SIZE } from '@/constants/Theme';
 import { openRow } from '@/services/editor/actions';
 import { formatClock, formatFigure } from '@/utils/format';
 
@@ -40,7 +40,7 @@ export default function Overview({ draft, intervals, load, ftpWatts, chartHeight
           openRow(draft.base.id, spans.find(({ end }) => index < end)?.id ?? null)
         }
       />
-      <Row spread>
+      <Row spread style={styles.figures}>
         {figures.map(([name, value]) => (
           <Stat
             key={name}
@@ -58,5 +58,6 @@ export default function Overview({ draft, intervals, load, ftpWatts, chartHeight
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: GAP.md, paddingVertical: 12, gap: GAP.xs },
+  figures: { width: '100%', maxWidth: SIZE.form, alignSelf: 'center' },
   figure: { flexShrink: 1, gap: 0 },
 });

@@ -1,14 +1,11 @@
 import { lengthObstacle, type Draft } from '@smart-trainer/core/workout/draft';
-import { addRow } from '@smart-trainer/core/workout/rowEdits';
-import Plus from 'lucide-react-native/icons/plus';
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Banner from '@/components/ui/Banner';
-import Chip from '@/components/ui/Chip';
-import Row from '@/components/ui/Row';
-import { CORNER, GAP } from '@/constants/Theme';
-import { changeRows, describeObstacle } from '@/services/editor/actions';
+import { GAP } from '@/constants/Theme';
+import { describeObstacle } from '@/services/editor/actions';
+import AddButtons from './AddButtons';
 import RowCard from './RowCard';
 import RowFields from './RowFields';
 
@@ -51,20 +48,7 @@ export default function RowList({ draft, ftpWatts, disabled, openRowRef }: RowLi
         </View>
       )}
       {obstacle && <Banner tone="warning" message={describeObstacle(obstacle)} />}
-      <Row wrap>
-        {(['interval', 'set', 'recovery'] as const).map((kind) => (
-          <Chip
-            key={kind}
-            icon={Plus}
-            label={t(`editor.add.${kind}`)}
-            aria-label={t('editor.add.label', { what: t(`editor.add.${kind}`) })}
-            testID={`add-${kind}`}
-            disabled={disabled}
-            onPress={() => changeRows(id, (now) => addRow(now, kind))}
-            style={styles.add}
-          />
-        ))}
-      </Row>
+      <AddButtons draftId={id} disabled={disabled} />
     </View>
   );
 }
@@ -72,5 +56,4 @@ export default function RowList({ draft, ftpWatts, disabled, openRowRef }: RowLi
 const styles = StyleSheet.create({
   stack: { gap: GAP.sm },
   waiting: { pointerEvents: 'none' },
-  add: { flexGrow: 1, minHeight: 48, paddingHorizontal: GAP.sm, borderRadius: CORNER.input },
 });

@@ -29,6 +29,7 @@ export default function SetFields({ row, rows, onChange, onDone }: SetFieldsProp
       <ValueField
         label={t('editor.rounds')}
         text={String(row.rounds)}
+        hint={t('editor.times', { rounds: row.rounds })}
         typed={row.typed?.rounds}
         rule={t('editor.rule.rounds', { ...range })}
         inputMode="numeric"

@@ -17,7 +17,7 @@ interface ValueFieldProps {
   typed: Typed | undefined;
   /** What the field takes. Shown when the typed text has a fault. */
   rule: string;
-  /** The value in other words, beside the label. */
+  /** The value in other words, beside the label. It is read out when a button changes it. */
   hint?: string;
   /** Puts the label inside the field, for one that is usually empty. */
   labelInside?: boolean;
@@ -64,9 +64,13 @@ export default function ValueField({
   return (
     <View style={styles.field}>
       {!labelInside && (
-        <Row spread aria-hidden style={styles.heading}>
-          <Text variant="field">{label}</Text>
-          <Text variant="caption">{hint}</Text>
+        <Row spread style={styles.heading}>
+          <Text aria-hidden variant="field">
+            {label}
+          </Text>
+          <Text aria-live="polite" variant="caption">
+            {hint}
+          </Text>
         </Row>
       )}
       <Row style={[styles.well, isFocused && styles.focused, isWrong && styles.wrong]}>

@@ -1,3 +1,4 @@
+import { clamp } from '@smart-trainer/core/range';
 import { savesAsCopy, statusOf } from '@smart-trainer/core/workout/draftMerge';
 import { plannedLoad } from '@smart-trainer/core/workout/load';
 import { intervalsOf } from '@smart-trainer/core/workout/rows';
@@ -27,12 +28,13 @@ interface WorkoutEditorProps {
 
 /** With less room than this, as above a keyboard, the chart scrolls away with the list. */
 const PINS_CHART_FROM = 480;
-const CHART_HEIGHT = { least: 84, most: 240, ofRoom: { narrow: 0.13, wide: 0.28 } };
+const CHART_HEIGHT = { min: 84, max: 180 };
 
 export default function WorkoutEditor({ draft }: WorkoutEditorProps) {
   const { t } = useTranslation();
   const { id } = draft.base;
-  const { rows } = draft.history.present;
+  const { past, present, future } = draft.history;
+  const { rows } = present;
   const ftpWatts = useFtp();
   const isWide = useIsWide();
   const [room, setRoom] = useState(PINS_CHART_FROM);
@@ -46,14 +48,16 @@ export default function WorkoutEditor({ draft }: WorkoutEditorProps) {
     rows.findIndex((row) => row.id === draft.openId),
   );
 
-  const { least, most, ofRoom } = CHART_HEIGHT;
-  const chartHeight = Math.round(
-    Math.min(most, Math.max(least, room * ofRoom[isWide ? 'wide' : 'narrow'])),
-  );
+  const chartHeight = Math.round(clamp(room * (isWide ? 0.18 : 0.13), CHART_HEIGHT));
   const overview = <Overview {...{ draft, intervals, load, ftpWatts, chartHeight }} />;
   const isPinned = room >= PINS_CHART_FROM;
-  const coach = <CoachCard draft={draft} ftpWatts={ftpWatts} folds={!isWide} />;
-  const aside = (
+  const beforeRows = (
+    <>
+      {!isPinned && overview}
+      <CoachCard draft={draft} ftpWatts={ftpWatts} folds={!isWide} />
+    </>
+  );
+  const afterRows = (
     <>
       <ZoneTimes load={load} />
       <DraftExtras draft={draft} status={status} disabled={waiting} />
@@ -63,9 +67,17 @@ export default function WorkoutEditor({ draft }: WorkoutEditorProps) {
   return (
     <Screen
       scrolls={false}
-      footer={<EditorFooter draft={draft} status={status} isWaiting={waiting} />}
+      footer={
+        <EditorFooter
+          draftId={id}
+          canUndo={past.length > 0}
+          canRedo={future.length > 0}
+          status={status}
+          isWaiting={waiting}
+        />
+      }
     >
-      <EditorHeader draft={draft} status={status} />
+      <EditorHeader draftId={id} name={present.name} status={status} />
       {savesAsCopy(status) && (
         <Banner
           tone="warning"
@@ -73,35 +85,30 @@ export default function WorkoutEditor({ draft }: WorkoutEditorProps) {
           action={saved && { label: t('editor.useTheirs'), onPress: () => revertDraft(id) }}
         />
       )}
-      <View
-        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
-        style={[styles.body, isWide && styles.columns]}
-      >
-        {isWide ? (
-          <View style={styles.side}>
-            {isPinned && overview}
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.stack}>
-              {!isPinned && overview}
-              {coach}
-              {aside}
+      <View onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)} style={styles.body}>
+        {isPinned && overview}
+        <View style={styles.panes}>
+          {isWide && (
+            <ScrollView keyboardShouldPersistTaps="handled" style={styles.pane}>
+              <View style={styles.stack}>
+                {beforeRows}
+                {afterRows}
+              </View>
             </ScrollView>
-          </View>
-        ) : (
-          isPinned && overview
-        )}
-        <ScrollView
-          ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
-          {...scrollProps}
-          style={styles.list}
-        >
-          <View ref={contentRef} collapsable={false} style={styles.stack}>
-            {!isWide && !isPinned && overview}
-            {!isWide && coach}
-            <RowList {...{ draft, ftpWatts, openRowRef }} disabled={waiting} />
-            {!isWide && aside}
-          </View>
-        </ScrollView>
+          )}
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            {...scrollProps}
+            style={styles.pane}
+          >
+            <View ref={contentRef} collapsable={false} style={styles.stack}>
+              {!isWide && beforeRows}
+              <RowList {...{ draft, ftpWatts, openRowRef }} disabled={waiting} />
+              {!isWide && afterRows}
+            </View>
+          </ScrollView>
+        </View>
       </View>
     </Screen>
   );
@@ -109,8 +116,7 @@ export default function WorkoutEditor({ draft }: WorkoutEditorProps) {
 
 const styles = StyleSheet.create({
   body: { flex: 1, gap: GAP.sm },
-  columns: { flexDirection: 'row', gap: GAP.md },
-  side: { flex: 1, gap: GAP.sm },
-  list: { flex: 1 },
+  panes: { flex: 1, flexDirection: 'row', gap: GAP.md },
+  pane: { flex: 1 },
   stack: { gap: GAP.sm, paddingBottom: GAP.md },
 });
