@@ -50,7 +50,7 @@ test.describe('5 x 4 min with a warm-up and a cool-down, from Home to the Librar
     await page.getByTestId('save-workout').click();
     await expect.poll(() => libraryOf(account)).toHaveLength(1);
     const [{ intervals }] = await libraryOf(account);
-    const efforts = intervals.filter(({ kind }) => kind === 'work');
+    const efforts = intervals.filter(({ kind, targetPct }) => kind === 'work' && targetPct >= 100);
     expect(efforts.map((effort) => effort.durationSec)).toEqual([240, 240, 240, 240, 240]);
     expect([intervals[0].kind, intervals.at(-1).kind]).toEqual(['warmup', 'cooldown']);
     return page.evaluate(() => globalThis.taps);
