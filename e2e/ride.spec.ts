@@ -92,8 +92,12 @@ test('intensity answers the buttons, the keys and a drag; control can be switche
   const slider = page.getByRole('slider', { name: 'Intensity' });
   await slider.press('ArrowLeft');
   await expect(slider).toHaveAttribute('aria-valuenow', '105');
-  await slider.dragTo(button(page, 'Decrease Intensity'));
-  await expect(figure(page, 'target')).toHaveText('100');
+  // The slider measures itself on a timer, which the stopped clock may still be holding.
+  await expect(async () => {
+    await pass(page, 0.1);
+    await slider.dragTo(button(page, 'Decrease Intensity'));
+    await expect(figure(page, 'target')).toHaveText('100', { timeout: 500 });
+  }).toPass();
   await page.getByTestId('skip').click();
   expect(await heldAfter(1)).toBe(150);
 

@@ -35,3 +35,14 @@ export function markOnScreen() {
       status: status === 'closing' ? 'none' : status,
     }));
 }
+
+/** Calls back with one value of the ride, now and whenever it changes. Returns the way to stop. */
+export function watchRideValue<T>(select: (view: RideView) => T, onValue: (value: T) => void) {
+  let last: T | undefined;
+  const check = ({ view }: RideStore) => {
+    const value = view && select(view);
+    if (value !== null && value !== last) onValue((last = value));
+  };
+  check(useRide.getState());
+  return useRide.subscribe(check);
+}

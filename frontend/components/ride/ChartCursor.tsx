@@ -1,17 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import type { RideView } from '@smart-trainer/core/ride/view';
+import { StyleSheet } from 'react-native';
 import { PALETTE } from '@/constants/Theme';
-import { useRideValue } from '@/stores/ride';
+import LiveBar from './LiveBar';
 
-interface ChartCursorProps {
-  chartWidth: number;
-}
+const percentRidden = ({ planSec, trace }: RideView) =>
+  Math.min(100, Math.round((1000 * planSec) / trace.spanSec) / 10);
 
 /** Dims the part of the plan that is behind the rider, so that the power line stands out on it. */
-export default function ChartCursor({ chartWidth }: ChartCursorProps) {
-  const width = useRideValue(({ planSec, trace }) =>
-    Math.round(chartWidth * Math.min(1, planSec / trace.spanSec)),
-  );
-  return <View style={[styles.ridden, { width }]} />;
+export default function ChartCursor() {
+  return <LiveBar percent={percentRidden} style={styles.ridden} />;
 }
 
 const styles = StyleSheet.create({

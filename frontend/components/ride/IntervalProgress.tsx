@@ -1,6 +1,7 @@
+import type { RideView } from '@smart-trainer/core/ride/view';
 import { StyleSheet, View } from 'react-native';
 import { PALETTE } from '@/constants/Theme';
-import { useRideValue } from '@/stores/ride';
+import LiveBar from './LiveBar';
 
 interface IntervalProgressProps {
   durationSec: number;
@@ -10,12 +11,11 @@ interface IntervalProgressProps {
 
 /** Runs along the foot of its parent. */
 export default function IntervalProgress({ durationSec, colour, height }: IntervalProgressProps) {
-  const percent = useRideValue(({ intervalLeftSec }) =>
-    Math.round(100 - (100 * (intervalLeftSec ?? 0)) / durationSec),
-  );
+  const percent = ({ intervalLeftSec }: RideView) =>
+    Math.round(100 - (100 * (intervalLeftSec ?? 0)) / durationSec);
   return (
     <View style={styles.track}>
-      <View style={{ width: `${percent}%`, height, backgroundColor: colour }} />
+      <LiveBar percent={percent} style={{ height, backgroundColor: colour }} />
     </View>
   );
 }

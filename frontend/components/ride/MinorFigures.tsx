@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatFigure } from '@/utils/format';
 import Figure from './Figure';
 import type { RideLayout } from './layout';
-import { elapsedText } from './LiveText';
+import { elapsedText } from './elapsedText';
 
 interface MinorFiguresProps {
   layout: RideLayout;

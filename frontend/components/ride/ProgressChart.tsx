@@ -35,7 +35,7 @@ export default function ProgressChart({ setup, box, scale }: ProgressChartProps)
       {workout && (
         <>
           <WorkoutChart intervals={workout.intervals} height={box.height} topPct={topPct} />
-          <ChartCursor chartWidth={box.width} />
+          <ChartCursor />
         </>
       )}
       <Svg {...box} style={styles.over}>

@@ -7,7 +7,8 @@ import Text from '@/components/ui/Text';
 import Touchable from '@/components/ui/Touchable';
 import { GAP, PALETTE } from '@/constants/Theme';
 import { useRideValue } from '@/stores/ride';
-import LiveText, { elapsedText } from './LiveText';
+import { elapsedText } from './elapsedText';
+import LiveText from './LiveText';
 
 interface ReturnBarProps {
   onPress: () => void;

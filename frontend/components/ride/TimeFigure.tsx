@@ -6,7 +6,7 @@ import { useRideValue } from '@/stores/ride';
 import { formatClock } from '@/utils/format';
 import Figure from './Figure';
 import type { RideLayout } from './layout';
-import { elapsedText } from './LiveText';
+import { elapsedText } from './elapsedText';
 
 interface TimeFigureProps {
   layout: RideLayout;

@@ -5,6 +5,7 @@ import type { Ride } from '@smart-trainer/core/ride/schema';
 import type { RideView } from '@smart-trainer/core/ride/view';
 import { router } from 'expo-router';
 import { t } from 'i18next';
+import { shallow } from 'zustand/shallow';
 import { equipment } from '@/services/bluetooth/equipment';
 import { clock } from '@/services/clock';
 import { currentStore } from '@/services/deviceStore';
@@ -21,9 +22,18 @@ import { startTicker } from './ticker';
 
 let active: { runner: RideRunner; releases: Release[] } | null = null;
 
+/** Most packets repeat the last figures, and then nothing on screen needs to hear of them. */
+function isSameView(a: RideView, b: RideView) {
+  for (const key of Object.keys(a) as (keyof RideView)[]) {
+    if (a[key] !== b[key] && key !== 'notice') return false;
+  }
+  return shallow(a.notice, b.notice);
+}
+
 function show(view: RideView) {
   const { status, view: shown } = useRide.getState();
   const before = status === 'live' ? shown : null;
+  if (before && isSameView(before, view)) return;
   useRide.setState({ status: 'live', view });
   if (before && before.intervalIndex !== view.intervalIndex) cueHaptic();
   if (view.isStoreFailing && !before?.isStoreFailing)

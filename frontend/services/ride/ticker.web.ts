@@ -2,5 +2,12 @@
 export function startTicker(tick: () => void) {
   const worker = new Worker('/ride-ticker.js');
   worker.onmessage = tick;
-  return () => worker.terminate();
+  // While the tab is shown its own timer is exact, and the worker is only a safeguard.
+  const setPace = () => worker.postMessage(document.hidden ? 250 : 1000);
+  setPace();
+  document.addEventListener('visibilitychange', setPace);
+  return () => {
+    document.removeEventListener('visibilitychange', setPace);
+    worker.terminate();
+  };
 }
