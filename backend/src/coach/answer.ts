@@ -18,6 +18,10 @@ export class Notes {
   add(...message: Message) {
     this.lines.add(say(...message));
   }
+
+  retract(...message: Message) {
+    this.lines.delete(say(...message));
+  }
 }
 
 export interface Built {

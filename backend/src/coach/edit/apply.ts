@@ -1,6 +1,7 @@
 import { totalSeconds } from '@smart-trainer/core/workout/intervals';
 import { Decline } from '../answer';
 import { is, valueOf, type Tag } from '../language/token';
+import { targetFor } from '../sessions/levels';
 import { Clause, COMPARATIVES, QUANTITIES } from './clause';
 import { directionOf } from './direction';
 import type { Draft } from './draft';
@@ -8,7 +9,7 @@ import { insert, isInsertion, remove } from './insert';
 import { addBookend, changeLength } from './length';
 import { changeCadence, changePower } from './power';
 import { changeCount } from './reps';
-import { changeKind, changePair, overlay, reorder, split } from './reshape';
+import { addTurns, changeKind, changePair, overlay, reorder, split } from './reshape';
 import { effortsOf, takeTarget, type Target } from './target';
 
 const FIGURES: Tag[] = ['time', 'percent', 'watts', 'rpm'];
@@ -32,6 +33,16 @@ function keep(clause: Clause, draft: Draft) {
   if (!clause.has('power')) for (const step of target?.groups.flat() ?? []) draft.kept.add(step);
   clause.use(...clause.left.filter((token) => !is(token, 'unknown', ...QUANTITIES)));
   return true;
+}
+
+/** "Pad it out with zone 2" says what fills the extra time. */
+function chooseFiller(clause: Clause, draft: Draft) {
+  const isOfPadding =
+    clause.has('remainder') ||
+    (draft.wantedSec !== undefined && draft.wantedSec > draft.seconds && clause.left.length === 1);
+  const level = isOfPadding ? clause.take('level')?.level : undefined;
+  if (level) draft.fillerPct = targetFor(level);
+  return !!level && !clause.has('time');
 }
 
 /** A direction with no dimension is about the time of an easy part, and the power of an effort. */
@@ -111,6 +122,7 @@ export function apply(
 ): { clause: Clause; target?: Target; isDone: boolean } {
   const done = (clause: Clause, target?: Target) => ({ clause, target, isDone: true });
   if (keep(asked, draft) || reorder(asked, draft) || overlay(asked, draft)) return done(asked);
+  if (addTurns(asked, draft) || chooseFiller(asked, draft)) return done(asked);
   if (isInsertion(asked, draft)) {
     insert(asked, draft);
     return done(asked);
@@ -145,7 +157,8 @@ export function apply(
 
   const clause = withDimension(asked, named);
   const target = named ?? effortsOf(draft);
-  if (clause.take('split')) return { clause, isDone: split(clause, target, draft) };
+  if (!clause.has('percent', 'watts', 'level') && clause.take('split'))
+    return { clause, isDone: split(clause, target, draft) };
   if (changeKind(clause, target, draft)) return done(clause, target);
   const isCounted =
     clause.has('count') ||

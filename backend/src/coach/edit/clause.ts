@@ -121,6 +121,16 @@ function withSigns(tokens: Token[]): Token[] {
         tag: isOnFigure && (next?.from === token.to || !before) ? 'drop' : 'colon',
       };
     if (is(token, 'bullet') && next?.from === token.to) return { ...token, tag: 'drop' };
+    // "On at 130%" and "40 s on, 20 s off" name the efforts and the rests.
+    const isNamed =
+      is(next, 'at', 'colon', 'to') && (!before || is(before, ...BREAKS, ...QUANTITIES));
+    const isPaired =
+      is(before, 'time', 'number') &&
+      has(tokens, 'on') &&
+      has(tokens, 'off') &&
+      !is(next, ...PART_NOUNS, 'each');
+    if (is(token, 'on', 'off') && (isNamed || isPaired))
+      return { ...token, tag: is(token, 'on') ? 'reps' : 'rests' };
     // The verb of "set cadence to 90".
     const isVerb =
       is(token, 'set') &&
@@ -133,12 +143,16 @@ function withSigns(tokens: Token[]): Token[] {
 /** "Warm-up 15 min cool-down 5 min" needs no comma. */
 function startsClause(token: Token, run: Token[]) {
   const isComplete = has(run, ...PART_NOUNS) && has(run, 'time', 'percent', 'watts', 'number');
-  if (is(token, 'with')) return !has(run, 'replace', 'start', 'end');
+  if (is(token, 'with')) return !has(run, 'replace', 'start', 'end', 'split', 'remainder');
   if (!isComplete || has(run, 'add') || is(run.at(-1), ...LINKS)) return false;
   const isNounFirst =
     run.findIndex((one) => is(one, ...PART_NOUNS)) < run.findIndex((one) => is(one, ...QUANTITIES));
   if (isNounFirst) return is(token, ...PART_NOUNS) && !is(run.at(-1), ...PART_NOUNS, 'count');
-  return is(token, 'time') && is(run.at(-1), 'warmup', 'cooldown', 'rest', 'rests', 'recovery');
+  return (
+    (is(token, 'time', 'number') &&
+      is(run.at(-1), 'warmup', 'cooldown', 'rest', 'rests', 'recovery', 'over', 'under')) ||
+    (is(token, 'time', 'number') && is(run.at(-1), 'reps') && !has(run, 'count'))
+  );
 }
 
 const isOnlyTarget = (run: Token[]) =>
@@ -195,7 +209,17 @@ export function toClauses(tokens: Token[]): Clause[] {
       isListed &&
       is(previous?.at(-1), 'ordinal', 'overs', 'over') &&
       is(run[0], 'ordinal', 'unders', 'under');
-    if (previous && (sharesNoun || (isOnlyTarget(run) && (isListed || index === full.length - 1))))
+    const isOtherPart =
+      !!previous &&
+      has([...previous, ...run], 'ordinal') &&
+      has([...previous, ...run], 'warmup', 'cooldown');
+    if (previous && isListed && isOnlyTarget(run) && isOtherPart) {
+      // "Drop the last one and the cool-down" says the same of two parts, which are counted apart.
+      clauses.push([...previous.filter((token) => !is(token, ...PART_NOUNS, 'ordinal')), ...run]);
+    } else if (
+      previous &&
+      (sharesNoun || (isOnlyTarget(run) && (isListed || index === full.length - 1)))
+    )
       previous.push(...run);
     else if (isOnlyTarget(run)) carried.push(...run);
     else if (previous && joint && describesAddition(run, previous)) previous.push(joint, ...run);

@@ -2,7 +2,7 @@ import { totalSeconds, type Step } from '@smart-trainer/core/workout/intervals';
 import type { Reading } from '../language/reading';
 import { anatomyOf, commonest, type Anatomy } from '../outline/anatomy';
 import { refuseTooMany } from '../outline/expand';
-import { recovery } from '../outline/outline';
+import { ENDURANCE_PCT, recovery } from '../outline/outline';
 import { usualRestSec } from '../sessions/levels';
 
 export const copyOf = (steps: readonly Step[]): Step[] => steps.map((step) => ({ ...step }));
@@ -16,6 +16,8 @@ export class Draft {
   readonly kept = new Set<Step>();
   /** The length to end at, once everything else is done. */
   wantedSec?: number;
+  /** The power of any riding that is added to reach it. */
+  fillerPct = ENDURANCE_PCT;
 
   constructor(
     readonly original: readonly Step[],

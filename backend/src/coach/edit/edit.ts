@@ -3,7 +3,7 @@ import { Decline, type Built, type Notes } from '../answer';
 import type { EditTask } from '../coach';
 import { takeBounds } from '../language/bounds';
 import { findCount } from '../language/counts';
-import { Reading, refuseWarningSigns } from '../language/reading';
+import { hasWarningSigns, Reading } from '../language/reading';
 import { flatten, has, is, rewrite, type Rule, type Tag, type Token } from '../language/token';
 import { isSameWorkout } from '../outline/anatomy';
 import { composeAsWritten } from '../outline/compose';
@@ -56,6 +56,14 @@ const dropOldValue: Rule = (token, near) => {
   return is(token, 'not') && is(near(1), 'level') ? undefined : [[], length];
 };
 
+/** "Not the intervals" spares them, where "no intervals" removes them. */
+const spare =
+  (reading: Reading): Rule =>
+  (token, near) =>
+    is(token, 'not') && is(near(1), ...PART_NOUNS) && reading.quote([token]) === 'not'
+      ? [[{ ...token, tag: 'keep' }], 1]
+      : undefined;
+
 const isVague = (tokens: Token[]) =>
   !has(tokens, ...QUANTITIES, 'level', 'form', 'remove', 'not', 'add', 'keep', 'same');
 
@@ -99,6 +107,7 @@ function applyAll(tokens: Token[], draft: Draft) {
   const runs = toClauses(tokens).map((clause) => asWishes(clause.tokens));
   let subject: Token[] = [];
   let inherited: Target | undefined;
+  const lost: Token[] = [];
   runs.forEach((run, index) => {
     if (isSpelledOutBy(run, runs[index + 1])) {
       subject = has(runs[index + 1] ?? [], ...PART_NOUNS, 'ordinal')
@@ -111,7 +120,7 @@ function applyAll(tokens: Token[], draft: Draft) {
       has(run, 'them') ||
       !has(run, 'it', 'total', 'everything', 'change', ...COMPARATIVES, 'drop', 'add') ||
       (has(run, ...COMPARATIVES) && !has(run, 'it', 'time') && run.length <= 2);
-    const said = [...subject, ...withUnits(run, subject, draft)];
+    const said = [...subject, ...withUnits(run, subject, runs[index - 1] ?? [], draft)];
     const { clause, target, isDone } = apply(
       new Clause(said),
       goesOn ? inherited : undefined,
@@ -132,11 +141,20 @@ function applyAll(tokens: Token[], draft: Draft) {
         'of',
         'length',
         'total',
+        'warmedUp',
+        'earlier',
+        'tomorrow',
       ),
     );
     draft.reading.leaveOut(
       ...(isDone || isIdle ? clause.left.filter((token) => is(token, ...MEANINGFUL)) : run),
     );
+    if (isDone)
+      lost.push(
+        ...clause.left.filter(
+          (token) => is(token, ...QUANTITIES) && !clause.says('keep', 'same', 'too', 'from'),
+        ),
+      );
     const isSubjectFirst =
       run.findIndex((token) => is(token, ...PART_NOUNS, 'ordinal', 'them')) <=
       Math.max(
@@ -148,12 +166,13 @@ function applyAll(tokens: Token[], draft: Draft) {
       isSubjectFirst || !has(runs[index + 1] ?? [], ...COMPARATIVES) ? target : undefined,
     ];
   });
+  return lost;
 }
 
 /** Changes what an instruction asks for, and leaves the rest as it is. */
 export function edit(task: EditTask, notes: Notes): Built {
   const reading = new Reading(task.instruction, task.ftpWatts, notes);
-  refuseWarningSigns(reading);
+  if (hasWarningSigns(reading)) throw new Decline('decline.medical');
   const all = flatten(reading.tokens);
   if (
     has(all, 'offTopic', 'foreign', 'file', 'sport') &&
@@ -164,10 +183,15 @@ export function edit(task: EditTask, notes: Notes): Built {
 
   const draft = new Draft(task.intervals, reading);
   const { bounds, tokens } = takeBounds(reading.tokens, reading);
-  applyAll(
-    rewrite(rewrite(tokens, findCount), dropOldValue).filter((token) => !is(token, 'ailment')),
+  const lost = applyAll(
+    rewrite(rewrite(tokens, findCount), dropOldValue, spare(reading)).filter(
+      (token) => !is(token, 'ailment'),
+    ),
     draft,
   );
+  // Half of an edit is worse than none, and a decline costs nothing.
+  if (lost.length > 0)
+    throw new Decline('decline.lostFigure', { words: reading.quote(lost.slice(0, 1)) });
   const hasOtherLengths =
     draft.anatomy.efforts.length > 0 &&
     draft.anatomy.efforts.map((step) => step.durationSec).join() !==

@@ -1,6 +1,7 @@
 import { totalSeconds, type Step } from '@smart-trainer/core/workout/intervals';
 import { Decline } from '../answer';
 import { is, valueOf, type Tag } from '../language/token';
+import { sayDuration } from '../messages';
 import { anatomyOf, ENDURANCE_TOP_PCT } from '../outline/anatomy';
 import { expand, shareOut } from '../outline/expand';
 import { recovery } from '../outline/outline';
@@ -22,11 +23,17 @@ const isHard = (step?: Step) => step?.kind === 'work' && step.targetPct > ENDURA
 export function isInsertion(clause: Clause, { anatomy }: Draft) {
   if (
     !clause.has('add', 'another') &&
+    !(clause.has('split') && clause.has('with') && clause.has('percent', 'watts', 'level')) &&
     !(
       clause.has('start', 'end') &&
       clause.has('with', 'time', 'level') &&
-      !clause.has('ordinal', 'rep', 'reps', 'cooldown', 'warmup')
+      (clause.has('before', 'after') || !clause.has('ordinal', 'rep', 'reps', 'cooldown', 'warmup'))
     )
+  )
+    return false;
+  if (
+    clause.has('remove', 'drop') ||
+    (clause.has('rest', 'recovery') && !clause.has('count', 'percent', 'watts', 'level', 'form'))
   )
     return false;
   const last = anatomy.reps.at(-1) ?? [];
@@ -60,7 +67,7 @@ export function isInsertion(clause: Clause, { anatomy }: Draft) {
     !(
       extendsPart &&
       !clause.has('count') &&
-      is(clause.near(clause.find('level') ?? time ?? clause.tokens[0]!, -1), 'to', 'each')
+      is(clause.near(clause.find('level') ?? time, -1), 'to', 'each')
     )
   )
     return true;
@@ -102,6 +109,9 @@ function spreadThrough(added: Step[], keepsRests: boolean, draft: Draft) {
   const leftSec = totalSeconds(efforts) - totalSeconds(reps.flat());
   const [base] = efforts;
   if (!base || leftSec < 120 * (reps.length + 1)) return false;
+  for (const rest of keepsRests ? [] : anatomyOf(added).rests) {
+    draft.reading.notes.retract('note.choseRest', { time: sayDuration(rest.durationSec) });
+  }
   const gaps = shareOut(leftSec, reps.length + 1);
   draft.replace(
     efforts,
@@ -115,7 +125,9 @@ function indexFor(place: Clause, draft: Draft) {
   if (place.says('middle')) return draft.indexAfter(reps[Math.ceil(reps.length / 2) - 1] ?? []);
   const anchor = takeTarget(place, draft)?.groups.flat() ?? [];
   if (anchor.length > 0)
-    return place.says('before', 'start') ? draft.indexOf(anchor) : draft.indexAfter(anchor);
+    return place.says('before') || (place.says('start') && !place.says('after'))
+      ? draft.indexOf(anchor)
+      : draft.indexAfter(anchor);
   return place.says('start', 'before') ? draft.mainStart : draft.mainEnd;
 }
 
@@ -134,7 +146,7 @@ export function insert(clause: Clause, draft: Draft) {
   });
   const place = new Clause(left.filter((_, index) => isPlace[index]));
   const words = left.filter(
-    (token, index) => !isPlace[index] && !is(token, 'add', 'another', 'more'),
+    (token, index) => !isPlace[index] && !is(token, 'add', 'another', 'more', 'split'),
   );
   clause.use(...left);
   const added = expand(readFragment(words, ROOM_SEC, draft.reading), draft.reading.notes);

@@ -98,6 +98,13 @@ export function changeLength(clause: Clause, target: Target | undefined, draft: 
     draft.wantedSec = length(draft.wantedSec ?? totalSeconds(draft.original));
     return true;
   }
+  if (clause.take('progress')) {
+    let seconds = totalSeconds(target.groups[0] ?? []);
+    for (const group of target.groups.slice(1))
+      resizeGroup(group, (seconds = length(seconds)), draft);
+    return true;
+  }
+  if (clause.take('dose')) target.groups = [target.groups.flat()];
   target.groups = target.groups.map((group, index) => {
     const part = target.parts[index];
     if (group.length === 0 && (part === 'warmup' || part === 'cooldown'))

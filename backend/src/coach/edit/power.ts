@@ -63,6 +63,24 @@ function progress(clause: Clause, { groups }: Target, draft: Draft) {
     values.length > 1 &&
     figure?.link !== 'to' &&
     figure?.link !== 'dash';
+  if (
+    values.length === 2 &&
+    !isList &&
+    (clause.has('alternate') || figure?.link === 'and' || figure?.link === 'slash')
+  ) {
+    clause.use(figure);
+    clause.take('alternate');
+    // Within an over-under the lower figure is the under. Otherwise the efforts take turns.
+    groups.forEach((group, index) => {
+      const lowest = Math.min(...group.map((step) => step.targetPct));
+      for (const step of group)
+        step.targetPct =
+          group.length > 1
+            ? Math[step.targetPct === lowest ? 'min' : 'max'](...values)
+            : (values[index % 2] ?? 0);
+    });
+    return true;
+  }
   if (!isList && !clause.has('progress', 'ramp')) return false;
   clause.use(figure);
   const [first = 0, last] = values;

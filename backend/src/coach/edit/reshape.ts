@@ -9,6 +9,7 @@ import { LEVELS } from '../sessions/levels';
 import { fillWith, withSurges } from '../sessions/overlay';
 import { OVER_UNDER } from '../sessions/patterns';
 import type { Clause } from './clause';
+import { directionOf } from './direction';
 import { copyOf, type Draft } from './draft';
 import { takePower } from './power';
 import { effortsOf, takeTarget, type Target } from './target';
@@ -172,18 +173,20 @@ export function reorder(clause: Clause, draft: Draft) {
 /** "Split it in two", "put a 5 min rest in the middle". */
 export function split(clause: Clause, { groups }: Target, draft: Draft) {
   const pieces = valueOf(clause.take('count', 'number')) || 2;
-  const time = clause.take('time');
-  const isRestTime = clause.says('rest', 'rests', 'recovery', 'between');
+  const times = clause.left.filter((token) => is(token, 'time'));
+  clause.use(...times);
+  const restTime = clause.says('rest', 'rests', 'recovery', 'between') ? times.pop() : undefined;
+  const [time] = times;
   clause.take('halve');
   refuseTooMany(pieces);
   for (const group of groups) {
     const [step] = group;
     if (!step) continue;
     const lengths = shareOut(totalSeconds(group), Math.max(1, Math.round(pieces))).map((seconds) =>
-      time && !isRestTime ? middleOf(time) : seconds,
+      time ? middleOf(time) : seconds,
     );
     const rest = recovery(
-      time && isRestTime ? middleOf(time) : Math.min(120, draft.restFor(group).durationSec),
+      restTime ? middleOf(restTime) : Math.min(120, draft.restFor(group).durationSec),
     );
     draft.replace(
       group,
@@ -235,6 +238,30 @@ export function changeKind(clause: Clause, target: Target, draft: Draft) {
   if (!isSpelled) {
     draft.reading.notes.add('note.rebuilt');
     if (!target.isPicked) draft.wantedSec ??= totalSeconds(draft.original);
+  }
+  return true;
+}
+
+/** "One more over-under in each set." */
+export function addTurns(clause: Clause, draft: Draft) {
+  const patterned = draft.anatomy.reps.filter((rep) => rep.length >= 4);
+  const direction = directionOf(clause, 'count');
+  if (
+    clause.find('form')?.style !== 'overUnder' ||
+    !clause.has('each') ||
+    patterned.length === 0 ||
+    direction === 0
+  )
+    return false;
+  const turns = valueOf(clause.take('count')) || 1;
+  clause.take('form');
+  for (const rep of patterned) {
+    const turn = rep.slice(0, 2);
+    replaceWith(
+      rep,
+      fillWith(turn, Math.max(0, totalSeconds(rep) + direction * turns * totalSeconds(turn))),
+      draft,
+    );
   }
   return true;
 }

@@ -3,7 +3,7 @@ import { Decline } from '../answer';
 import { sayDuration } from '../messages';
 import { ENDURANCE_TOP_PCT } from '../outline/anatomy';
 import { refuseLength } from '../outline/expand';
-import { ENDURANCE_PCT, work } from '../outline/outline';
+import { work } from '../outline/outline';
 import type { Draft } from './draft';
 import { scaleTo } from './length';
 import { removeWithRest } from './reps';
@@ -32,7 +32,7 @@ function grow(extraSec: number, draft: Draft) {
   );
   const steps = [elasticOf(draft), ...ends].find((group) => group.length > 0);
   if (steps) return scaleTo(steps, totalSeconds(steps) + extraSec);
-  draft.splice(draft.mainEnd, 0, [work(extraSec, ENDURANCE_PCT)]);
+  draft.splice(draft.mainEnd, 0, [work(extraSec, draft.fillerPct)]);
   draft.reading.notes.add('note.filled', { time: sayDuration(extraSec) });
 }
 

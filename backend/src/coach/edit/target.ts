@@ -1,6 +1,7 @@
 import { totalSeconds, type Step } from '@smart-trainer/core/workout/intervals';
 import { Decline } from '../answer';
 import { is, valueOf, type Token } from '../language/token';
+import { shareOut } from '../outline/expand';
 import { levelOf, LEVEL_ORDER } from '../sessions/levels';
 import { COMPARATIVES, PART_NOUNS, type Clause } from './clause';
 import type { Draft } from './draft';
@@ -17,6 +18,18 @@ export interface Target {
 }
 
 const singly = (steps: Step[]) => steps.map((step) => [step]);
+
+const isHalf = (token?: Token) => is(token, 'number') && valueOf(token) === 0.5;
+
+/** Cuts a steady ride in two, so that "the second half" can be changed. */
+function halves(draft: Draft) {
+  const { efforts } = draft.anatomy;
+  const pieces = shareOut(totalSeconds(efforts), 2).flatMap((durationSec) =>
+    efforts.slice(0, 1).map((step) => ({ ...step, durationSec })),
+  );
+  draft.replace(efforts, pieces);
+  return singly(pieces);
+}
 
 function sideOf(reps: Step[][], side: 1 | -1) {
   return reps.flatMap((rep) => {
@@ -169,8 +182,7 @@ function takePlaces(clause: Clause, count: number): number[] | undefined {
     // "Add a third set" picks none.
     if (place === count + 1 && clause.has('add')) return [];
     if (is(before, 'every')) return all.filter((index) => (index + 1) % place === 0);
-    const isHalf = is(next, 'number') && valueOf(next) === 0.5;
-    const several = isHalf
+    const several = isHalf(next)
       ? Math.floor(count / 2)
       : is(next, 'count', 'number') && valueOf(next) < 30
         ? valueOf(next)
@@ -218,10 +230,12 @@ export function takeTarget(clause: Clause, draft: Draft): Target | undefined {
       groups: [draft.steps.filter((step) => !draft.kept.has(step))],
       isPicked: false,
     };
-  if (named.length === 0 && clause.has('ordinal', 'middle', 'each'))
+  if (named.length === 0 && clause.has('ordinal', 'middle', 'each', 'dose'))
     named.push(['reps', draft.anatomy.reps]);
   if (named.length === 0) return undefined;
 
+  if (draft.anatomy.reps.length === 1 && named[0]?.[0] === 'reps' && clause.left.some(isHalf))
+    named[0][1] = halves(draft);
   const parts = named.map(([part]) => part);
   const all = named.flatMap(([, groups]) => groups);
   const isOfEachSet =
@@ -233,7 +247,11 @@ export function takeTarget(clause: Clause, draft: Draft): Target | undefined {
   const pools = isOfEachSet ? draft.anatomy.sets : [all];
   if (isOfEachSet) parts.splice(0, 1, 'reps');
   const places = takePlaces(clause, pools[0]?.length ?? 0);
-  const picked = places ? pools.flatMap((pool) => places.map((place) => pool[place] ?? [])) : all;
+  // The rest before the third effort is the second rest.
+  const shift = parts[0] === 'rests' && clause.has('before') ? 1 : 0;
+  const picked = places
+    ? pools.flatMap((pool) => places.map((place) => pool[place - shift] ?? []))
+    : all;
   const groups = takeLikeness(clause, picked);
   const isEnd = parts.every((part) => part === 'warmup' || part === 'cooldown');
   const isMissing = groups.length === 0 || groups.some((group) => group.length === 0);

@@ -101,7 +101,7 @@ export function takeBounds(tokens: Token[], { ftpWatts }: Reading) {
 
   const negated: Rule = (token, near) => {
     if (!is(token, 'not')) return undefined;
-    const at = skipBetween(near, 1);
+    const at = skipBetween(near, is(near(1), 'surge', 'unknown') ? 2 : 1);
     if (is(near(at), 'above', 'over', 'longerThan')) return limit('max', near, at + 1);
     const from = is(near(at), 'drop') ? at + 1 : at;
     return is(near(from), 'below', 'under') ? limit('min', near, from + 1) : undefined;

@@ -147,7 +147,7 @@ class Grammar extends EmbeddedActionsParser {
     if (is(next, 'x', 'times', 'slash', 'reps', 'sets', 'number', 'on')) return false;
     return (
       isTight ||
-      (skip === 0 &&
+      ((skip === 0 || (valueOf(unit) === HOUR && !is(next, 'at', 'level', 'easy'))) &&
         valueOf(number) % 5 === 0 &&
         valueOf(number) >= 10 &&
         (valueOf(unit) === HOUR || !next || is(next, 'at', 'comma')))

@@ -94,6 +94,26 @@ export const spotLookalike: Rule = (token, near) => {
   }
   const isPulse = is(token, 'time') && valueOf(token) >= 90 * 3600 && valueOf(token) <= 220 * 3600;
   if (isPulse && valueOf(token) % 3600 === 0) return [[{ ...token, tag: 'bpm' }], 1];
+  // An intensity factor: 0.85.
+  const isFactor =
+    is(token, 'number') && token.values.every((value) => value > 0.5 && value < 1.4 && value !== 1);
+  if (isFactor)
+    return [
+      [{ ...token, tag: 'percent', values: token.values.map((value) => Math.round(value * 100)) }],
+      1,
+    ];
+  const isTwoPowers =
+    is(token, 'number') && token.link === 'slash' && Math.min(...token.values) >= 70;
+  if (isTwoPowers && Math.max(...token.values) <= 150) return [[{ ...token, tag: 'percent' }], 1];
+  // "Half the effort", said of a rest.
+  const half = is(token, 'ratio') && is(next, 'to') ? 2 : 0;
+  if (
+    is(near(half), 'number') &&
+    valueOf(near(half)) === 0.5 &&
+    is(near(half + 1), 'rep', 'length', 'main')
+  ) {
+    return [[{ ...token, tag: 'ratio', values: [0.5] }], half + 2];
+  }
   // "100+ rpm" leaves its unit behind the plus.
   if (next && is(token, 'number') && is(next, 'plus') && is(near(2), 'cadence')) {
     return [[merged(token, near(2) ?? next, { tag: 'rpm' })], 3];

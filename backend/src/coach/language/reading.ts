@@ -1,4 +1,4 @@
-import { Decline, type Notes } from '../answer';
+import type { Notes } from '../answer';
 import { parse } from './grammar';
 import {
   compareWithLast,
@@ -76,10 +76,5 @@ export class Reading {
 }
 
 /** Warning signs stop either coach, whatever else the rider asks for. */
-export function refuseWarningSigns({ tokens }: Reading) {
-  const all = flatten(tokens);
-  const isDenied = (index: number) => is(all[index - 1], 'not');
-  if (all.some((token, index) => is(token, 'medical') && !isDenied(index))) {
-    throw new Decline('decline.medical');
-  }
-}
+export const hasWarningSigns = ({ tokens }: Reading) =>
+  flatten(tokens).some((token, index, all) => is(token, 'medical') && !is(all[index - 1], 'not'));

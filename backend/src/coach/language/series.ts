@@ -42,6 +42,8 @@ function belongTogether(members: Token[], near: Near) {
     return false;
   if (is(first, 'number') && is(near(-1), 'at') && is(last, 'time') && first.to + 1 < last.from)
     return false;
+  if (is(near(-1), 'at') && valueOf(first) >= 30 && is(last, 'number') && valueOf(last) < 30)
+    return false;
   const after = near(members.length * 2 - 1);
   if (is(link, 'comma')) {
     return members.length >= 3 && !is(after, 'rest', 'rests', 'recovery', 'cooldown', 'between');

@@ -53,7 +53,7 @@ export const TERMS: Entry[] = [
   goal('threshold', 'time trial|time trials|tt|time trialling|breakaway'),
   goal('climb', `climb|climbs|climbing|climber|hill|hills|hilly|mountain|mountains|alpine|alps|alpe
     |alpe dhuez|ventoux|uphill|ascent`),
-  goal('race', `race|races|racing|crit|crits|criterium|cyclocross|cx|mtb|xc|attack|attacks|punchy|event
+  goal('race', `getting dropped|get dropped|race|races|racing|crit|crits|criterium|cyclocross|cx|mtb|xc|attack|attacks|punchy|event
     |race simulation|race sim|group ride|mountain bike`),
   goal('mixed', 'mix|mixed|variety|varied|fun|a bit of everything|kitchen sink|fartlek|interesting'),
 
@@ -96,7 +96,7 @@ export const NUMBERS: Entry[] = [
   valued('ordinal', 'second last|second to last|penultimate|next to last', -2),
   valued('ratio', 'equal|same time|same amount|same again|matching', 1),
   ['once', { tag: 'count', values: [1] }],
-  ['twice', { tag: 'count', values: [2] }],
+  ['twice|again|once more|one more time', { tag: 'count', values: [2] }],
   ['thrice', { tag: 'count', values: [3] }],
 ];
 

@@ -17,13 +17,13 @@ export const WORDS = {
   at: 'at|@|holding|hold|targeting',
   for: 'for|lasting',
   from: 'from',
-  to: 'to|till|until|thru',
+  to: 'up to a max of|to|till|until|thru',
   into: 'into',
   in: 'in|within|inside|during',
   by: 'by',
   x: 'x',
   times: 'times',
-  repeat: 'repeat|repeated|repeating|again|rinse and repeat',
+  repeat: 'repeat|repeated|repeating|rinse and repeat',
 
   bike: 'ride|rides|riding|bike|cycling|trainer|turbo|pedal|pedaling|pedalling|brick',
   workout: `workout|workouts|work out|session|sesh|training|train|class|exercise|indoor|indoors|surprise me|anything|something
@@ -38,17 +38,18 @@ export const WORDS = {
     |to warm up|as a warm up|as warm up`,
   cooldown: `cooldown|cool down|cooldowns|cool downs|cooling down|cool|cool off|warm down|warmdown
     |cd|c/d|wd|wind down|spin down|to cool down|as a cool down|as cool down`,
-  rest: 'recup|recuperation|rest|resting|recover|recovering|rec|recov|break|breather|pause|float|gap|rest interval',
+  rest: 'r|recup|recuperation|rest|resting|rec|recov|break|breather|pause|float|rest interval',
   rests: `rests|recoveries|breaks|gaps|rbi|ri|rest intervals|recovery intervals|rest periods|valleys
     |recovery periods|easy bits|easy parts|offs|floats`,
-  recovery: 'recovery|recovery interval|recovery period',
+  recovery: 'recovery|recover|recovering|recovery interval|recovery period',
   on: 'on',
   off: 'off',
   over: 'over',
   under: 'under',
   overs: 'overs',
   unders: 'unders',
-  surge: 'surge|surges|burst|bursts|kick|kicks|spike|spikes|acceleration|accelerations',
+  surge:
+    'pickup|pickups|pick ups|surge|surges|burst|bursts|kick|kicks|spike|spikes|acceleration|accelerations',
 
   between: 'between|in between|inbetween|btw|btwn|b/w|apart',
   after: 'after|following',
@@ -60,18 +61,20 @@ export const WORDS = {
   end: 'end|ends|ending|finish|finishes|finishing|finisher|finally|to finish|finish off|close with',
   middle: 'middle|mid|halfway|half way|midway|centre|center',
   spread: 'spread|throughout|sprinkled|sprinkle|scattered|evenly|spaced|mixed in|thrown in',
-  remainder: `remainder|remaining|remaining time|rest of|rest of the time|rest of the ride|for the rest
+  remainder: `pad it out|pad out|remainder|remaining|remaining time|rest of|rest of the time|rest of the ride|for the rest
     |fill|filled|pad|padded|otherwise|everything else|fill the rest|rest of it|anything else`,
   total: `total|in total|in all|overall|altogether|all in|all together|tops|available|to spare|i have
     |ive got|i got|have got|only have|only got|got|time for|to play with|whole|entire`,
+  dose: 'of work|time in zone|tiz|of time in zone|of total work|of efforts',
   length: 'length|duration|time',
-  ramp: `ramp|ramps|ramping|ramped|ramp up|ramp down|building|build up|build from|rising|gradually
+  ramp: `negative split|negative splits|ramp|ramps|ramping|ramped|ramp up|ramp down|building|build up|build from|rising|gradually
     |stepping up|step up|steps|progressive|progressively|progression|ascending|increasing|gradual`,
   progress: 'than the last|than the previous|than the one before',
   ladder: 'ladder|ladders|ladder down|ladder up|descending|decreasing|staircase',
   back: 'and back|and back down|back down|and down|up and down|then back down|and back again',
   alternate: `alternate|alternating|alternates|flip|flipping|switching|toggle|toggling|going between`,
-  steady: 'steady|steadily|continuous|constant|straight|non stop|nonstop|flat|unbroken|solid',
+  steady: 'steady|steadily|constant|flat|solid|steady state',
+  unbroken: 'continuous|continuously|straight|non stop|nonstop|unbroken|in one go',
   spin: 'spin|spinning|spin out|soft pedal|soft pedaling|soft pedalling|normal spinning',
 
   easy: `easy|easily|ez|light|lightly|gentle|gently|soft|chill|relaxed|relaxing|mellow|lazy|slow
@@ -124,7 +127,7 @@ export const WORDS = {
   much: 'much',
   many: 'many',
   enough: 'enough',
-  slightly: 'slightly|a bit|a little|a touch|a tad|a notch|a hair|bit|little|somewhat|a smidge',
+  slightly: 'slightly|a bit|a little|a touch|a tad|a notch|a hair|little|somewhat|a smidge',
   greatly: 'a lot|way|significantly|considerably|loads|far',
   double: 'double|twice as long|doubled',
   halve: 'halve|in half|by half|half as long|halved',
@@ -166,7 +169,7 @@ export const WORDS = {
     |con|una|uno|por|para|quiero|minutos|hora|horas|entrenamiento|minuti|allenamento|voglio|een|uur
     |met|treino|och|minuter|de|et|y|di|en|bei`,
 
-  filler: `near|towards|toward|a|an|the|i|im|id|ill be|ive|me|my|we|you|your|us|its|is|are|am|be|been|being|was|were|do|does
+  filler: `lunch break|settle|settling|seated|standing|ratio|aero position|active|scale|at the top of|merge|combine|bit|bits|tone|number|number of|amount|better|big|kids|kid|baby|asleep|nap|meeting|meetings|office|school|busy|home|house|raining|rain|outside|winter|weekend|week|season|monday|tuesday|wednesday|thursday|friday|saturday|sunday|introduction|intro|first time|mood|motivated|honestly|basically|think|guess|reckon|know|prefer|rather|wish|hoping|planning|aiming|gonna|gotta|keen|cheeky|lovely|old|favourite|favorite|new|different|near|towards|toward|a|an|the|i|im|id|ill be|ive|me|my|we|you|your|us|its|is|are|am|be|been|being|was|were|do|does
     |doing|done|go|going|get|getting|give|gimme|make|making|create|build|generate|design|plan|write
     |want|wanna|wants|need|needs|like|love|would|could|can|should|will|shall|must|may|might|lets|let
     |please|pls|plz|thanks|thank|thx|cheers|hi|hey|hello|yo|coach|mate|ok|okay|yes|yeah|sure|well|um

@@ -2,8 +2,9 @@ import { workoutNameSchema } from '@smart-trainer/core/workout/schema';
 import OpenAI from 'openai';
 import type { ChatCompletion, ChatCompletionMessageParam } from 'openai/resources';
 import * as z from 'zod/mini';
-import { answerWith } from '../answer';
+import { answerWith, Notes } from '../answer';
 import { CoachFailure, type Coach, type CoachAnswer, type EditTask } from '../coach';
+import { hasWarningSigns, Reading } from '../language/reading';
 import { say } from '../messages';
 import { isSameWorkout } from '../outline/anatomy';
 import { compose } from '../outline/compose';
@@ -36,6 +37,12 @@ const declined = (reason: string): CoachAnswer => ({
   declined: true,
   reason: say('decline.byModel', { reason: reason.trim().slice(0, LONGEST_SENTENCE) }),
 });
+
+/** A model may plan sprints for a rider with chest pain, so it is not asked. */
+const warningIn = (words: string, ftpWatts: number): CoachAnswer | undefined =>
+  hasWarningSigns(new Reading(words, ftpWatts, new Notes()))
+    ? { declined: true, reason: say('decline.medical') }
+    : undefined;
 
 function parseReply(content: string): Reply {
   try {
@@ -114,12 +121,13 @@ export function createModelCoach({ url, model, apiKey, timeoutMs }: ModelSetting
 
   return {
     name: 'language-model',
-    generate: ({ prompt, focus, minutes, ftpWatts }) =>
+    generate: async ({ prompt, focus, minutes, ftpWatts }) =>
+      warningIn(prompt, ftpWatts) ??
       ask(GENERATE_INSTRUCTIONS, { request: prompt, focus, minutes, ftpWatts }),
-    edit: (task) => {
+    edit: async (task) => {
       const { instruction, intervals, ftpWatts } = task;
       const facts = { request: instruction, sets: toReplySets(intervals), ftpWatts };
-      return ask(EDIT_INSTRUCTIONS, facts, task);
+      return warningIn(instruction, ftpWatts) ?? ask(EDIT_INSTRUCTIONS, facts, task);
     },
   };
 }

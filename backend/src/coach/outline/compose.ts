@@ -89,7 +89,12 @@ export function compose(outline: Outline, notes: Notes): Interval[] {
 
   const totalSec = Math.round(settleLength(outline, fixedSec, open, notes));
   const spareSec = totalSec - fixedSec < SHORTEST_SEC ? 0 : totalSec - fixedSec;
-  const shares = shareSpare(spareSec, open, totalSec, main.length === 0 || filler !== undefined);
+  const shares = shareSpare(
+    spareSec,
+    open,
+    totalSec,
+    main.length === 0 || filler?.targetPct !== undefined,
+  );
   const middle = withFiller(main, shares.filler, filler);
   const peakPct = Math.max(45, ...middle.map((step) => clamp(step.targetPct, bounds)));
   const draw = (end: End) => {

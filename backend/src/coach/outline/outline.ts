@@ -22,7 +22,7 @@ export type Sketch = Partial<Pick<Step, 'durationSec' | 'targetPct' | 'cadenceRp
 export type Bookend = Part[] | Sketch;
 
 /** The steady riding that takes up the time which the main part leaves. */
-export interface Filler extends Pick<Step, 'targetPct' | 'cadenceRpm'> {
+export interface Filler extends Partial<Pick<Step, 'targetPct' | 'cadenceRpm'>> {
   place?: 'before' | 'around' | 'after';
 }
 

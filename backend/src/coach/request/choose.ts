@@ -36,7 +36,8 @@ function namedStyle(piece: Piece, { focus, unwanted }: Wishes, roomSec: number):
   if (says(piece, 'ladder')) return 'pyramid';
   if (feel) return focus === 'sprint' ? focus : 'vo2max';
   if (says(piece, 'reps')) return HARD_FOCUSES.includes(focus) ? focus : 'threshold';
-  return says(piece, 'steady', 'spin') && focus !== 'recovery' ? 'steady' : focus;
+  if (says(piece, 'spin') && roomSec <= 2100) return 'recovery';
+  return says(piece, 'steady', 'unbroken', 'spin') && focus !== 'recovery' ? 'steady' : focus;
 }
 
 const effortsOf = (parts: Part[]) => stepsIn(parts).filter((step) => step.kind === 'work');

@@ -193,7 +193,7 @@ function isTrailingCount(piece: Piece, done: Piece[], next?: Piece) {
 
 const isSurge = (piece: Piece, host?: Piece) => {
   if (!host || !isWork(host) || !isWork(piece)) return false;
-  if (piece.every) return !host.every;
+  if (piece.every) return !host.every && piece.form?.style !== 'overUnder';
   const isPlaced =
     isFirstOrLast(piece, 1) ||
     isFirstOrLast(piece, -1) ||
@@ -270,6 +270,25 @@ export function gather(pieces: Piece[], reading: Reading): Piece[] {
     )
       piece.role = 'rest';
   });
+  pieces.forEach((piece, index) => {
+    // In "15/15s, 3 sets of 8 min" the pattern comes before the set that it fills.
+    const set = pieces[index + 1];
+    if (
+      !set?.time ||
+      set.counts.length === 0 ||
+      piece.counts.length > 0 ||
+      !piece.time ||
+      secondsIn(set) < 3 * secondsIn(piece)
+    )
+      return;
+    if (isPair(piece) && !isPair(set))
+      pieces.splice(index, 2, { ...set, lead: piece.lead }, { ...piece, lead: [] });
+    else if (piece.form?.style === 'overUnder' && says(piece, 'each')) {
+      describe(set, piece);
+      pieces.splice(index, 1);
+      set.every = piece.time;
+    }
+  });
   const queue = pieces.map((piece) => {
     if (!piece.parts) return unfold(piece);
     const parts = gather(attachRemarks(piece.parts), reading);
@@ -284,7 +303,7 @@ export function gather(pieces: Piece[], reading: Reading): Piece[] {
       !!piece.time &&
       says(piece, 'for') &&
       !piece.role &&
-      !hasIntensity(piece) &&
+      (!hasIntensity(piece) || (!!last && !hasIntensity(last))) &&
       piece.counts.length === 0 &&
       isStep(last) &&
       (!!last.parts || isStep(done.at(-2)));
@@ -297,6 +316,7 @@ export function gather(pieces: Piece[], reading: Reading): Piece[] {
       if (spacer) attachRest(spacer, done);
     } else if (fillsTime) {
       const run = takeRun(done, { ...piece, lead: ['comma'] });
+      for (const step of run.filter(isWork)) describe(innermost(step), piece);
       done.push({ ...piece, parts: run.length === 1 ? (run[0]?.parts ?? run) : run });
     } else if (host && isSurge(piece, host)) innermost(host).surge = piece;
     else if (!isRidden(piece) || !attachRest(piece, done))

@@ -1,11 +1,12 @@
-import type { Built, Notes } from '../answer';
+import { Decline, type Built, type Notes } from '../answer';
 import type { GenerateTask } from '../coach';
 import { takeBounds } from '../language/bounds';
 import { findCount } from '../language/counts';
-import { Reading, refuseWarningSigns } from '../language/reading';
+import { hasWarningSigns, Reading } from '../language/reading';
 import { flatten, rewrite } from '../language/token';
 import { compose } from '../outline/compose';
 import { nameOf } from '../outline/name';
+import { missingFigures } from './audit';
 import { readCircumstances } from './circumstances';
 import { layOut } from './layout';
 import { plan } from './plan';
@@ -15,7 +16,7 @@ import { screenRequest } from './screen';
 /** Words -> tokens -> phrases -> layout -> outline -> intervals. */
 export function generate({ prompt, focus, minutes, ftpWatts }: GenerateTask, notes: Notes): Built {
   const reading = new Reading(prompt, ftpWatts, notes);
-  refuseWarningSigns(reading);
+  if (hasWarningSigns(reading)) throw new Decline('decline.medical');
   const { bounds, tokens: unbounded } = takeBounds(reading.tokens, reading);
   const today = readCircumstances(rewrite(unbounded, findCount), reading);
   screenRequest(flatten(today), reading);
@@ -24,6 +25,7 @@ export function generate({ prompt, focus, minutes, ftpWatts }: GenerateTask, not
   const { outline, style } = plan(layout, { focus, unwanted, bounds }, minutes * 60, reading);
   const intervals = compose(outline, notes);
   if (style === 'ftpTest' || style === 'rampTest') notes.add('note.test');
+  reading.leaveOut(...missingFigures(tokens, intervals, ftpWatts));
   reading.reportUnused();
   return { name: nameOf(intervals, style), intervals };
 }

@@ -23,6 +23,7 @@ import {
 import { attachRemarks, describe } from './remarks';
 import { isRestOf, isSpacer } from './rests';
 import { findRide } from './ride';
+import { unfoldStaircase } from './staircase';
 import type { Setting } from './steps';
 import { settleUnits } from './units';
 
@@ -87,7 +88,12 @@ function openRound(blocks: Piece[], hasRide: boolean, hasEnds: boolean): Piece |
 /** Whether a lone time is one effort, as in "20 min at 95%", and not a session, as in "45 min threshold". */
 function isOneEffort(piece: Piece, prefilledSec: number) {
   if (says(piece, 'bike', 'workout', 'reps', 'total') && !piece.power) return false;
-  if (piece.surge ?? piece.every ?? says(piece, 'rep')) return true;
+  if (
+    piece.surge ??
+    piece.every ??
+    (says(piece, 'rep') || (says(piece, 'unbroken') && isHard(piece)))
+  )
+    return true;
   if (piece.form)
     return piece.form.style === 'overUnder' && !!piece.power && secondsIn(piece) <= 1800;
   if (piece.power) return !(says(piece, 'reps', 'workout') && isHard(piece));
@@ -129,7 +135,7 @@ function mergeWishes(remarks: Piece[]): Piece[] {
 }
 
 export function layOut(tokens: Token[], prefilledSec: number, reading: Reading): Layout {
-  const phrases = toPhrases(tokens, reading);
+  const phrases = unfoldStaircase(toPhrases(tokens, reading));
   settleUnits(phrases, reading);
   let ride = findRide(phrases);
   // What the ride's phrase says beside its length is a remark like any other, unless it is the steady part.
@@ -181,7 +187,12 @@ export function layOut(tokens: Token[], prefilledSec: number, reading: Reading):
 
   // Surges with no step to sit in are spread over the ride.
   blocks = blocks.map((piece) => {
-    if (!piece.every || (piece.time && piece.power?.values.length === 2)) return piece;
+    if (
+      !piece.every ||
+      piece.form?.style === 'overUnder' ||
+      (piece.time && piece.power?.values.length === 2)
+    )
+      return piece;
     const remark = blocks.find((other) => !isRidden(other) && hasIntensity(other));
     const host =
       steady ??

@@ -16,6 +16,7 @@ import {
   isEnd,
   isGentle,
   isHard,
+  isPair,
   says,
   secondsIn,
   statedPct,
@@ -82,6 +83,7 @@ const TRAILING: Tag[] = [
   'ladder',
   'back',
   'steady',
+  'unbroken',
   'spin',
   'progress',
   'raise',
@@ -224,6 +226,25 @@ const plainly =
       return [[{ ...token, tag: is(token, 'easier') ? 'easy' : 'hard' }], 1];
     if (is(token, 'shorter', 'longer'))
       return [[{ ...token, tag: is(token, 'shorter') ? 'short' : 'long' }], 1];
+    // "My 5 minute power" is the length of an effort.
+    if (is(token, 'power') && is(before, 'time') && !is(near(1), 'at', 'percent', 'watts', 'colon'))
+      return [
+        [
+          { ...token, tag: 'reps' },
+          { ...token, tag: 'hard' },
+        ],
+        1,
+      ];
+    if (is(token, 'time') && is(near(1), 'dose')) {
+      const reps = Math.max(1, Math.round(valueOf(token) / (valueOf(token) <= 1500 ? 240 : 720)));
+      return [
+        [
+          { ...token, tag: 'count', values: [reps] },
+          { ...token, values: [valueOf(token) / reps] },
+        ],
+        2,
+      ];
+    }
     if (is(token, 'ftp')) return [[{ ...token, level: 'threshold' }], 1];
     if (is(token, 'over') && is(near(1), 'time') && !is(before, 'time', 'number'))
       return [[{ ...token, tag: 'for' }], 1];
@@ -310,7 +331,11 @@ export function toPhrases(words: Token[], reading: Reading): Piece[] {
       }
       take(token);
     } else if (is(token, 'count')) {
-      if (piece.time ?? piece.parts ?? piece.role ?? (token.isTrailing && piece.counts.length > 0))
+      const countsPair = isPair(piece) && piece.counts.length === 0 && token.isTrailing;
+      if (
+        !countsPair &&
+        (piece.time ?? piece.parts ?? piece.role ?? (token.isTrailing && piece.counts.length > 0))
+      )
         close();
       piece.counts.push(valueOf(token));
       take(token);

@@ -103,3 +103,9 @@ export const powerOf = (pct: number, like?: Token): Token => ({
   ...timeOf(pct, like),
   tag: 'percent',
 });
+
+/** A small figure that the power goes up or down by: "3% more each rep". */
+export const isRise = (piece: Piece) =>
+  !!piece.power &&
+  valueOf(piece.power) < 30 &&
+  says(piece, 'each', 'every', 'progress', 'raise', 'ramp', 'harder', 'add', 'lower', 'drop');

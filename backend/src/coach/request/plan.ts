@@ -100,7 +100,7 @@ function toFiller(
   }
   const [piece] = blocks;
   const usual = styles.map(fillerFor).find((filler) => filler);
-  if (!usual || !piece) return place && { targetPct: 65, place };
+  if (!usual || !piece) return { place };
   const targetPct =
     piece.power && isGentle(piece)
       ? middleOf(piece.power)
@@ -165,7 +165,7 @@ export function plan(layout: Layout, wishes: Wishes, prefilledSec: number, { not
   const isPadded =
     !isWritten &&
     !ride &&
-    !outline.filler &&
+    !outline.filler?.targetPct &&
     !blocks.some(isChosen) &&
     secondsOf(main) + 360 <= roomSec;
   if (isPadded) notes.add('note.padded', { time: sayDuration(seconds) });

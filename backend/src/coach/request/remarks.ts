@@ -8,6 +8,9 @@ import {
   isLedBy,
   isPair,
   isRidden,
+  isRise,
+  isFirstOrLast,
+  powerOf,
   isWork,
   says,
   secondsIn,
@@ -58,7 +61,7 @@ const canAbsorb = (piece: Piece, remark: Piece) =>
 /** "Recovery" is a rest after an effort, and a kind of ride anywhere else. */
 function readRecoveryRide(pieces: Piece[]) {
   pieces.forEach((piece, index) => {
-    const word = piece.tokens.find(({ tag }) => tag === 'recovery' || tag === 'rest');
+    const word = piece.tokens.find(({ tag }) => tag === 'recovery');
     const efforts = pieces.filter(
       (other) =>
         isWork(other) &&
@@ -117,17 +120,16 @@ function applyHeadings(pieces: Piece[]): Piece[] {
   });
 }
 
-const isRise = (remark: Piece) =>
-  !!remark.power &&
-  valueOf(remark.power) < 30 &&
-  says(remark, 'each', 'every', 'progress', 'raise', 'ramp', 'harder', 'add', 'lower', 'drop');
-
 /** A hard figure at the end of "30 s on, 30 s off at 120%" is the effort's, not the rest's. */
 function handBack(pieces: Piece[]) {
   pieces.forEach((rest, index) => {
     const effort = pieces
       .slice(0, index)
       .findLast((piece) => isWork(piece) && isRidden(piece) && !isCountOnly(piece));
+    const [own, other] = rest.power?.link === 'slash' ? rest.power.values.toReversed() : [];
+    if (rest.role && effort && !effort.power && own && other) {
+      [effort.power, rest.power] = [powerOf(other), powerOf(own)];
+    }
     if (
       rest.role !== 'rest' ||
       !effort ||
@@ -150,7 +152,8 @@ export function attachRemarks(phrases: Piece[]): Piece[] {
   const pieces = applyHeadings(phrases);
   handBack(pieces);
   const ridden = pieces.filter(isRidden);
-  return pieces.filter((remark, index) => {
+  const general: Piece[] = [];
+  const left = pieces.filter((remark, index) => {
     if (isRidden(remark) || says(remark, 'remainder')) return true;
     const earlier = pieces.slice(0, index).filter(isRidden);
     const later = pieces.slice(index + 1).filter(isRidden);
@@ -171,6 +174,12 @@ export function attachRemarks(phrases: Piece[]): Piece[] {
       return false;
     }
     const last = earlier.at(-1);
+    // "First 45 s at 140%, then 105%" goes back to the effort that the 45 s are part of.
+    const host = earlier.at(-2);
+    if (last && isFirstOrLast(last, 1) && host?.counts.length && !host.power && remark.power) {
+      absorb(host, remark);
+      return false;
+    }
     const isOwnBlock =
       isLedBy(remark, 'then') ||
       (isLedBy(remark, 'with', 'and', 'plus') &&
@@ -194,14 +203,15 @@ export function attachRemarks(phrases: Piece[]): Piece[] {
         : (effort ?? later.find(isWork));
     if (!target || !canAbsorb(target, remark)) return true;
     absorb(target, remark);
-    // "3x10, then 2x5, all at 95%" describes every effort that has no figure of its own.
-    if (isWork(target)) {
-      for (const other of ridden.filter(
-        (piece) => isWork(piece) && !hasIntensity(piece) && (piece.counts.length > 0 || heads),
-      )) {
-        describe(other, { ...remark, form: undefined });
-      }
-    }
+    if (isWork(target) && (heads || later.length === 0)) general.push(remark);
     return false;
   });
+  // "3x10, then 2x5, all at 95%" describes every set that has no figure of its own.
+  for (const remark of general) {
+    const plain = ridden.filter(
+      (piece) => isWork(piece) && !hasIntensity(piece) && piece.counts.length > 0,
+    );
+    for (const piece of plain) describe(piece, { ...remark, form: undefined });
+  }
+  return left;
 }

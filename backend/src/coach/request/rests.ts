@@ -1,3 +1,4 @@
+import { RESTFUL_PCT } from '../outline/anatomy';
 import {
   emptyPiece,
   hasIntensity,
@@ -13,7 +14,6 @@ import {
   type Piece,
 } from './piece';
 
-const RESTFUL_PCT = 60;
 const LONG_REST_SEC = 300;
 
 /** A rest that is said to come between things, and so is no step of a round. */

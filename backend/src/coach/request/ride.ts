@@ -66,6 +66,7 @@ function certainty(piece: Piece, timed: Piece[]): number {
     return 3;
   if (isInSequence) return 0;
   if (says(piece, 'in', 'bike', 'workout')) return 2;
+  if (before?.every && says(piece, 'for', 'of', 'in')) return 2;
   if (index > 0) return 0;
   const isOneEffort =
     isHard(piece) &&

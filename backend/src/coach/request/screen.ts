@@ -9,7 +9,8 @@ export function screenRequest(all: Token[], reading: Reading) {
   const hasTime = has(all, 'time');
   const hasSet = has(all, 'count') || all.some((token) => token.link === 'slash');
   const isSpecific = hasPower && (hasSet || hasTime);
-  const isCycling = hasPower || has(all, 'rpm', 'warmup', 'cooldown', 'reps', 'spin', 'recovery');
+  const isCycling =
+    hasPower || has(all, 'rpm', 'warmup', 'cooldown', 'reps', 'spin', 'recovery', 'surge');
   const unknown = count('unknown');
 
   if (has(all, 'file')) throw new Decline('decline.file');

@@ -70,12 +70,14 @@ function toRound(members: Piece[], setting: Setting): Part[] {
     effortSec = secondsOf(parts);
     return parts;
   });
-  const isRecovery = (part: Part) =>
+  const isRecovery = (part: Part, index: number) =>
     !isSet(part) &&
     part.targetPct <= ENDURANCE_TOP_PCT &&
     !part.endPct &&
-    peakOf(round) > Math.max(part.targetPct + 10, 60);
-  return round.map((part) => (isRecovery(part) ? { ...part, kind: 'recovery' } : part));
+    peakOf(round.length === 2 ? round : round.slice(0, index)) > Math.max(part.targetPct + 10, 60);
+  return round.map((part, index) =>
+    isRecovery(part, index) ? { ...part, kind: 'recovery' } : part,
+  );
 }
 
 const isRiddenOrNamed = (piece: Piece) => piece.role !== 'rest' || isRidden(piece);

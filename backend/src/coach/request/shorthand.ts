@@ -67,6 +67,13 @@ export function unfold(piece: Piece): Piece {
   const alternates = piece.form?.style === 'overUnder' || says(piece, 'alternate') || !!piece.every;
   const isPowerList =
     powers.length > 2 || (powers.length === 2 && counts.at(-1) === 2 && !alternates);
+  const { cadence } = piece;
+  if (cadence && cadence.values.length > 2) {
+    const parts = cadence.values.map((rpm) =>
+      stepOf(piece, { cadence: { ...cadence, values: [rpm] } }),
+    );
+    return { ...piece, time: undefined, form: undefined, parts };
+  }
   if (!rungs && !isPowerList) return piece;
 
   const isShared = counts.at(-1) !== powers.length && !says(piece, 'each') && valueOf(time) > 600;

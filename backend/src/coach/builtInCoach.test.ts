@@ -1,0 +1,104 @@
+import { readFileSync } from 'node:fs';
+import { FOCUSES } from '@smart-trainer/core/account/limits';
+import { intervalsSchema } from '@smart-trainer/core/workout/schema';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { BASES, change, request } from './testing/ask';
+import { CASES } from './testing/cases';
+import { failedClaims } from './testing/labels';
+import unmet from './testing/unmet.json' with { type: 'json' };
+
+test.each(CASES.filter(({ text }) => !unmet.includes(text)))(
+  '$text',
+  async ({ text, label, ask }) => {
+    expect(failedClaims(label, await ask(text))).toEqual([]);
+  },
+);
+
+test.each(CASES.filter(({ text }) => unmet.includes(text)))(
+  'owns up to $text',
+  async ({ text, ask }) => {
+    const answer = await ask(text);
+    expect(answer.reason ?? answer.notes.join()).toMatch(/did not understand|Try /);
+  },
+);
+
+const SPELLINGS = {
+  capitals: (text) => text.toUpperCase(),
+  '×': (text) => text.replace(/(?<=\d ?)x(?= ?[\d(])/g, '×'),
+  'curly quotes': (text) => text.replaceAll("'", '’').replaceAll('"', '”'),
+  'decimal commas': (text) => text.replace(/(?<=\d)\.(?=\d)/g, ','),
+  'extra spaces': (text) => ` ${text.replaceAll(' ', '  ').replaceAll('\n', ' \n')} `,
+  'Windows line ends': (text) => `${text}\n`.replaceAll('\n', '\r\n'),
+};
+
+test.each(Object.entries(SPELLINGS))('gives the same answers with %s', async (_, respell) => {
+  for (const { text, ask } of CASES)
+    expect(await ask(respell(text)), text).toEqual(await ask(text));
+});
+
+test('answers any text with a valid workout or a decline', async () => {
+  const word = fc.constantFrom(...CASES.flatMap(({ text }) => text.split(' ')), '0', '0x', '99999');
+  const words = (maxLength) =>
+    fc.array(word, { maxLength, size: 'max' }).map((some) => some.join(' '));
+  const anyText = fc.oneof(
+    words(6),
+    words(14),
+    words(100),
+    fc.string({ unit: 'binary', maxLength: 500, size: 'max' }),
+  );
+  await fc.assert(
+    fc.asyncProperty(anyText, fc.constantFrom(...Object.keys(BASES)), async (long, base) => {
+      const text = long.slice(0, 500);
+      for (const answer of [await request(text), await change(base, text)]) {
+        if (!answer.declined)
+          expect(intervalsSchema.parse(answer.intervals)).toEqual(answer.intervals);
+        expect(answer.reason ?? answer.name).toMatch(/\w/);
+      }
+    }),
+    { numRuns: Number(process.env.RUNS ?? 3000) },
+  );
+});
+
+const SOUND = {
+  recovery: () => '<55 r0',
+  endurance: () => '<75 r0',
+  threshold: (minutes) => `<105 ${Math.min(36, minutes * 0.36)}+@91-105`,
+  vo2max: (minutes) => `<120 ${Math.min(18, minutes * 0.2)}+@106-120`,
+  sprint: () => '1+@150-200',
+};
+
+test.each(FOCUSES)('plans a sound %s session at every length', async (focus) => {
+  for (let minutes = 20; minutes <= 180; minutes++) {
+    const answer = await request('', { focus, minutes });
+    expect(
+      failedClaims(`=${minutes} w4-20 c2-15 ${SOUND[focus](minutes)}`, answer),
+      `${minutes} min`,
+    ).toEqual([]);
+    expect(await request(`${minutes} min ${focus}`)).toMatchObject({ declined: false, notes: [] });
+  }
+});
+
+test('renames an edited workout only if the name was its own', async () => {
+  expect((await change('threshold', 'one more rep', '3 x 10 min threshold')).name).toBe(
+    '4 x 10 min threshold',
+  );
+  expect((await change('threshold', 'one more rep', 'Tuesday')).name).toBe('Tuesday');
+});
+
+const manual = readFileSync(new URL('../../../docs/workouts.md', import.meta.url), 'utf8');
+const examples = [...manual.matchAll(/^\| `(.+?)` +\| (.+?) +\|$/gm)].filter(
+  ([, text]) => !text.startsWith('COACH_'),
+);
+
+test.each(
+  examples.map(([row, text, name]) => [
+    text,
+    name,
+    manual.indexOf(row) > manual.indexOf('## Follow-up'),
+  ]),
+)('the manual is right about %s', async (text, result, isEdit) => {
+  const answer = await (isEdit ? change('threshold', text, '3 x 10 min threshold') : request(text));
+  const minutes = answer.intervals.reduce((sum, step) => sum + step.durationSec, 0) / 60;
+  expect(`${answer.name}, ${minutes} min`).toBe(result);
+});
