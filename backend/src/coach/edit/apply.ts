@@ -9,7 +9,8 @@ import { insert, isInsertion, remove } from './insert';
 import { addBookend, changeLength } from './length';
 import { changeCadence, changePower } from './power';
 import { changeCount } from './reps';
-import { addTurns, changeKind, changePair, overlay, reorder, split } from './reshape';
+import { addTurns, changeKind, changePair, reorder, split } from './reshape';
+import { overlay } from './overlay';
 import { effortsOf, takeTarget, type Target } from './target';
 
 const FIGURES: Tag[] = ['time', 'percent', 'watts', 'rpm'];
@@ -158,7 +159,7 @@ export function apply(
   const clause = withDimension(asked, named);
   const target = named ?? effortsOf(draft);
   if (!clause.has('percent', 'watts', 'level') && clause.take('split'))
-    return { clause, isDone: split(clause, target, draft) };
+    return { clause, isDone: split(clause, part === 'rests' ? effortsOf(draft) : target, draft) };
   if (changeKind(clause, target, draft)) return done(clause, target);
   const isCounted =
     clause.has('count') ||

@@ -1,8 +1,8 @@
 import { totalSeconds, type Step } from '@smart-trainer/core/workout/intervals';
 import type { Reading } from '../language/reading';
 import { anatomyOf, commonest, type Anatomy } from '../outline/anatomy';
-import { refuseTooMany } from '../outline/expand';
-import { ENDURANCE_PCT, recovery } from '../outline/outline';
+import { expand, refuseTooMany } from '../outline/expand';
+import { ENDURANCE_PCT, recovery, type Part } from '../outline/outline';
 import { usualRestSec } from '../sessions/levels';
 
 export const copyOf = (steps: readonly Step[]): Step[] => steps.map((step) => ({ ...step }));
@@ -66,6 +66,10 @@ export class Draft {
   replace(group: readonly Step[], added: readonly Step[]) {
     const start = this.indexOf(group);
     this.splice(start, this.indexAfter(group) - start, added);
+  }
+
+  rebuild(group: readonly Step[], parts: Part[]) {
+    this.replace(group, expand(parts, this.reading.notes));
   }
 
   remove(steps: readonly Step[]) {

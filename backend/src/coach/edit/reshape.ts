@@ -3,98 +3,15 @@ import { totalSeconds, type Step } from '@smart-trainer/core/workout/intervals';
 import { Decline } from '../answer';
 import { is, middleOf, valueOf } from '../language/token';
 import { expand, refuseTooMany, shareOut } from '../outline/expand';
-import { recovery, work, type Part } from '../outline/outline';
+import { recovery, work } from '../outline/outline';
 import { readFragment } from '../request/fragment';
 import { LEVELS } from '../sessions/levels';
-import { fillWith, withSurges } from '../sessions/overlay';
+import { fillWith } from '../sessions/overlay';
 import { OVER_UNDER } from '../sessions/patterns';
 import type { Clause } from './clause';
 import { directionOf } from './direction';
 import { copyOf, type Draft } from './draft';
-import { takePower } from './power';
-import { effortsOf, takeTarget, type Target } from './target';
-
-const SURGE = { seconds: 15, heldSec: 30, pct: 150 };
-
-const replaceWith = (group: Step[], parts: Part[], draft: Draft) =>
-  draft.replace(group, expand(parts, draft.reading.notes));
-
-/** Part of each effort ridden differently: "first 30 s at 140%", "a 15 s surge every 2 min". */
-export function overlay(clause: Clause, draft: Draft) {
-  const every = clause.left.find(
-    (token) => is(token, 'time') && is(clause.near(token, -1), 'every'),
-  );
-  const ordinal = clause.left.find(
-    (token) =>
-      is(token, 'ordinal') &&
-      Math.abs(valueOf(token)) === 1 &&
-      is(clause.near(token, 1), 'time') &&
-      !is(clause.near(token, 2), 'rep', 'reps', 'rest', 'recovery', 'set'),
-  );
-  const hasPower = clause.has(
-    'percent',
-    'watts',
-    'level',
-    'ftp',
-    'surge',
-    'hard',
-    'harder',
-    'easy',
-    'easier',
-    'allOut',
-    'rpm',
-  );
-  const isOnEach =
-    clause.has('each', 'every') &&
-    (clause.has('start', 'end', 'surge') ||
-      (clause.find('level')?.level === 'sprint' && clause.has('add')));
-  if (
-    !(
-      every ??
-      ordinal ??
-      (isOnEach || (clause.has('surge') && clause.has('add') && clause.has('rep', 'reps')))
-    ) ||
-    !hasPower ||
-    clause.has('remove', 'over', 'under')
-  )
-    return false;
-
-  const isFirst = ordinal ? valueOf(ordinal) === 1 : clause.has('start');
-  clause.use(every, ordinal, clause.find('start'), clause.find('end'), clause.find('add'));
-  const time = clause.take('time');
-  const isSurge = !!clause.take('surge') || (clause.has('hard') && !clause.has('percent', 'watts'));
-  const cadence = clause.take('rpm');
-  const power =
-    isSurge && !clause.has('percent', 'watts', 'level')
-      ? () => SURGE.pct
-      : takePower(clause, draft);
-  const named = takeTarget(clause, draft);
-  const { groups } = named ?? effortsOf(draft);
-  const seconds = time ? middleOf(time) : isFirst ? SURGE.heldSec : SURGE.seconds;
-  const chosen = named || every ? groups : isFirst ? groups.slice(0, 1) : groups.slice(-1);
-  for (const step of chosen.flatMap((group) =>
-    every ? group : group.slice(isFirst ? 0 : -1).slice(0, 1),
-  )) {
-    const periodSec = every ? middleOf(every) : step.durationSec;
-    if (periodSec <= seconds) throw new Decline('decline.surge');
-    const surge = {
-      ...step,
-      durationSec: seconds,
-      cadenceRpm: cadence ? middleOf(cadence) : step.cadenceRpm,
-    };
-    replaceWith(
-      [step],
-      withSurges(
-        step,
-        { ...surge, targetPct: power?.(surge) ?? step.targetPct },
-        periodSec,
-        isFirst,
-      ),
-      draft,
-    );
-  }
-  return true;
-}
+import { type Target } from './target';
 
 /** "Make them 40/20s": new times for short reps, or a pattern to fill long ones. */
 export function changePair(clause: Clause, target: Target, draft: Draft) {
@@ -215,7 +132,7 @@ export function changeKind(clause: Clause, target: Target, draft: Draft) {
     const pattern = Object.values(OVER_UNDER).map(({ seconds, pct }, index) =>
       work(seconds, figure?.values.toSorted((a, b) => a - b)[index] ?? pct),
     );
-    for (const group of groups) replaceWith(group, fillWith(pattern, totalSeconds(group)), draft);
+    for (const group of groups) draft.rebuild(group, fillWith(pattern, totalSeconds(group)));
     return true;
   }
   const { level } = kind;
@@ -234,7 +151,7 @@ export function changeKind(clause: Clause, target: Target, draft: Draft) {
   );
   const tokens = clause.left.slice(start);
   clause.use(...tokens);
-  replaceWith(span, readFragment(tokens, totalSeconds(span), draft.reading), draft);
+  draft.rebuild(span, readFragment(tokens, totalSeconds(span), draft.reading));
   if (!isSpelled) {
     draft.reading.notes.add('note.rebuilt');
     if (!target.isPicked) draft.wantedSec ??= totalSeconds(draft.original);
@@ -257,10 +174,9 @@ export function addTurns(clause: Clause, draft: Draft) {
   clause.take('form');
   for (const rep of patterned) {
     const turn = rep.slice(0, 2);
-    replaceWith(
+    draft.rebuild(
       rep,
       fillWith(turn, Math.max(0, totalSeconds(rep) + direction * turns * totalSeconds(turn))),
-      draft,
     );
   }
   return true;

@@ -62,6 +62,7 @@ export const findCount: Rule = (token, near) => {
   if (is(next, 'more') && is(near(2), 'times')) {
     return [count({ ...token, values: [valueOf(token) + 1] }, near(2) ?? token, true), 3];
   }
+  if (is(next, 'of') && is(near(2), 'them')) return [count(token, token), 3];
   if (is(next, 'group') && !is(before, 'count', 'of')) return [count(token, token), 1];
 
   const counted = countedBy(near);

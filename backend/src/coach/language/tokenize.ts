@@ -57,12 +57,17 @@ const KNOWN_WORDS = new Set(
 );
 const LOOKALIKES = ['tours', 'yours', 'house', 'header', 'remote', 'waits', 'sport', 'easter'];
 
+/** Letters that the key word lacks: a quick floor under the edit distance, which is slow. */
+const strays = (word: string, key: string) =>
+  [...word].filter((letter) => !key.includes(letter)).length;
+
 function respell(word: string) {
   if (word.length < 4 || KNOWN_WORDS.has(word) || LOOKALIKES.includes(word)) return undefined;
   const near = KEY_WORDS.filter(
     (key) => key[0] === word[0] && Math.abs(key.length - word.length) <= 2,
   );
-  const within = (slips: number) => (key: string) => editDistance(word, key).steps <= slips;
+  const within = (slips: number) => (key: string) =>
+    strays(word, key) <= slips && editDistance(word, key).steps <= slips;
   return near.find(within(1)) ?? near.filter((key) => key.length >= 8).find(within(2));
 }
 
@@ -95,8 +100,11 @@ function readOther(text: string, previous?: Token): Meaning {
 
 /** Tidied text as tokens. Every character belongs to one, so nothing can go missing unseen. */
 export function tokenize(text: string, notes: Notes): Token[] {
-  const atoms = atomsOf(text).map((atom) => {
-    const meant = isWord(atom.text) ? respell(atom.text) : undefined;
+  const typed = atomsOf(text);
+  const words = new Set(typed.map((atom) => atom.text).filter(isWord));
+  const spellings = new Map([...words].map((word) => [word, respell(word)]));
+  const atoms = typed.map((atom) => {
+    const meant = spellings.get(atom.text);
     if (meant) notes.add('note.respelled', { typed: atom.text, meant });
     return { ...atom, text: meant ?? atom.text };
   });
