@@ -106,6 +106,7 @@ function toFilled(piece: Piece, round: Part[]): Part[] {
 
 function toLadder(piece: Piece, setting: Setting): Part[] {
   const rungs = piece.parts ?? [];
+  refuseTooMany(setting.hasRests ? 2 * rungs.length - 1 : rungs.length);
   return rungs.flatMap((rung, index) => {
     const parts = toParts(rung, setting);
     const rest =
@@ -139,6 +140,7 @@ function toRepeats(piece: Piece, setting: Setting): Part[] {
     setting.notes.add('note.choseReps', { reps });
     round = [repeat(reps, round)];
   }
+  refuseTooMany(rounds * sumOver(round, () => 1));
   const needsRest =
     rounds > 1 &&
     (!!piece.between || isOfSets || (!named && !hasOwnRest(piece) && !isContinuous(round)));
