@@ -17,7 +17,6 @@ export const PALETTE = {
   emerald: '#10B981',
   /** For Pro only. */
   gold: '#D4AF37',
-  deepGold: '#B48A28',
   red: '#EF4444',
   /** Red as text: the plain one is too dark on a card. */
   softRed: '#FCA5A5',
@@ -54,7 +53,6 @@ export const GRADIENTS = {
   header: [PALETTE.card, PALETTE.screen],
   share: ['#0C4A6E', PALETTE.screen, PALETTE.screen],
   entry: [PALETTE.screen, PALETTE.card],
-  pro: [PALETTE.gold, PALETTE.deepGold],
 } as const;
 
 export const GAP = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
