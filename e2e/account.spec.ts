@@ -44,7 +44,7 @@ test('Welcome names what is wrong and keeps what was typed', async ({ page, acco
   await page.getByTestId('email').fill(account.email);
   await page.getByTestId('password').fill('wrong');
   await page.getByTestId('password').press('Enter');
-  await expect(page.getByRole('alert')).toContainText(/email or password/i);
+  await expect(page.getByRole('alert')).toContainText('email and password do not match');
 
   await page.getByRole('button', { name: 'Sign up' }).click();
   await page.getByTestId('sign-up').click();
