@@ -82,10 +82,14 @@ export class DeviceLink {
     const fail = () => {
       if (this.attempt === attempt) this.startOver();
     };
-    const attempt = this.transport.connect(this.id, fail);
+    const attempt = this.transport.connect(this.id, fail, this.clock);
     this.attempt = attempt;
     this.attemptedAt = this.clock.now();
-    this.setTimer(ATTEMPT_LIMIT_MS, fail);
+    this.cancelTimer();
+    // Time spent behind other devices does not count, or absent ones could shut this one out.
+    void Promise.resolve(attempt.turn).then(() => {
+      if (this.attempt === attempt) this.setTimer(ATTEMPT_LIMIT_MS, fail);
+    });
     this.setUp(attempt).then((found) => {
       if (this.attempt === attempt) this.comeUp(attempt, found.capabilities, found.batteryPct);
     }, fail);

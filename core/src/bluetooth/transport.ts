@@ -1,3 +1,4 @@
+import type { Clock } from '../clock';
 import { CHARACTERISTICS, type CharacteristicName } from './gatt';
 
 export interface DeviceIdentity {
@@ -8,6 +9,8 @@ export interface DeviceIdentity {
 
 /** One attempt to reach a device, and the link that comes of it. It cannot be opened again. */
 export interface Connection {
+  /** Where attempts take turns: resolves when this one begins. */
+  readonly turn?: Promise<void>;
   /** Resolves once the device's characteristics are known. Nothing else but `close` works before. */
   readonly ready: Promise<void>;
   has(name: CharacteristicName): boolean;
@@ -21,8 +24,11 @@ export interface Connection {
 }
 
 export interface Transport {
-  /** `onDrop` tells of a link that ended without `close`. */
-  connect(deviceId: string, onDrop: () => void): Connection;
+  /**
+   * `onDrop` tells of a link that ended without `close`. Any waiting is done on `clock`, whose
+   * timers still fire where the platform's are held back.
+   */
+  connect(deviceId: string, onDrop: () => void, clock: Clock): Connection;
 }
 
 type ValueOf<Name extends CharacteristicName> = ReturnType<(typeof CHARACTERISTICS)[Name]['parse']>;

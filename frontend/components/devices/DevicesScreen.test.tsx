@@ -37,6 +37,7 @@ async function launch({ android = 0, stored = null as string | null } = {}) {
   native = require('react-native');
   ({ bike, manager } = require('react-native-ble-plx').fake);
   if (android) {
+    manager.os = 'android';
     Object.defineProperties(native.Platform, {
       OS: { value: 'android' },
       Version: { value: android },

@@ -7,20 +7,26 @@ import type { Transport } from '@smart-trainer/core/bluetooth/transport';
 import { wait } from '@smart-trainer/core/bluetooth/wait';
 import { fromByteArray, toByteArray } from 'base64-js';
 import type { BleManager, Subscription } from 'react-native-ble-plx';
-import { clock } from '@/services/clock';
+import { createTurns } from '@/utils/turns';
 
 /** Room for the longest record. iOS agrees on a size by itself. */
 const PACKET_SIZE = 185;
 /** The library gives no signal that answers are switched on, and a trainer rejects early commands. */
 const ANSWERS_ON_MS = 500;
+/**
+ * On Android the library runs one attempt at a time, and one that waits for an absent device holds
+ * up every other, and the scan too. So each gets a short turn. iOS runs them side by side.
+ */
+const ANDROID_TURN_MS = 5000;
 
 /** `readyManager` throws while Bluetooth is off or refused, so that no native call is made then. */
-export function createPhoneTransport(readyManager: () => BleManager): Transport {
+export function createPhoneTransport(readyManager: () => BleManager, os: string): Transport {
+  const inTurn = createTurns();
   /** A cancellation that is still under way would end the next link to the same device. */
   const cancellations = new Map<string, Promise<unknown>>();
 
   return {
-    connect(deviceId, onDrop) {
+    connect(deviceId, onDrop, clock) {
       const found = new Set<CharacteristicName>();
       const listeners = new Map<CharacteristicName, (bytes: Uint8Array) => void>();
       const subscriptions: Subscription[] = [];
@@ -35,11 +41,31 @@ export function createPhoneTransport(readyManager: () => BleManager): Transport 
       const addressOf = (name: CharacteristicName) =>
         [deviceId, CHARACTERISTICS[name].service, CHARACTERISTICS[name].uuid] as const;
 
-      async function discover() {
+      function cancel() {
+        // It fails when the link is gone already.
+        const cancellation = manager?.cancelDeviceConnection(deviceId).catch(() => {});
+        if (cancellation) cancellations.set(deviceId, cancellation);
+      }
+
+      async function reach(timeout?: number) {
         await cancellations.get(deviceId);
         if (!isClosed) manager = readyManager();
-        await opened().connectToDevice(deviceId, { requestMTU: PACKET_SIZE });
+        await opened().connectToDevice(deviceId, { timeout });
+      }
+
+      async function reachOnAndroid() {
+        await reach(ANDROID_TURN_MS);
+        // The library pauses before it connects there, so a cancellation can overtake the attempt.
+        if (isClosed) cancel();
+      }
+
+      async function discover(reaching: Promise<void>) {
+        await reaching;
         subscriptions.push(opened().onDeviceDisconnected(deviceId, () => onDrop()));
+        // A device that refuses sends its records in parts.
+        await opened()
+          .requestMTUForDevice(deviceId, PACKET_SIZE)
+          .catch(() => {});
         const device = await opened().discoverAllServicesAndCharacteristicsForDevice(deviceId);
         for (const service of device.serviceUUIDs ?? []) {
           for (const { uuid } of await opened().characteristicsForDevice(deviceId, service)) {
@@ -62,7 +88,8 @@ export function createPhoneTransport(readyManager: () => BleManager): Transport 
       }
 
       return {
-        ready: discover(),
+        turn: inTurn(async () => {}),
+        ready: discover(os === 'android' ? inTurn(reachOnAndroid) : reach()),
         has: (name) => found.has(name),
         async read(name) {
           const { value } = await opened().readCharacteristicForDevice(...addressOf(name));
@@ -85,9 +112,7 @@ export function createPhoneTransport(readyManager: () => BleManager): Transport 
           isClosed = true;
           listeners.clear();
           for (const subscription of subscriptions) subscription.remove();
-          // It fails when the link is gone already.
-          const cancellation = manager?.cancelDeviceConnection(deviceId).catch(() => {});
-          if (cancellation) cancellations.set(deviceId, cancellation);
+          cancel();
         },
       };
     },

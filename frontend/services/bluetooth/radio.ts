@@ -9,7 +9,7 @@ const ANDROID_SETTINGS = {
 };
 
 export const radio: Radio = {
-  transport: createPhoneTransport(readyManager),
+  transport: createPhoneTransport(readyManager, Platform.OS),
   remembersDevices: true,
   wake: wakeManager,
   // iOS lets an app open only its own page of the settings.

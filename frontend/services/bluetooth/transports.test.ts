@@ -23,20 +23,26 @@ const VIRTUAL_BIKE = readFileSync(
   'utf8',
 );
 
+function phoneRig(os: 'android' | 'ios') {
+  const bike = new FakeBike({ ...clock });
+  const { devices, trainer } = bike;
+  const manager = new FakeBleManager(devices, os);
+  return {
+    transport: createPhoneTransport(() => manager, os),
+    trainerId: trainer.id,
+    setPower: (isOn) => (isOn ? trainer.switchOn() : trainer.switchOff()),
+    bike,
+    manager,
+  };
+}
+
 const RIGS: Record<string, () => Promise<Rig>> = {
   async demo() {
     const { transport, devices } = createDemoDevices(clock);
     return { transport, trainerId: devices[0].id };
   },
-  async phone() {
-    const { devices, trainer } = new FakeBike(clock);
-    const manager = new FakeBleManager(devices);
-    return {
-      transport: createPhoneTransport(() => manager),
-      trainerId: trainer.id,
-      setPower: (isOn) => (isOn ? trainer.switchOn() : trainer.switchOff()),
-    };
-  },
+  Android: async () => phoneRig('android'),
+  iOS: async () => phoneRig('ios'),
   async browser() {
     const [window, navigator] = [{}, {}];
     new Function('window', 'navigator', VIRTUAL_BIKE)(window, navigator);
@@ -61,7 +67,7 @@ async function settle<Result>(promise: Promise<Result>, ms = 1000) {
 }
 
 async function connect() {
-  const connection = rig.transport.connect(rig.trainerId, onDrop);
+  const connection = rig.transport.connect(rig.trainerId, onDrop, clock);
   await settle(connection.ready);
   return connection;
 }
@@ -83,6 +89,7 @@ function setUpRig(name: string) {
   afterEach(() => {
     vi.useRealTimers();
     vi.unstubAllGlobals();
+    vi.restoreAllMocks();
   });
 }
 
@@ -153,7 +160,7 @@ describe.each(Object.keys(RIGS))('the %s transport', (name) => {
   });
 
   test('an attempt can be called off', async () => {
-    const attempt = rig.transport.connect(rig.trainerId, onDrop);
+    const attempt = rig.transport.connect(rig.trainerId, onDrop, clock);
     await pass(1);
     attempt.close();
     await expect(settle(attempt.ready)).rejects.toThrow();
@@ -167,32 +174,86 @@ describe.each(Object.keys(RIGS))('the %s transport', (name) => {
   });
 });
 
-describe.each(['phone', 'browser'])('the %s transport, when a device goes away', (name) => {
-  setUpRig(name);
+describe.each(['Android', 'iOS', 'browser'])(
+  'the %s transport, when a device goes away',
+  (name) => {
+    setUpRig(name);
 
-  test('tells of the drop once, and fails what was under way', async () => {
-    const connection = await connect();
-    const reading = connection.read('powerRange');
-    rig.setPower(false);
-    await expect(settle(reading)).rejects.toThrow();
-    expect(onDrop).toHaveBeenCalledOnce();
+    test('tells of the drop once, and fails what was under way', async () => {
+      const connection = await connect();
+      const reading = connection.read('powerRange');
+      rig.setPower(false);
+      await expect(settle(reading)).rejects.toThrow();
+      expect(onDrop).toHaveBeenCalledOnce();
+    });
+
+    test('fails to connect, and calls that no drop', async () => {
+      rig.setPower(false);
+      const attempt = rig.transport.connect(rig.trainerId, onDrop, clock);
+      // iOS would wait for ever.
+      setTimeout(attempt.close, 14_000);
+      await expect(settle(attempt.ready, 15_000)).rejects.toThrow();
+      expect(onDrop).not.toHaveBeenCalled();
+    });
+
+    test('reconnects by id, and the trainer gets its target again', async () => {
+      const equipment = await rideAt(225);
+      rig.setPower(false);
+      await pass(65_000);
+      expect(equipment.control()).toEqual({ state: 'connecting' });
+      rig.setPower(true);
+      await pass(6500);
+      expect(equipment.control()).toEqual({ state: 'controlling', confirmedW: 225 });
+    });
+  },
+);
+
+describe('the Android transport', () => {
+  setUpRig('Android');
+
+  const remembered = (devices) => ({
+    devices: devices.map(({ id, name }) => ({ id, name, capabilities: [] })),
+    roles: { trainer: rig.trainerId },
   });
 
-  test('fails to connect, and calls that no drop', async () => {
-    rig.setPower(false);
-    const { ready } = rig.transport.connect(rig.trainerId, onDrop);
-    await expect(settle(ready, 15_000)).rejects.toThrow();
-    expect(onDrop).not.toHaveBeenCalled();
-  });
-
-  test('reconnects by id, and the trainer gets its target again', async () => {
-    const equipment = await rideAt(225);
-    rig.setPower(false);
-    await pass(65_000);
-    expect(equipment.control()).toEqual({ state: 'connecting' });
-    rig.setPower(true);
-    await pass(6500);
+  test.each([1, 2, 4])('reaches the trainer past %i sensors that are asleep', async (count) => {
+    const { trainer, devices } = rig.bike;
+    const asleep = Object.values(devices)
+      .filter((device) => device !== trainer)
+      .slice(0, count);
+    for (const sensor of asleep) sensor.switchOff();
+    trainer.latencyMs = 300;
+    const equipment = new Equipment(rig.transport, clock);
+    equipment.pairings.restore(remembered([...asleep, trainer]));
+    equipment.setLoad(target(225));
+    await pass(5000 * count + 8000);
     expect(equipment.control()).toEqual({ state: 'controlling', confirmedW: 225 });
+  });
+
+  test('regains control with the screen off, when packets arrive but no timer fires', async () => {
+    vi.spyOn(clock, 'after').mockReturnValue(() => {});
+    const equipment = new Equipment(rig.transport, clock);
+    const { trainer, strap } = rig.bike;
+    equipment.pairings.restore(remembered([trainer, strap]));
+    equipment.setLoad(target(225));
+    await pass(10_000);
+    trainer.dropLink();
+    equipment.setLoad(target(240));
+    await pass(10_000);
+    expect(equipment.control()).toEqual({ state: 'controlling', confirmedW: 240 });
+  });
+
+  test('keeps a device that refuses larger packets', async () => {
+    rig.manager.refusesMtu = true;
+    expect((await rideAt(225)).control()).toEqual({ state: 'controlling', confirmedW: 225 });
+  });
+
+  test('leaves no link behind when an attempt is called off on its way to the system', async () => {
+    const attempt = rig.transport.connect(rig.trainerId, onDrop, clock);
+    await pass(1);
+    attempt.close();
+    await expect(settle(attempt.ready)).rejects.toThrow();
+    expect(rig.bike.trainer.isConnected).toBe(false);
   });
 });
 

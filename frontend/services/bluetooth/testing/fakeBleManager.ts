@@ -6,13 +6,16 @@ import {
 } from '@smart-trainer/core/bluetooth/gatt';
 import type { FakeDevice } from '@smart-trainer/core/bluetooth/testing/fakeDevices';
 import { fromByteArray, toByteArray } from 'base64-js';
+import { createTurns } from '@/utils/turns';
 
 const CODES = {
   cancelled: 2,
+  timedOut: 3,
   poweredOff: 102,
   connectionFailed: 200,
   disconnected: 201,
   notConnected: 205,
+  mtuRefused: 206,
   notDiscovered: 303,
   writeFailed: 401,
   readFailed: 402,
@@ -22,32 +25,42 @@ const CODES = {
 const bleError = (cause: keyof typeof CODES) =>
   Object.assign(new Error(cause), { errorCode: CODES[cause] });
 
+const sleep = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
+
 const failAs = (cause: keyof typeof CODES) => () => Promise.reject(bleError(cause));
+
+const ANDROID_GIVES_UP_MS = 30_000;
 
 type Monitor = (error: Error | null, characteristic: { value: string } | null) => void;
 
 interface Link {
-  connection: Connection;
+  connection?: Connection;
   isDiscovered: boolean;
   monitors: Set<Monitor>;
 }
 
 /**
- * react-native-ble-plx 3.5.1 as its source behaves on Android: base64 values, monitors that give
- * no signal of being on and that end with an error, and a disconnection event for every ending,
- * one's own and a failed attempt's included, which arrives late.
+ * react-native-ble-plx 3.5.1 as its source behaves: base64 values, monitors that give no signal of
+ * being on and that end with an error, and a late disconnection event for every ending, one's own
+ * included. An attempt waits for an absent device: on iOS for ever, and on Android for 30 s, during
+ * which the attempts behind it wait too.
  */
 export class FakeBleManager {
   state = 'PoweredOn';
   scanError: { errorCode: number } | null = null;
   scanStarts = 0;
+  refusesMtu = false;
 
+  private inTurn = createTurns();
   private links = new Map<string, Link>();
   private stateListeners: ((state: string) => void)[] = [];
   private dropListeners = new Set<{ id: string; listener: (error: null) => void }>();
   private advertising: ReturnType<typeof setInterval> | undefined;
 
-  constructor(private devices: Record<string, FakeDevice>) {}
+  constructor(
+    private devices: Record<string, FakeDevice>,
+    public os: 'android' | 'ios' = 'ios',
+  ) {}
 
   get isScanning() {
     return this.advertising !== undefined;
@@ -81,22 +94,32 @@ export class FakeBleManager {
     this.advertising = undefined;
   }
 
-  async connectToDevice(id: string) {
+  async connectToDevice(id: string, { timeout = Infinity } = {}) {
+    const isAndroid = this.os === 'android';
+    // The library first asks Android whether the device is connected already.
+    if (isAndroid) await sleep(20);
     if (this.state !== 'PoweredOn') throw bleError('poweredOff');
     this.end(id);
-    const connection = this.devices[id]!.connect(() => this.end(id));
-    const link = { connection, isDiscovered: false, monitors: new Set<Monitor>() };
+    const link: Link = { isDiscovered: false, monitors: new Set() };
     this.links.set(id, link);
-    await connection.ready.catch(() => {
+    const limit = Date.now() + timeout;
+    const reach = () => this.reach(id, link, isAndroid ? ANDROID_GIVES_UP_MS : Infinity, limit);
+    await (isAndroid ? this.inTurn(reach) : reach()).catch((error) => {
       if (this.links.get(id) !== link) throw bleError('cancelled');
       this.end(id);
-      throw bleError('connectionFailed');
+      throw error;
     });
     return { id };
   }
 
+  async requestMTUForDevice(id: string) {
+    this.linkTo(id);
+    if (this.refusesMtu) throw bleError('mtuRefused');
+    return { id };
+  }
+
   async cancelDeviceConnection(id: string) {
-    await new Promise((resolve) => setTimeout(resolve, 10));
+    await sleep(10);
     if (!this.links.has(id)) throw bleError('notConnected');
     this.end(id);
     return { id };
@@ -133,7 +156,7 @@ export class FakeBleManager {
     const monitors = this.links.get(id)?.monitors;
     monitors?.add(monitor);
     const switchOn = async () => {
-      await new Promise((resolve) => setTimeout(resolve, 100));
+      await sleep(100);
       const { connection, name } = this.find(id, service, uuid);
       await connection.subscribe(name, (bytes) => {
         if (monitors?.has(monitor)) monitor(null, { value: fromByteArray(bytes) });
@@ -143,11 +166,25 @@ export class FakeBleManager {
     return { remove: () => monitors?.delete(monitor) && monitor(bleError('cancelled'), null) };
   }
 
+  private async reach(id: string, link: Link, patienceMs: number, limit: number) {
+    const device = this.devices[id]!;
+    const givesUpAt = Date.now() + patienceMs;
+    for (;;) {
+      if (this.links.get(id) !== link) throw bleError('cancelled');
+      if (Date.now() >= limit) throw bleError('timedOut');
+      if (Date.now() >= givesUpAt) throw bleError('connectionFailed');
+      if (device.isOn) break;
+      await sleep(100);
+    }
+    link.connection = device.connect(() => this.end(id));
+    await link.connection.ready.catch(failAs('connectionFailed'));
+  }
+
   private end(id: string) {
     const link = this.links.get(id);
     if (!link) return;
     this.links.delete(id);
-    link.connection.close();
+    link.connection?.close();
     for (const monitor of link.monitors) monitor(bleError('disconnected'), null);
     setTimeout(() => {
       for (const entry of this.dropListeners) if (entry.id === id) entry.listener(null);
@@ -163,7 +200,7 @@ export class FakeBleManager {
   private find(id: string, service: string, uuid: string) {
     const { connection } = this.linkTo(id);
     const name = characteristicNamed(service, uuid);
-    if (!name || !connection.has(name)) throw bleError('notFound');
+    if (!name || !connection?.has(name)) throw bleError('notFound');
     return { connection, name };
   }
 
