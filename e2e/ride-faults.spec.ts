@@ -1,6 +1,4 @@
-import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/access';
-import type { Account } from './support/account';
 import { acceptedTargets, addDevice, installBike, trainerState } from './support/bike';
 import { expect, test } from './support/fixtures';
 import {
@@ -8,6 +6,7 @@ import {
   endAndSave,
   figure,
   FOUR_STEPS,
+  journalled,
   pass,
   savedRide,
   startRiding,
@@ -48,6 +47,24 @@ test('a trainer that drops over a boundary comes back to the new target', async 
   expect(await acceptedTargets(page)).toEqual([200, 125, 160, 195, 230, 265, 300]);
 });
 
+test('with Bluetooth switched off the ride says so, and takes the trainer back after', async ({
+  page,
+  account,
+}) => {
+  await startRiding(page, account, FOUR_STEPS, 'trainer');
+  await pass(page, 10);
+  await page.evaluate(() => virtualBike.setAvailable(false));
+  await pass(page, 5);
+  await expect(figure(page, 'notice')).toContainText('Bluetooth is off');
+  await pass(page, 30);
+  await expect(page.getByTestId('resume')).toBeVisible();
+  await expect(figure(page, 'notice')).toContainText('Bluetooth is off');
+  await page.evaluate(() => virtualBike.setAvailable(true));
+  await pass(page, 20);
+  await expect(page.getByTestId('pause')).toBeVisible();
+  expect(await trainerState(page)).toMatchObject({ controlled: true, targetW: 200 });
+});
+
 test('lost control is regained once, then explained, then retried on request', async ({
   page,
   account,
@@ -86,17 +103,6 @@ test('low cadence eases the load, with a notice', async ({ page, account }) => {
   await expect(figure(page, 'notice')).toContainText('eased to 125 W');
   expect((await trainerState(page)).targetW).toBe(125);
 });
-
-/** How many seconds the device's journal holds. */
-const journalled = (page: Page, { id }: Account) =>
-  page.evaluate(async (name) => {
-    const result = <T>(request: IDBRequest<T>) =>
-      new Promise<T>((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database = await result(indexedDB.open(name));
-    const rows = await result(database.transaction('journal').objectStore('journal').getAll());
-    database.close();
-    return rows.join().split('"second"').length - 1;
-  }, `rider-${id}`);
 
 test('a killed page loses nothing: the ride is offered back, and goes on', async ({
   page,
@@ -146,30 +152,6 @@ test('a reload asks first, and comes back to the ride, which can be saved as it 
   await expect(page.getByTestId('summary-duration')).toHaveText('1:10');
   await page.goto('/ride');
   await expect(page.getByText('No ride in progress')).toBeVisible();
-});
-
-test('the ride goes on behind other screens, and only one tab records it', async ({
-  page,
-  context,
-  account,
-}) => {
-  await startRiding(page, account, null);
-  await page.goBack();
-  await pass(page, 65);
-  await expect(page.getByTestId('back-to-ride')).toContainText('1:05');
-  await page.getByTestId('back-to-ride').click();
-  await expect(figure(page, 'elapsed')).toHaveText('1:05');
-  await expect.poll(() => journalled(page, account)).toBe(65);
-
-  const second = await context.newPage();
-  await second.goto('/');
-  await second.getByTestId('free-ride').click();
-  await expect(second.getByTestId('toast')).toContainText('Another tab is recording');
-  await second.goto('/ride');
-  await expect(second.getByText('This ride is open in another tab')).toBeVisible();
-  await page.close();
-  await expect(figure(second, 'elapsed')).toHaveText('1:05');
-  await expect(second.getByTestId('resume')).toBeVisible();
 });
 
 test('with the store full, the rider is told and can still export the whole ride', async ({

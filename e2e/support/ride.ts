@@ -18,7 +18,7 @@ export const figure = (page: Page, name: string) => page.getByTestId(`ride-${nam
 export const pass = (page: Page, seconds: number) => page.clock.runFor(seconds * 1000);
 
 /** From here on, time moves only by `pass`. The clock must have been installed before `goto`. */
-export async function stopClock(page: Page) {
+async function stopClock(page: Page) {
   // Far enough ahead that a busy machine cannot get there first. Devices then settle again.
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
   await pass(page, 10);
@@ -83,3 +83,14 @@ export async function crash(page: Page) {
   await crashed;
   await page.close();
 }
+
+/** How many seconds the device's journal holds. */
+export const journalled = (page: Page, { id }: Account) =>
+  page.evaluate(async (name) => {
+    const result = <T>(request: IDBRequest<T>) =>
+      new Promise<T>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await result(indexedDB.open(name));
+    const rows = await result(database.transaction('journal').objectStore('journal').getAll());
+    database.close();
+    return rows.join().split('"second"').length - 1;
+  }, `rider-${id}`);

@@ -1,14 +1,19 @@
+import { requestDatabaseLock } from './databaseLock';
 import type { Release } from './recordingLock';
 
-// The browser frees the lock when its tab closes or crashes, so it can never be left behind.
-const requestLock = (options: LockOptions) =>
+const NAME = 'ride-recording';
+
+const requestWebLock = (options: LockOptions) =>
   new Promise<Release | null>((resolve) => {
-    // Over plain HTTP to another machine a browser offers no locks, and no Bluetooth either.
-    if (!isSecureContext) return resolve(() => {});
-    void navigator.locks.request('ride-recording', options, (lock) =>
+    void navigator.locks.request(NAME, options, (lock) =>
       lock ? new Promise<void>((release) => resolve(release)) : resolve(null),
     );
   });
+
+// The browser frees either lock when its tab closes or crashes, so it can never be left behind.
+// It offers no Web Locks over plain HTTP to another machine.
+const requestLock = (options: LockOptions) =>
+  isSecureContext ? requestWebLock(options) : requestDatabaseLock(NAME, options);
 
 export const waitForRecordingLock = () => requestLock({});
 
