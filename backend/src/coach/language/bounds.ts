@@ -1,12 +1,15 @@
 import { percentOfFtp } from '@smart-trainer/core/workout/watts';
-import { LEVEL_ORDER, LEVELS, targetFor } from '../sessions/levels';
+import { LEVELS, rangeOf, targetFor } from '../sessions/levels';
 import type { Reading } from './reading';
 import {
+  CLAUSE_ENDS,
   flatten,
+  fuse,
   has,
   is,
-  merged,
+  isFtp,
   rewrite,
+  skipPast,
   valueOf,
   type Near,
   type Rule,
@@ -20,39 +23,24 @@ export interface Bounds {
   longestEffortSec?: number;
 }
 
+type Side = 'min' | 'max';
+
 /** Words that may stand between a limit and its figure: "cap the efforts at". */
-const BETWEEN: Tag[] = [
-  'at',
-  'of',
-  'to',
-  'it',
-  'them',
-  'power',
-  'everything',
-  'reps',
-  'rep',
-  'bike',
-  'workout',
-  'colon',
+// prettier-ignore
+const BEFORE_FIGURE: Tag[] = [
+  'at', 'of', 'to', 'it', 'them', 'power', 'everything', 'reps', 'rep', 'bike', 'workout', 'colon',
 ];
-const SHORTEST_RIDE_SEC = 15 * 60;
+export const SHORTEST_RIDE_SEC = 15 * 60;
 
-function skipBetween(near: Near, offset: number) {
-  while (is(near(offset), ...BETWEEN)) offset++;
-  return offset;
-}
-
-const isFtp = (token: Token) => is(token, 'ftp') || token.level === 'threshold';
+const isRideLength = (token?: Token) => is(token, 'time') && valueOf(token) >= SHORTEST_RIDE_SEC;
 const isPower = (token?: Token) =>
   is(token, 'percent', 'watts', 'ftp', 'level') || (is(token, 'number') && valueOf(token) >= 40);
 
 /** The tokens before the one at hand, back to the start of its clause. */
 function clauseBefore(near: Near) {
   const tokens: Token[] = [];
-  for (let token = near(-1); token && !is(token, 'comma', 'stop', 'line', 'blank', 'but');) {
+  for (let token = near(-1); token && !is(token, ...CLAUSE_ENDS); token = near(-1 - tokens.length))
     tokens.push(token);
-    token = near(-1 - tokens.length);
-  }
   return tokens;
 }
 
@@ -60,91 +48,75 @@ function clauseBefore(near: Near) {
 export function takeBounds(tokens: Token[], { ftpWatts }: Reading) {
   const bounds: Bounds = { min: 0, max: Infinity };
   const all = flatten(tokens);
+  const sides = all.filter((_, index) => !is(all[index + 1], 'rpm'));
   const isOverUnder =
-    has(all, 'over', 'overs', 'above') && has(all, 'under', 'below') && !has(all, 'not');
+    has(sides, 'over', 'overs', 'above') && has(sides, 'under', 'below') && !has(all, 'not');
 
-  function pctOf(figure: Token, side: 'min' | 'max', isExclusive: boolean) {
+  function pctOf(figure: Token, side: Side, isExclusive: boolean) {
     if (isFtp(figure)) return isExclusive ? 95 : 100;
     if (figure.level) {
-      const below = LEVELS[LEVEL_ORDER[LEVEL_ORDER.indexOf(figure.level) - 1] ?? 'recovery'].topPct;
-      if (side === 'min') return Math.min(below + 1, targetFor(figure.level));
-      return isExclusive ? below : LEVELS[figure.level].topPct;
+      const { min } = rangeOf(figure.level);
+      if (side === 'min') return Math.min(min, targetFor(figure.level));
+      return isExclusive ? Math.max(min - 1, LEVELS.recovery.topPct) : LEVELS[figure.level].topPct;
     }
     const value = Math[side](...figure.values);
     return is(figure, 'watts') || value > 200 ? percentOfFtp(ftpWatts, value) : value;
   }
 
-  function limit(
-    side: 'min' | 'max',
-    near: Near,
-    at: number,
-    isExclusive = false,
-  ): ReturnType<Rule> {
+  /** Takes the figure at this offset as a limit, and gives what is left of the words up to it. */
+  function limit(side: Side, near: Near, at: number, isExclusive = false): ReturnType<Rule> {
     const figure = near(at);
-    if (!figure) return undefined;
-    if (is(figure, 'time')) {
-      const words = [...clauseBefore(near), near(1), near(at + 1)];
-      const isEffort =
-        words.some((word) => is(word, 'reps', 'rep')) || valueOf(figure) < SHORTEST_RIDE_SEC;
-      if (
-        words.some((word) => is(word, 'rest', 'rests', 'recovery', 'warmup', 'cooldown')) ||
-        (isEffort && side === 'min')
-      ) {
-        return [[figure], at + 1];
-      }
-      if (!isEffort) return [[{ ...figure, tag: 'total', values: [] }, figure], at + 1];
-      bounds.longestEffortSec = valueOf(figure);
-    } else if (isPower(figure)) bounds[side] = pctOf(figure, side, isExclusive);
-    else return undefined;
-    return [[], at + 1];
+    if (figure && is(figure, 'rpm')) return [[figure], at + 1];
+    if (figure && isPower(figure)) {
+      bounds[side] = pctOf(figure, side, isExclusive);
+      return [[], at + 1];
+    }
+    if (!figure || !is(figure, 'time')) return undefined;
+    const words = [...clauseBefore(near), near(1), near(at + 1)];
+    const isOf = (...tags: Tag[]) => words.some((word) => is(word, ...tags));
+    if (isOf('rest', 'rests', 'recovery', 'warmup', 'cooldown')) return [[figure], at + 1];
+    if (isRideLength(figure) && !isOf('reps', 'rep'))
+      return [[{ ...figure, tag: 'total', values: [] }, figure], at + 1];
+    if (side === 'max') bounds.longestEffortSec = valueOf(figure);
+    return [side === 'max' ? [] : [figure], at + 1];
   }
 
+  /** "Nothing above 80%", "don't drop below 60%". */
   const negated: Rule = (token, near) => {
     if (!is(token, 'not')) return undefined;
-    const at = skipBetween(near, is(near(1), 'surge', 'unknown') ? 2 : 1);
+    const at = skipPast(near, is(near(1), 'surge') ? 2 : 1, [...BEFORE_FIGURE, 'drop']);
     if (is(near(at), 'above', 'over', 'longerThan')) return limit('max', near, at + 1);
-    const from = is(near(at), 'drop') ? at + 1 : at;
-    return is(near(from), 'below', 'under') ? limit('min', near, from + 1) : undefined;
+    return is(near(at), 'below', 'under') ? limit('min', near, at + 1) : undefined;
   };
 
+  /** "At least 60%", "up to an hour", "max 250 W", "30 min max". */
   const worded: Rule = (token, near) => {
-    if (is(token, 'least')) return limit('min', near, skipBetween(near, 1));
-    if (
-      is(token, 'raise') &&
-      is(near(1), 'to') &&
-      valueOf(near(2)) >= SHORTEST_RIDE_SEC &&
-      !near(-1)
-    )
+    const at = skipPast(near, 1, BEFORE_FIGURE);
+    if (is(token, 'least')) return limit('min', near, at);
+    if (is(token, 'raise') && is(near(1), 'to') && isRideLength(near(2)) && !near(-1))
       return limit('max', near, 2);
     if (is(token, 'max')) {
-      const at = skipBetween(near, 1);
-      const isAllOut =
-        near(at)?.level === 'sprint' ||
-        (is(near(-1), 'time') && valueOf(near(-1)) <= 300) ||
-        is(near(-1), 'at');
-      return isAllOut ? undefined : limit('max', near, at);
+      const followsEffort =
+        is(near(-1), 'at') || (is(near(-1), 'time') && valueOf(near(-1)) <= 300);
+      return followsEffort || near(at)?.level === 'sprint' ? undefined : limit('max', near, at);
     }
-    const isLimited =
-      is(token, 'percent', 'watts') || (is(token, 'time') && valueOf(token) >= SHORTEST_RIDE_SEC);
-    if (!isLimited || !is(near(1), 'max') || isPower(near(skipBetween(near, 2)))) return undefined;
+    const canBeLimit = is(token, 'percent', 'watts') || isRideLength(token);
+    if (!canBeLimit || !is(near(1), 'max') || isPower(near(skipPast(near, 2, BEFORE_FIGURE))))
+      return undefined;
     const [kept = []] = limit('max', near, 0) ?? [];
     return [kept, 2];
   };
 
   /** "Just under threshold" is the target of an effort, and otherwise a ceiling. */
   const sided: Rule = (token, near) => {
-    const figure = near(1);
     const isBelow = is(token, 'below', 'under');
-    if (!figure || !(isBelow || is(token, 'above', 'over'))) return undefined;
+    if (!isBelow && !is(token, 'above', 'over')) return undefined;
     const before = clauseBefore(near);
-    const isTarget =
-      !has(before, 'keep') && (has(before, 'time', 'x', 'reps') || !isBelow || isOverUnder);
-    if (isFtp(figure) && isTarget) {
-      const values = [isBelow ? 95 : 106];
-      return [[merged(token, figure, { tag: 'percent', values })], 2];
-    }
-    if (is(figure, 'rpm')) return [[figure], 2];
-    return isBelow && !isOverUnder ? limit('max', near, 1, true) : undefined;
+    const isCeiling = isBelow && !isOverUnder;
+    const isTarget = !has(before, 'keep') && (has(before, 'time', 'x', 'reps') || !isCeiling);
+    if (isFtp(near(1)) && isTarget)
+      return fuse(near, 2, { tag: 'percent', values: [isBelow ? 95 : 106] });
+    return isCeiling || is(near(1), 'rpm') ? limit('max', near, 1, true) : undefined;
   };
 
   return { bounds, tokens: rewrite(tokens, negated, worded, sided) };

@@ -1,90 +1,59 @@
-import { is, merged, valueOf, type Near, type Rule, type Token } from './token';
+import { fuse, is, skipPast, valueOf, type Near, type Rule, type Tag, type Token } from './token';
+
+/** Words that may stand between a number and what it counts: "6 short hard efforts". */
+// prettier-ignore
+const ADJECTIVES: Tag[] = [
+  'level', 'ftp', 'hard', 'allOut', 'max', 'easy', 'steady', 'short', 'long', 'ramp', 'more', 'less',
+  'another', 'of', 'posture', 'unknown',
+];
+/** After one of these, a number is that thing's length or power. */
+// prettier-ignore
+const TAKE_A_FIGURE: Tag[] = [
+  'time', 'percent', 'rest', 'rests', 'recovery', 'for', 'on', 'warmup', 'cooldown',
+];
+const NOUNS: Tag[] = ['reps', 'rep', 'sets', 'set'];
+const MOST_COUNTED_BY_NAME = 20;
 
 const isWhole = (token?: Token) =>
+  !!token &&
   is(token, 'number') &&
-  Number.isInteger(valueOf(token)) &&
-  token?.link !== 'slash' &&
-  (token?.values.length ?? 0) <= 2;
+  token.link !== 'slash' &&
+  token.values.length <= 2 &&
+  Number.isInteger(valueOf(token));
 
 const isPluralName = (token?: Token) =>
   is(token, 'surge', 'form') ||
   token?.level === 'sprint' ||
-  token?.style === 'climb' ||
-  token?.style === 'race' ||
-  (is(token, 'rpm') && !!token?.style);
+  ['climb', 'race', 'lowCadence', 'highCadence'].includes(token?.style ?? '');
 
-/** What a number counts, past any words that describe it: "6 short hard efforts". */
-function countedBy(near: Near) {
-  for (let offset = 1; offset <= 4; offset++) {
-    const token = near(offset);
-    if (is(token, 'reps', 'rep', 'sets', 'set', 'time') || isPluralName(token)) return token;
-    const describes = is(
-      token,
-      'level',
-      'hard',
-      'allOut',
-      'max',
-      'easy',
-      'short',
-      'long',
-      'more',
-      'less',
-      'another',
-      'steady',
-      'ftp',
-      'unknown',
-      'of',
-      'ramp',
-    );
-    if (!describes) return undefined;
-  }
-  return undefined;
+/** Whether the number at hand counts the efforts that it stands before, with no "x" to say so. */
+function countsWhatFollows(near: Near) {
+  const adjectives = Array.from({ length: skipPast(near, 1, ADJECTIVES) }, (_, at) => near(at + 1));
+  const counted = adjectives.find((word) => isPluralName(word) || is(word, ...NOUNS, 'time'));
+  const isFew = valueOf(near(0)) <= MOST_COUNTED_BY_NAME;
+  if (!counted || is(near(-1), 'count')) return false;
+  if (is(counted, ...NOUNS)) return isFew || counted === near(1);
+  // In "10 easy 20 min tempo" the ten is minutes.
+  const isMinutes = is(near(1), 'easy', 'level') || is(near(-1), ...TAKE_A_FIGURE);
+  return isFew && (isPluralName(counted) || !isMinutes);
 }
-
-const MOST_COUNTED_BY_NAME = 20;
 
 /** Finds the numbers that say how many: 4x, x4, four times, 3 sets, six sprints. */
 export const findCount: Rule = (token, near) => {
-  const [before, next] = [near(-1), near(1)];
-  const count = (number: Token, last: Token, isTrailing = false) => [
-    merged(token, last, { tag: 'count', values: [valueOf(number)], link: undefined, isTrailing }),
-  ];
-  if (is(token, 'count')) return [count(token, token, true), 1];
-  if (is(token, 'x', 'repeat') && next && isWhole(next) && !is(near(2), 'x', 'times', 'more')) {
-    if (is(before, 'reps', 'sets')) return [[], 1];
-    return [count(next, next, true), 2];
-  }
-  if (!isWhole(token) || (is(before, 'at') && valueOf(token) >= 30)) return undefined;
-  if (next && (is(next, 'x') || (is(next, 'by') && is(near(2), 'time', 'number'))))
-    return [count(token, next), 2];
-  if (next && is(next, 'times'))
-    return [count(token, next, !is(near(2), 'time', 'number', 'group')), 2];
-  if (is(next, 'more') && is(near(2), 'times')) {
-    return [count({ ...token, values: [valueOf(token) + 1] }, near(2) ?? token, true), 3];
-  }
-  if (is(next, 'of') && is(near(2), 'them')) return [count(token, token), 3];
-  if (is(next, 'group') && !is(before, 'count', 'of')) return [count(token, token), 1];
+  const [before, next, further] = [near(-1), near(1), near(2)];
+  const count = (length: number, isTrailing: boolean, value = valueOf(token)) =>
+    fuse(near, length, { tag: 'count', values: [value], link: undefined, isTrailing });
 
-  const counted = countedBy(near);
-  if (!counted || is(before, 'count')) return undefined;
-  const isNoun = is(counted, 'reps', 'rep', 'sets', 'set');
-  if (isNoun && (counted === next || valueOf(token) <= MOST_COUNTED_BY_NAME))
-    return [count(token, token), 1];
-  const isFigure = is(
-    before,
-    'time',
-    'rest',
-    'rests',
-    'recovery',
-    'for',
-    'on',
-    'percent',
-    'warmup',
-    'cooldown',
-  );
-  // In "10 easy 20 min tempo" the ten is minutes.
-  const isOwnStep = is(counted, 'time') && is(next, 'easy', 'level') && next?.level !== 'sprint';
-  const isCount =
-    valueOf(token) <= MOST_COUNTED_BY_NAME && !isOwnStep && (!isFigure || isPluralName(counted));
-  return isCount ? [count(token, token), 1] : undefined;
+  if (is(token, 'count')) return count(1, true);
+  if (is(token, 'x', 'repeat') && isWhole(next) && !is(further, 'x', 'times', 'more'))
+    return is(before, 'reps', 'sets') ? [[], 1] : count(2, true, valueOf(next));
+  const isPower = is(before, 'at') && valueOf(token) >= 30;
+  if (!isWhole(token) || isPower) return undefined;
+  if (is(next, 'x') || (is(next, 'by') && is(further, 'time', 'number'))) return count(2, false);
+  if (is(next, 'times')) return count(2, !is(further, 'time', 'number', 'group'));
+  if (is(next, 'more') && is(further, 'times')) return count(3, true, valueOf(token) + 1);
+  if (is(next, 'of') && is(further, 'them') && !is(near(3), 'warmup', 'cooldown'))
+    return count(3, false);
+  const countsGroup = is(next, 'group') && !is(before, 'count', 'of');
+  return countsGroup || countsWhatFollows(near) ? count(1, false) : undefined;
 };

@@ -145,13 +145,12 @@ class Grammar extends EmbeddedActionsParser {
       return isSmaller && (isTight || !isAnotherStep);
     }
     if (is(next, 'x', 'times', 'slash', 'reps', 'sets', 'number', 'on')) return false;
-    return (
-      isTight ||
-      ((skip === 0 || (valueOf(unit) === HOUR && !is(next, 'at', 'level', 'easy'))) &&
-        valueOf(number) % 5 === 0 &&
-        valueOf(number) >= 10 &&
-        (valueOf(unit) === HOUR || !next || is(next, 'at', 'comma')))
-    );
+    const isRound = valueOf(number) >= 10 && valueOf(number) % 5 === 0;
+    const isOwnStep =
+      valueOf(unit) === HOUR
+        ? skip > 0 && is(next, 'at', 'level', 'easy')
+        : skip > 0 || (!!next && !is(next, 'at', 'comma'));
+    return isTight || (isRound && !isOwnStep);
   }
 }
 

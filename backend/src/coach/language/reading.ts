@@ -1,19 +1,19 @@
 import type { Notes } from '../answer';
 import { parse } from './grammar';
-import {
-  compareWithLast,
-  joinNumberWords,
-  labelNumber,
-  readZone,
-  relateToFtp,
-  spotLookalike,
-} from './quantities';
+import { joinNumberWords } from './numberWords';
+import { compareWithLast, labelNumber, readZone, relateToFtp, spotLookalike } from './quantities';
 import { joinSeries } from './series';
 import { tidy } from './tidy';
 import { flatten, is, rewrite, type Rule, type Token } from './token';
 import { tokenize } from './tokenize';
 
 const dropFiller: Rule = (token) => (is(token, 'filler') ? [[], 1] : undefined);
+
+/** The "before" of "before dinner" goes with its noun, or it would seem to order the intervals. */
+const dropSmallTalk: Rule = (token, near) => {
+  if (is(token, 'before', 'after') && is(near(1), 'smallTalk')) return [[], 2];
+  return is(token, 'smallTalk') ? [[], 1] : undefined;
+};
 
 const LONGEST_QUOTE = 60;
 
@@ -33,6 +33,7 @@ export class Reading {
     // Each stage sees what the one before it made.
     const stages = [
       dropFiller,
+      dropSmallTalk,
       labelNumber,
       joinSeries(this.text),
       spotLookalike,

@@ -1,4 +1,4 @@
-import { is, merged, valueOf, type Near, type Rule, type Token } from './token';
+import { fuse, is, valueOf, type Near, type Rule, type Token } from './token';
 
 const LISTABLE = ['number', 'time', 'percent', 'watts', 'rpm', 'zoneNumber'] as const;
 const ENDING = ['bpm', 'distance', 'rpe', 'otherUnit'] as const;
@@ -25,41 +25,39 @@ function membersAfter(first: Token, near: Near) {
     const startsAStep = is(after, 'x', 'times', 'sets', 'reps') && !isTight;
     const isSameMeasure = previous.tag === 'number' || previous.tag === member.tag;
     const isShortZone = is(first, 'zoneNumber') && is(member, 'number') && valueOf(member) <= 7;
-    const leansBack = is(member, 'number') && isTight && !is(after, 'at', 'x');
+    const endsCadence = is(previous, 'rpm') && is(joint, 'to', 'and') && valueOf(member) >= 40;
+    const leansBack = is(member, 'number') && (isTight || endsCadence) && !is(after, 'at', 'x');
     if (startsAStep || !(isSameMeasure || isShortZone || leansBack)) return members;
     members.push(member);
   }
 }
 
-function belongTogether(members: Token[], near: Near) {
-  const [first, second] = members;
-  const link = near(1);
-  const last = members.at(-1);
-  if (!first || !second || !last) return false;
-  // "4x8 - 105%" and "at 95, 5 min rest" are two things each.
-  if (is(first, 'number') && is(near(-1), 'x') && !is(last, 'number', 'time')) return false;
-  if (is(first, 'number') && is(near(-1), 'at') && is(last, 'time') && !is(link, 'slash'))
-    return false;
-  if (is(first, 'number') && is(near(-1), 'at') && is(last, 'time') && first.to + 1 < last.from)
-    return false;
+/** "4x8 - 105%", "at 95, 5 min rest" and "45 min - 3 min" are two things each, and no range. */
+function areStrangers(first: Token, last: Token, near: Near) {
+  const isSpaced = first.to + 1 < last.from;
   if (is(near(-1), 'at') && valueOf(first) >= 30 && is(last, 'number') && valueOf(last) < 30)
-    return false;
-  const after = near(members.length * 2 - 1);
-  if (is(link, 'comma')) {
-    return members.length >= 3 && !is(after, 'rest', 'rests', 'recovery', 'cooldown', 'between');
-  }
-  if (is(link, 'and'))
-    return (
-      !is(last, 'time') &&
-      (is(near(-1), 'between') || !is(last, 'number') || is(near(-1), 'reps', 'rep'))
-    );
-  const isFallingTime =
-    members.length === 2 &&
-    is(last, 'time') &&
-    valueOf(first) * (is(first, 'number') ? 60 : 1) > valueOf(last);
-  if (is(link, 'dash') && isFallingTime && first.to + 1 < second.from) return false;
-  return is(link, 'dash', 'to', 'slash');
+    return true;
+  if (is(first, 'number') && is(near(-1), 'x') && !is(last, 'number', 'time')) return true;
+  if (!is(last, 'time')) return false;
+  if (is(first, 'number') && is(near(-1), 'at')) return isSpaced || !is(near(1), 'slash');
+  const isFalling = valueOf(first) * (is(first, 'number') ? 60 : 1) > valueOf(last);
+  return is(near(1), 'dash') && near(2) === last && isSpaced && isFalling;
 }
+
+function belongTogether(members: Token[], near: Near) {
+  const [first, last] = [members[0], members.at(-1)];
+  if (!first || !last || first === last || areStrangers(first, last, near)) return false;
+  const after = near(members.length * 2 - 1);
+  if (is(near(1), 'comma'))
+    return members.length >= 3 && !is(after, 'rest', 'rests', 'recovery', 'cooldown', 'between');
+  if (!is(near(1), 'and')) return is(near(1), 'dash', 'to', 'slash');
+  if (is(last, 'number')) return is(first, 'rpm') || is(near(-1), 'between', 'reps', 'rep');
+  return !is(last, 'time') || (is(first, 'number') && is(near(-1), 'between'));
+}
+
+/** "30-30" and "40-20 s" are an effort and its rest. */
+const isOnOff = ([on = 0, off = 0, ...more]: number[]) =>
+  more.length === 0 && on <= 60 && off >= 10 && on >= off;
 
 /** Ranges, pairs and lists become one token: 88-94%, 40/20s, 1-2-3-2-1 min, 90, 95 and 100%. */
 export const joinSeries =
@@ -71,22 +69,11 @@ export const joinSeries =
     const measured = members.findLast((member) => member.tag !== 'number') ?? token;
     const size = sizeOfUnit(measured, text);
     const values = members.map((member) => valueOf(member) * (is(member, 'number') ? size : 1));
-    const doubt = measured.doubt === 'clock' ? 'clock' : undefined;
-    const [on = 0, off = 0] = values;
-    // "30-30" and "40-20 s" are no range.
-    const isOnOff =
-      values.length === 2 &&
-      size === 1 &&
-      is(measured, 'number', 'time') &&
-      is(near(1), 'dash') &&
-      on <= 60 &&
-      off >= 10 &&
-      on >= off;
-    const series = {
+    const maybeSeconds = size === 1 && is(measured, 'number', 'time');
+    return fuse(near, members.length * 2 - 1, {
       tag: measured.tag,
       values,
-      link: isOnOff ? 'slash' : near(1)?.tag,
-      doubt,
-    } as const;
-    return [[merged(token, members.at(-1) ?? token, series)], members.length * 2 - 1];
+      link: maybeSeconds && is(near(1), 'dash') && isOnOff(values) ? 'slash' : near(1)?.tag,
+      doubt: measured.doubt === 'clock' ? 'clock' : undefined,
+    });
   };

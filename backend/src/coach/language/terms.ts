@@ -22,7 +22,7 @@ export const TERMS: Entry[] = [
   level('tempo', 'tempo|ironman pace|70.3 pace|half ironman pace'),
   level('sweetSpot', 'sweet spot|sweetspot|sst|ss|subthreshold'),
   level('threshold', `threshold|thresh|thr|lactate threshold|anaerobic threshold|lt|lt2|tt pace
-    |time trial pace|race pace|hour power`),
+    |time trial pace|race pace|hour power|raise my ftp|increase my ftp|boost my ftp|ftp builder`),
   level('vo2max', 'vo2|vo2 max|v02|v02 max|vo 2 max|max aerobic|map|aerobic power|aerobic capacity'),
   level('anaerobic', 'anaerobic|anaerobic capacity|lactate tolerance|glycolytic'),
   level('sprint', `sprint|sprints|sprinting|sprinter|neuromuscular|stomps|stomp|jumps|standing starts
@@ -45,7 +45,7 @@ export const TERMS: Entry[] = [
 
   goal('recovery', `tired|sore|fatigued|exhausted|knackered|wrecked|cooked|fried|toast|shattered|dead
     |heavy legs|legs are heavy|legs feel heavy|trashed|smashed|drained|hungover|hangover|stiff|loosen
-    |slept badly|no sleep|no energy|low energy|worn out|unwind|destroyed|shot|run down|sleepy`),
+    |slept badly|first ride back|no sleep|no energy|low energy|worn out|unwind|destroyed|shot|run down|sleepy`),
   goal('steady', `lose weight|weight loss|burn fat|fat burning|fat burn|fat burner|fat loss|film|movie
     |netflix|tv|podcast|beginner|new to cycling|out of shape|getting back|comeback|fasted|stamina`),
   goal('sweetSpot', 'gran fondo|fondo|sportive|century|gravel|fitness|fitter|muscular endurance'),
@@ -53,16 +53,16 @@ export const TERMS: Entry[] = [
   goal('threshold', 'time trial|time trials|tt|time trialling|breakaway'),
   goal('climb', `climb|climbs|climbing|climber|hill|hills|hilly|mountain|mountains|alpine|alps|alpe
     |alpe dhuez|ventoux|uphill|ascent`),
-  goal('race', `getting dropped|get dropped|race|races|racing|crit|crits|criterium|cyclocross|cx|mtb|xc|attack|attacks|punchy|event
+  goal('race', `group surges|keep getting dropped|getting dropped|get dropped|race|races|racing|crit|crits|criterium|cyclocross|cx|mtb|xc|attack|attacks|punchy|event
     |race simulation|race sim|group ride|mountain bike`),
   goal('mixed', 'mix|mixed|variety|varied|fun|a bit of everything|kitchen sink|fartlek|interesting'),
 
   cadence('lowCadence', 55, `low cadence|low rpm|big gear|big ring|sfr|sfrs|torque|high torque|grind
     |grinding|grinds|grinders|overgear|over gear|overgeared|muscle tension|strength|strength endurance
-    |force|slow cadence`),
+    |force|slow cadence|heavy gear|bg`),
   cadence('highCadence', 105, `high cadence|high rpm|fast cadence|fast pedal|fast pedals|fast pedaling
     |fast pedalling|fast spin|fast spins|spin ups|spinups|cadence drills|cadence work|cadence drill
-    |fast legs|cadence builds`),
+    |fast legs|cadence builds|hc`),
 ];
 
 const SMALL = `one two three four five six seven eight nine ten eleven twelve thirteen fourteen
@@ -77,10 +77,13 @@ const valued = (tag: Meaning['tag'], phrases: string, ...values: number[]): Entr
 const counting = (tag: Meaning['tag'], words: string, start: number, stride: number) =>
   words.split(/\s+/).map((word, index) => valued(tag, word, start + index * stride));
 
+const dictated = ([word, meaning]: Entry): Entry => [`one oh ${word}|one o ${word}`, meaning];
+
 export const NUMBERS: Entry[] = [
   ...counting('number', SMALL, 1, 1),
   ...counting('number', TENS, 20, 10),
   ...counting('ordinal', ORDINALS, 1, 1),
+  ...counting('number', SMALL, 101, 1).slice(0, 9).map(dictated),
   valued('number', 'single', 1),
   valued('number', 'couple|couple of|pair of', 2),
   valued('number', 'dozen', 12),
@@ -108,8 +111,8 @@ const unit = (measure: Measure, phrases: string, size = 1): Entry => [
 /** These are units only after a number: "30 second", but "the second interval". */
 export const UNITS: Entry[] = [
   unit('time', `s|sec|secs|second|seconds|"|''`),
-  unit('time', `m|min|mins|minute|minutes|mn|minuter|'`, 60),
-  unit('time', 'h|hr|hrs|hour|hours', 3600),
+  unit('time', `m|min|mins|minute|minutes|mn|minuter|'|whole minutes|full minutes`, 60),
+  unit('time', 'h|hr|hrs|hour|hours|whole hours|full hours', 3600),
   unit('percent', '%|percent|per cent|pct|pc|points|percentage points'),
   unit('watts', 'w|watt|watts'),
   unit('rpm', 'rpm|rpms|cadence|cad|revs'),

@@ -23,6 +23,8 @@ export type Tag =
   | 'fraction'
   | 'zoneNumber'
   | 'count'
+  | 'pick'
+  | 'precededBy'
   | 'level'
   | 'form'
   | 'goal'
@@ -31,6 +33,9 @@ export type Tag =
   | 'blank'
   | 'bullet'
   | 'unknown';
+
+/** Where one clause ends and the next begins. */
+export const CLAUSE_ENDS: Tag[] = ['comma', 'stop', 'line', 'blank', 'but'];
 
 /** What a word or phrase means. */
 export interface Meaning {
@@ -68,6 +73,8 @@ export const valueOf = (token: Token | undefined) => token?.values[0] ?? 0;
 
 export const middleOf = ({ values }: Token) => ((values[0] ?? 0) + (values.at(-1) ?? 0)) / 2;
 
+export const isFtp = (token?: Token) => is(token, 'ftp') || token?.level === 'threshold';
+
 /** One token in place of a run of them. */
 export const merged = (first: Token, last: Token, changes: Partial<Token>): Token => ({
   ...first,
@@ -83,6 +90,18 @@ export type Near = (offset: number) => Token | undefined;
 
 /** Says what replaces the token at hand and how many it uses up, or nothing where it does not apply. */
 export type Rule = (token: Token, near: Near) => [replacement: Token[], length: number] | undefined;
+
+/** A rule's answer where one token takes the place of `length` of them. */
+export function fuse(near: Near, length: number, changes: Partial<Token>): ReturnType<Rule> {
+  const [first, last] = [near(0), near(length - 1)];
+  return first && last && [[merged(first, last, changes)], length];
+}
+
+/** The first offset, from this one on, of a token that has none of the tags. */
+export function skipPast(near: Near, offset: number, tags: Tag[]) {
+  while (is(near(offset), ...tags)) offset++;
+  return offset;
+}
 
 /** Goes through the tokens once, and applies the first rule that fits at each place. */
 export function rewrite(tokens: readonly Token[], ...rules: Rule[]): Token[] {

@@ -1,5 +1,5 @@
-import editDistance from 'damerau-levenshtein';
 import type { Notes } from '../answer';
+import { respell } from './spelling';
 import { NUMBERS, TERMS, UNITS, type Entry } from './terms';
 import { is, type Meaning, type Tag, type Token } from './token';
 import { WORDS } from './words';
@@ -12,6 +12,9 @@ interface Atom {
   from: number;
   to: number;
 }
+
+/** Unlike an emoji, a sign such as ± says something about a figure. */
+const MATHS = /\p{Sm}/u;
 
 const isWord = (text = '') => /^\p{L}/u.test(text);
 const isNumeral = (text = '') => /^\.?\d/.test(text);
@@ -28,7 +31,7 @@ function atomsOf(text: string): Atom[] {
     });
 }
 
-export const keysOf = (phrases: string) =>
+const keysOf = (phrases: string) =>
   phrases.split('|').map((phrase) =>
     atomsOf(phrase.trim())
       .map((atom) => atom.text)
@@ -38,7 +41,7 @@ export const keysOf = (phrases: string) =>
 const dictionary = (entries: Entry[]) =>
   new Map(entries.flatMap(([phrases, meaning]) => keysOf(phrases).map((key) => [key, meaning])));
 
-export const VOCABULARY: Entry[] = [
+const VOCABULARY: Entry[] = [
   ...Object.entries(WORDS).map(([tag, phrases]): Entry => [phrases, { tag: tag as Tag }]),
   ...TERMS,
   ...NUMBERS,
@@ -47,29 +50,9 @@ const MEANINGS = dictionary(VOCABULARY);
 const UNIT_MEANINGS = dictionary(UNITS);
 const LONGEST_PHRASE = 5;
 
-/** Only words that matter are worth a guess. Guessing at others would turn "spring" into "sprint". */
-const KEY_WORDS = `threshold endurance recovery recoveries interval intervals minutes minute seconds
-  tempo sweet sweetspot sprints anaerobic cadence warmup cooldown between pyramid tabata ronnestad
-  percent watts efforts harder easier longer shorter remove increase decrease hours openers workout
-  repeat unders spot`.split(/\s+/);
 const KNOWN_WORDS = new Set(
   [...MEANINGS.keys(), ...UNIT_MEANINGS.keys()].flatMap((key) => key.split(' ')),
 );
-const LOOKALIKES = ['tours', 'yours', 'house', 'header', 'remote', 'waits', 'sport', 'easter'];
-
-/** Letters that the key word lacks: a quick floor under the edit distance, which is slow. */
-const strays = (word: string, key: string) =>
-  [...word].filter((letter) => !key.includes(letter)).length;
-
-function respell(word: string) {
-  if (word.length < 4 || KNOWN_WORDS.has(word) || LOOKALIKES.includes(word)) return undefined;
-  const near = KEY_WORDS.filter(
-    (key) => key[0] === word[0] && Math.abs(key.length - word.length) <= 2,
-  );
-  const within = (slips: number) => (key: string) =>
-    strays(word, key) <= slips && editDistance(word, key).steps <= slips;
-  return near.find(within(1)) ?? near.filter((key) => key.length >= 8).find(within(2));
-}
 
 function longestMatch(atoms: Atom[], start: number, meanings: Map<string, Meaning>) {
   const texts = atoms.slice(start, start + LONGEST_PHRASE).map((atom) => atom.text);
@@ -95,43 +78,43 @@ function readOther(text: string, previous?: Token): Meaning {
   if (text[0] === '\n') return { tag: text.length > 1 ? 'blank' : 'line' };
   if (text === '-' && (!previous || is(previous, 'line', 'blank'))) return { tag: 'bullet' };
   if (text === '|') return { tag: 'comma' };
-  return MEANINGS.get(text) ?? { tag: isWord(text) ? 'unknown' : 'filler' };
+  return MEANINGS.get(text) ?? { tag: isWord(text) || MATHS.test(text) ? 'unknown' : 'filler' };
 }
 
-/** Tidied text as tokens. Every character belongs to one, so nothing can go missing unseen. */
-export function tokenize(text: string, notes: Notes): Token[] {
-  const typed = atomsOf(text);
-  const words = new Set(typed.map((atom) => atom.text).filter(isWord));
-  const spellings = new Map([...words].map((word) => [word, respell(word)]));
-  const atoms = typed.map((atom) => {
+function correctSpelling(atoms: Atom[], notes: Notes): Atom[] {
+  const strangers = atoms
+    .map((atom) => atom.text)
+    .filter((text) => isWord(text) && !KNOWN_WORDS.has(text));
+  const spellings = new Map([...new Set(strangers)].map((word) => [word, respell(word)]));
+  return atoms.map((atom) => {
     const meant = spellings.get(atom.text);
     if (meant) notes.add('note.respelled', { typed: atom.text, meant });
     return { ...atom, text: meant ?? atom.text };
   });
+}
+
+/** Tidied text as tokens. Every character belongs to one, so nothing can go missing unseen. */
+export function tokenize(text: string, notes: Notes): Token[] {
+  const atoms = correctSpelling(atomsOf(text), notes);
   const tokens: Token[] = [];
   for (let index = 0, atom = atoms[0]; atom; atom = atoms[index]) {
     const previous = tokens.at(-1);
     const followsNumber = is(previous, 'number', 'fraction', 'time');
     // "An hour" and "every minute" have no number of their own, and "5 more minutes" has it earlier.
-    const needsNumber =
-      !followsNumber && ['hour', 'minute', 'hours', 'minutes'].includes(atom.text);
+    const impliesOne = !followsNumber && ['hour', 'minute'].includes(atom.text);
     const isDelayed = is(previous, 'more', 'another', 'less') && is(tokens.at(-2), 'number');
-    const unit =
-      followsNumber || needsNumber || isDelayed
-        ? longestMatch(atoms, index, UNIT_MEANINGS)
-        : undefined;
-    const phrase =
-      atom.text === '-' && atoms[index + 1]?.text !== '>'
-        ? undefined
-        : longestMatch(atoms, index, MEANINGS);
+    const mayBeUnit = followsNumber || isDelayed || /^(hour|minute)s?$/.test(atom.text);
+    const isLoneDash = atom.text === '-' && atoms[index + 1]?.text !== '>';
+    const unit = mayBeUnit ? longestMatch(atoms, index, UNIT_MEANINGS) : undefined;
+    const phrase = isLoneDash ? undefined : longestMatch(atoms, index, MEANINGS);
     const match = unit && unit.length >= (phrase?.length ?? 0) ? unit : phrase;
     const length = match?.length ?? 1;
     const span = { from: atom.from, to: atoms[index + length - 1]?.to ?? atom.to };
     const token = { values: [], ...(match?.meaning ?? readOther(atom.text, previous)), ...span };
-    if (token.tag === 'unit' && isDelayed) tokens.splice(-1, 0, token);
-    else if (token.tag === 'unit' && needsNumber && !atom.text.endsWith('s')) {
+    if (is(token, 'unit') && isDelayed) tokens.splice(-1, 0, token);
+    else if (is(token, 'unit') && impliesOne)
       tokens.push({ tag: 'number', values: [1], ...span }, token);
-    } else tokens.push(atom.text === 's' ? { ...token, doubt: 'plural' } : token);
+    else tokens.push(atom.text === 's' ? { ...token, doubt: 'plural' } : token);
     index += length;
   }
   return tokens;

@@ -9,10 +9,10 @@ export const WORDS = {
   plus: '+|plus',
   open: '(|[|{',
   close: ')|]|}',
-  then: 'then|followed by|next|after that|afterwards|->|=>|\u2192|straight into|before that',
+  then: 'then|followed by|next|after that|afterwards|->|=>|\u2192|straight into',
   and: 'and|&|also|as well as',
   but: 'but|though|although|however|except',
-  with: 'with|including|incl|containing|featuring|separated by|split by|interspersed with',
+  with: 'with|w|including|incl|inc|includes|containing|featuring|separated by|split by|interspersed with',
   of: 'of',
   at: 'at|@|holding|hold|targeting',
   for: 'for|lasting',
@@ -27,18 +27,18 @@ export const WORDS = {
 
   bike: 'ride|rides|riding|bike|cycling|trainer|turbo|pedal|pedaling|pedalling|brick',
   workout: `workout|workouts|work out|session|sesh|training|train|class|exercise|indoor|indoors|surprise me|anything|something
-    |whatever|you choose|you pick|up to you|what should i do|what should i ride|what can i do`,
+    |whatever|most bang for my buck|bang for the buck|you choose|you pick|up to you|what should i do|what should i ride|what can i do`,
   main: 'main|main set|main part|main block|main work|ms|the work',
   rep: 'rep|interval|effort|repetition|dig|piece|bout|step|segment|hard bit|hard part',
   reps: `reps|intervals|efforts|repeats|repetitions|digs|pieces|bouts|segments|hard bits|hard parts
-    |hard ones|work intervals|work periods|work parts|work bits|ints|ons|drills|lots`,
+    |hard ones|chunks|work intervals|work periods|work parts|work bits|ints|ons|drills|lots`,
   set: 'set|block|round',
   sets: 'sets|blocks|rounds|series|cycles',
   warmup: `warmup|warm up|warmups|warm ups|warming up|warm|wu|w/u|wup|warm me up|spin up to start
-    |to warm up|as a warm up|as warm up`,
+    |w up|to warm up|as a warm up|as warm up`,
   cooldown: `cooldown|cool down|cooldowns|cool downs|cooling down|cool|cool off|warm down|warmdown
-    |cd|c/d|wd|wind down|spin down|to cool down|as a cool down|as cool down`,
-  rest: 'r|recup|recuperation|rest|resting|rec|recov|break|breather|pause|float|rest interval',
+    |cooling off|cd|c/d|wd|wind down|spin down|to cool down|as a cool down|as cool down`,
+  rest: 'r|recup|recuperation|rest|resting|rec|recov|break|breather|pause|pauses|float|rest interval',
   rests: `rests|recoveries|breaks|gaps|rbi|ri|rest intervals|recovery intervals|rest periods|valleys
     |recovery periods|easy bits|easy parts|offs|floats`,
   recovery: 'recovery|recover|recovering|recovery interval|recovery period',
@@ -55,8 +55,10 @@ export const WORDS = {
   after: 'after|following',
   before: 'before|ahead of|prior to',
   each: 'each|per|apiece|each one|every one|each time|all of them|both',
+  odd: 'odd|odds|odd numbered',
+  even: 'even ones|even reps|even intervals|even efforts|even numbered|evens|every other one|every other rep|every other interval',
   every: 'every|once every',
-  start: `start|starts|starting|begin|beginning|open with|kick off|start off|up front|front
+  start: `start|starts|starting|begin|beginning|open with|kick off|start off|up front|front|before that|beforehand
     |opening`,
   end: 'end|ends|ending|finish|finishes|finishing|finisher|finally|to finish|finish off|close with',
   middle: 'middle|mid|halfway|half way|midway|centre|center',
@@ -65,17 +67,18 @@ export const WORDS = {
     |fill|filled|pad|padded|otherwise|everything else|fill the rest|rest of it|anything else`,
   total: `total|in total|in all|overall|altogether|all in|all together|tops|available|to spare|i have
     |ive got|i got|have got|only have|only got|got|time for|to play with|whole|entire`,
-  dose: 'of work|time in zone|tiz|of time in zone|of total work|of efforts',
+  dose: `of work|time in zone|tiz|of time in zone|of total work|of efforts|of total time|accumulated
+    |accumulate|accumulating|cumulative|worth of`,
   length: 'length|duration|time',
-  ramp: `negative split|negative splits|ramp|ramps|ramping|ramped|ramp up|ramp down|building|build up|build from|rising|gradually
+  ramp: `work up|working up|builds|negative split|negative splits|ramp|ramps|ramping|ramped|ramp up|ramp down|building|build up|build from|rising|gradually
     |stepping up|step up|steps|progressive|progressively|progression|ascending|increasing|gradual`,
   progress: 'than the last|than the previous|than the one before',
   ladder: 'ladder|ladders|ladder down|ladder up|descending|decreasing|staircase',
-  back: 'and back|and back down|back down|and down|up and down|then back down|and back again',
+  back: 'and back|and back down|back down|and down|up and down|then back down|and back again|back down again|come back down',
   alternate: `alternate|alternating|alternates|flip|flipping|switching|toggle|toggling|going between`,
   steady: 'steady|steadily|constant|flat|solid|steady state',
   unbroken: 'continuous|continuously|straight|non stop|nonstop|unbroken|in one go',
-  spin: 'spin|spinning|spin out|soft pedal|soft pedaling|soft pedalling|normal spinning',
+  spin: 'spin|spinning|spin out|soft pedal|soft pedaling|soft pedalling|normal spinning|normal cadence|es',
 
   easy: `easy|easily|ez|light|lightly|gentle|gently|soft|chill|relaxed|relaxing|mellow|lazy|slow
     |low intensity|low key|comfortable|leisurely|calm`,
@@ -83,7 +86,8 @@ export const WORDS = {
   hard: `sharp|hard|tough|intense|brutal|savage|nasty|killer|strong|fast|high intensity|challenging|spicy
     |difficult|suffer|suffering|sufferfest|hurt me|make it hurt|destroy me|smash|smash me|wreck me
     |kill me|bring the pain|draining|taxing|strenuous|crazy|heavy|punishing|sweaty|sweat`,
-  allOut: 'all out|allout|flat out|full gas|maximal|max effort|max efforts|as hard as possible',
+  allOut:
+    'all out|allout|flat out|full gas|maximal|max effort|max efforts|as hard as possible|as hard as i can|as hard as you can|full send',
   long: 'long|lengthy|extended|longish',
   short: 'short|quick|brief|shortish|quickie',
   high: 'high|upper|top of|high end|top end of|upper end of',
@@ -94,8 +98,11 @@ export const WORDS = {
   power: 'power|watts|wattage|intensity|resistance|target|targets|load|difficulty',
   heart: 'hr|heart rate|heartrate|pulse|lthr|hrmax|max hr|max heart rate|maxhr|maf',
   exertion: 'rpe',
+  posture: `seated|standing|stand|out of the saddle|out of saddle|in the saddle|aero|aero position
+    |in the drops|single leg|one leg|one legged|left leg|right leg|both legs`,
   score: 'tss|kj|kcal|calories|gradient|grade|incline|slope',
 
+  condition: 'if|unless|depending|in case',
   not: `no|not|without|w/o|never|dont|do not|nothing|none|avoid|avoiding|skip|skipping|hate|cant
     |cannot|wont|zero|neither|nor|sick of|tired of|bored of|anything but|shouldnt|doesnt|isnt|not so
     |arent`,
@@ -169,18 +176,29 @@ export const WORDS = {
     |con|una|uno|por|para|quiero|minutos|hora|horas|entrenamiento|minuti|allenamento|voglio|een|uur
     |met|treino|och|minuter|de|et|y|di|en|bei`,
 
-  filler: `lunch break|settle|settling|seated|standing|ratio|aero position|active|scale|at the top of|merge|combine|bit|bits|tone|number|number of|amount|better|big|kids|kid|baby|asleep|nap|meeting|meetings|office|school|busy|home|house|raining|rain|outside|winter|weekend|week|season|monday|tuesday|wednesday|thursday|friday|saturday|sunday|introduction|intro|first time|mood|motivated|honestly|basically|think|guess|reckon|know|prefer|rather|wish|hoping|planning|aiming|gonna|gotta|keen|cheeky|lovely|old|favourite|favorite|new|different|near|towards|toward|a|an|the|i|im|id|ill be|ive|me|my|we|you|your|us|its|is|are|am|be|been|being|was|were|do|does
-    |doing|done|go|going|get|getting|give|gimme|make|making|create|build|generate|design|plan|write
-    |want|wanna|wants|need|needs|like|love|would|could|can|should|will|shall|must|may|might|lets|let
-    |please|pls|plz|thanks|thank|thx|cheers|hi|hey|hello|yo|coach|mate|ok|okay|yes|yeah|sure|well|um
-    |just|only|really|very|super|pretty|quite|fairly|kinda|kind of|sort of|some|any|few|several|that
-    |thats|there|here|today|todays|tonight|now|morning|evening|afternoon|lunch|lunchtime|day|about
-    |around|roughly|approx|approximately|ish|~|exactly|right|maybe|perhaps|nice|good|great|decent
-    |proper|simple|basic|classic|standard|usual|normal|typical|regular|style|type|based|focus|focused
-    |work|working|pace|paced|range|have|has|had|having|feel|feeling|feels|legs|leg|as|if|out|put|use
-    |using|try|trying|looking|help|improve|improving|develop|prepare|prep|preparing|ready
-    |instead|actually|still|anyway|bring|thing|things|stuff|part|parts|section|portion
-    |period|periods|mode|erg|through|followed|fit|fits|how about|what about|set it|set them|set the
-    |set my|set all|set up|boring|bored|fresh|goal|aim|mostly|mainly|sit|sitting|than|protocol|own
-    |pain cave|chest strap|of time|this time|put together|come up with|free|spare|left|fancy|watching|watch|while|already|'|"|#|_`,
+  /** Grammar and courtesy. None of these can change a workout, so they alone go without a note. */
+  filler: `a|an|the|i|im|id|ill be|ive|me|my|we|you|your|us|its|is|are|am|be|been|being|was|were|do
+    |does|doing|done|go|going|get|getting|give|gimme|make|making|create|build|generate|design|plan
+    |write|want|wanna|wants|need|needs|like|love|would|could|can|should|will|shall|must|may|might
+    |lets|let|have|has|had|having|put|use|using|try|trying|bring|come up with|put together|set up
+    |set it|set them|set the|set my|set all|think|guess|reckon|know|prefer|rather|wish|hoping|fancy
+    |planning|aiming|gonna|gotta|keen|looking|help|how about|what about|please|pls|plz|thanks|thank
+    |thx|cheers|hi|hey|hello|yo|mate|ok|okay|yes|yeah|sure|well|um|uh|lol|if possible|if you can
+    |which is|which should be|or so|or something|honestly|basically|actually|still|anyway|already|just|only|really|very|super
+    |pretty|quite|fairly|kinda|kind of|sort of|some|any|few|several|that|thats|there|here|about
+    |around|roughly|approx|approximately|ish|~|exactly|right|maybe|perhaps|near|towards|toward|as
+    |than|instead|out|through|followed|while|mostly|mainly|own|bit|bits|thing|things|stuff|part
+    |parts|section|portion|period|periods|style|type|based|focus|focused|work|working|pace|paced
+    |range|mode|erg|protocol|ratio|number|number of|amount|tone|scale|active|settle|settling|fit|fits
+    |at the top of|of time|this time|goal|aim|nice|good|great|decent|proper|simple|basic|classic|big
+    |standard|usual|normal|typical|regular|cheeky|lovely|old|new|favourite|favorite|better|'|"|#|_`,
+  /** The rider's life, which is no part of the ride either. */
+  smallTalk: `today|todays|tonight|now|morning|evening|afternoon|night|day|week|weekend|season|winter
+    |summer|spring|autumn|monday|tuesday|wednesday|thursday|friday|saturday|sunday|lunch|lunchtime
+    |lunch break|breakfast|dinner|coffee|bed|before work|after work|from work|meeting|meetings|office
+    |job|school|home|house|garage|shed|basement|pain cave|outside|rain|raining|snow|snowing|kid|kids
+    |baby|wife|husband|partner|family|friend|friends|buddy|club|coach|says|said|told|asleep|nap|busy
+    |free|spare|left|mood|motivated|boring|bored|fresh|rested|ready|feel|feeling|feels|legs|leg|body
+    |improve|improving|develop|prepare|prep|preparing|practice|practise|intro|introduction|first time
+    |watch|watching|music|chest strap|sit|sitting|zwift|trainerroad|coming up|soon|upcoming`,
 };

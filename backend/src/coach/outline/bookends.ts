@@ -3,7 +3,8 @@ import type { Step } from '@smart-trainer/core/workout/intervals';
 import { staircase } from './expand';
 import type { Sketch } from './outline';
 
-export type End = 'warmup' | 'cooldown';
+export const ENDS = ['warmup', 'cooldown'] as const;
+export type End = (typeof ENDS)[number];
 
 const SHARE = {
   warmup: { ofTotal: 0.2, minutes: { min: 5, max: 15 } },

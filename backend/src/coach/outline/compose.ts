@@ -4,11 +4,10 @@ import { WORKOUT_LIMITS } from '@smart-trainer/core/workout/limits';
 import { intervalsSchema } from '@smart-trainer/core/workout/schema';
 import { Decline, type Notes } from '../answer';
 import { sayDuration } from '../messages';
-import { drawBookend, usualBookendSec, type End } from './bookends';
+import { drawBookend, ENDS, usualBookendSec, type End } from './bookends';
 import { expand, refuseLength, refuseTooMany, shareOut, splitLong } from './expand';
 import { ENDURANCE_PCT, type Filler, type Outline } from './outline';
 
-const ENDS = ['warmup', 'cooldown'] as const;
 /** The least that the composer gives when it is free to make the ride longer. */
 const LEAST_SEC = { warmup: 240, cooldown: 60 };
 /** Less spare time than this goes to the warm-up and cool-down, not to a block of its own. */

@@ -1,23 +1,31 @@
 import type { Reading } from '../language/reading';
 import type { Token } from '../language/token';
 import type { Part } from '../outline/outline';
-import { layOutPieces } from './layout';
-import { toMain } from './plan';
+import { toMain } from './build/plan';
+import { readPhrases } from './phrases/phrases';
+import { isRidden, namesSession, says, secondsIn, type Piece } from './piece';
+import { gather } from './structure/gather';
+import { openRound } from './structure/unspecified';
+
+function isPlural(piece: Piece, reading: Reading) {
+  const isSprints = piece.level?.level === 'sprint' && reading.quote([piece.level]).endsWith('s');
+  return says(piece, 'reps', 'surge') || !piece.time || (isSprints && secondsIn(piece) <= 30);
+}
 
 /** Reads the riding that an edit adds, such as "3x1 min at 120% with 2 min rest". */
 export function readFragment(tokens: Token[], roomSec: number, reading: Reading): Part[] {
-  const { blocks, defaults } = layOutPieces(tokens, reading);
-  const wishes = {
-    focus: 'vo2max',
-    unwanted: new Set([]),
-    bounds: { min: 0, max: Infinity },
-  } as const;
+  const pieces = gather(readPhrases(tokens, reading), reading).filter(
+    (piece) => isRidden(piece) || namesSession(piece),
+  );
+  const open =
+    pieces.length === 1 && pieces[0] && isPlural(pieces[0], reading) && openRound(pieces);
   const setting = {
-    focus: wishes.focus,
-    defaults,
-    hasRests: true,
+    focus: 'vo2max',
+    unwanted: new Map(),
+    bounds: { min: 0, max: Infinity },
+    defaults: {},
     restScale: 1,
     notes: reading.notes,
-  };
-  return toMain(blocks, wishes, setting, roomSec).main;
+  } as const;
+  return toMain(open ? [open] : pieces, setting, roomSec).main;
 }

@@ -6,26 +6,31 @@ import { hasWarningSigns, Reading } from '../language/reading';
 import { flatten, rewrite } from '../language/token';
 import { compose } from '../outline/compose';
 import { nameOf } from '../outline/name';
-import { missingFigures } from './audit';
-import { readCircumstances } from './circumstances';
-import { layOut } from './layout';
-import { plan } from './plan';
-import { takeRefusals } from './refusals';
-import { screenRequest } from './screen';
+import { unhonoured } from './audit/audit';
+import { plan } from './build/plan';
+import { readPhrases } from './phrases/phrases';
+import { layOut } from './structure/layout';
+import { readCircumstances } from './wording/circumstances';
+import { takeRefusals } from './wording/refusals';
+import { screenRequest } from './wording/screen';
 
-/** Words -> tokens -> phrases -> layout -> outline -> intervals. */
+/** Each stage has a folder: wording -> phrases -> structure -> build -> audit. */
 export function generate({ prompt, focus, minutes, ftpWatts }: GenerateTask, notes: Notes): Built {
   const reading = new Reading(prompt, ftpWatts, notes);
   if (hasWarningSigns(reading)) throw new Decline('decline.medical');
   const { bounds, tokens: unbounded } = takeBounds(reading.tokens, reading);
-  const today = readCircumstances(rewrite(unbounded, findCount), reading);
+  const today = readCircumstances(rewrite(unbounded, findCount), minutes * 60, reading);
   screenRequest(flatten(today), reading);
   const { unwanted, tokens } = takeRefusals(today, reading);
-  const layout = layOut(tokens, minutes * 60, reading);
-  const { outline, style } = plan(layout, { focus, unwanted, bounds }, minutes * 60, reading);
+  const wishes = { focus, unwanted, bounds };
+
+  const phrases = readPhrases(tokens, reading);
+  // Laying out reshapes the phrases, and the audit needs them as they were said.
+  const layout = layOut(structuredClone(phrases), unwanted, minutes * 60, reading);
+  const { outline, style } = plan(layout, wishes, reading);
   const intervals = compose(outline, notes);
   if (style === 'ftpTest' || style === 'rampTest') notes.add('note.test');
-  reading.leaveOut(...missingFigures(tokens, intervals, ftpWatts));
+  reading.leaveOut(...unhonoured(phrases, wishes, intervals));
   reading.reportUnused();
   return { name: nameOf(intervals, style), intervals };
 }

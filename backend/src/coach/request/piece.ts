@@ -21,6 +21,8 @@ export interface Slots {
   cadence?: Token;
   /** A rest as a share of the effort. */
   ratio?: Token;
+  /** Which rounds of a set it is about: "the last two", "odd reps". */
+  pick?: Token;
 }
 
 /** A phrase of a request, such as "3 min easy". Phrases are then gathered into sets of phrases. */
@@ -42,6 +44,8 @@ export interface Piece extends Slots {
   surge?: Piece;
   /** Added to the power with each round. */
   risePct?: number;
+  /** What differs in the rounds that each picks. */
+  exceptions?: Piece[];
 }
 
 export const emptyPiece = (changes: Partial<Piece> = {}): Piece => ({
@@ -51,6 +55,11 @@ export const emptyPiece = (changes: Partial<Piece> = {}): Piece => ({
   ...changes,
 });
 
+/** A word or figure that the rider implied and did not write. */
+export const implied = (tag: Tag, ...values: number[]): Token => ({ tag, values, from: 0, to: 0 });
+export const timeOf = (seconds: number) => implied('time', seconds);
+export const powerOf = (pct: number) => implied('percent', pct);
+
 export const says = (piece: Piece | undefined, ...tags: Tag[]) =>
   piece?.tokens.some((token) => is(token, ...tags)) ?? false;
 
@@ -58,6 +67,15 @@ export const isLedBy = (piece: Piece | undefined, ...tags: Tag[]) =>
   piece?.lead.some((tag) => tags.includes(tag)) ?? false;
 
 export const secondsIn = (piece?: Piece) => (piece?.time ? middleOf(piece.time) : 0);
+export const firstLeaf = (piece: Piece): Piece =>
+  piece.parts?.[0] ? firstLeaf(piece.parts[0]) : piece;
+export const leavesOf = (piece: Piece): Piece[] => piece.parts?.flatMap(leavesOf) ?? [piece];
+export const roundsOf = ({ counts }: Piece) =>
+  counts.reduce((product, count) => product * count, 1);
+
+/** Of one round, where it is a set. */
+export const lengthOf = (...pieces: Piece[]): number =>
+  pieces.reduce((sum, piece) => sum + (secondsIn(piece) || lengthOf(...(piece.parts ?? []))), 0);
 
 const FEEL_PCT: Partial<Record<Tag, number>> = {
   easy: EASY_PCT,
@@ -66,46 +84,68 @@ const FEEL_PCT: Partial<Record<Tag, number>> = {
   allOut: 160,
 };
 
-/** Roughly how hard the rider said it is, for telling efforts from rests. */
+/** Roughly how hard the rider said it is, for telling efforts from rests. Zero where they did not. */
 export function statedPct({ power, level, feel }: Piece) {
   if (power) return Math.max(...power.values);
   if (level?.level) return targetFor(level.level);
-  return feel && FEEL_PCT[feel.tag];
+  return (feel && FEEL_PCT[feel.tag]) ?? 0;
 }
 
-export const hasIntensity = (piece: Piece) => statedPct(piece) !== undefined;
-export const isHard = (piece: Piece) => (statedPct(piece) ?? 0) > ENDURANCE_TOP_PCT;
+export const hasIntensity = ({ power, level, feel }: Piece) => !!(power ?? level ?? feel);
+export const isHard = (piece: Piece) => statedPct(piece) > ENDURANCE_TOP_PCT;
 export const isGentle = (piece: Piece) => hasIntensity(piece) && !isHard(piece);
 export const isEnd = (piece?: Piece) => piece?.role === 'warmup' || piece?.role === 'cooldown';
-export const isWork = (piece: Piece) => !isEnd(piece) && piece.role !== 'rest';
+export const isRest = (piece?: Piece) => piece?.role === 'rest';
+export const isWork = (piece: Piece) => !isEnd(piece) && !isRest(piece);
+export const isCounted = (piece?: Piece) => !!piece && piece.counts.length > 0;
 export const isPair = ({ time }: Piece) => time?.link === 'slash' && time.values.length === 2;
+export const isOverUnder = (piece: Piece) => piece.form?.style === 'overUnder';
 
 /** Something to ride, as against a remark about something else. */
 export const isRidden = (piece: Piece) =>
-  !!(piece.time ?? piece.parts ?? piece.every ?? piece.ratio) || piece.counts.length > 0;
+  !!(piece.time ?? piece.parts ?? piece.every ?? piece.ratio) || isCounted(piece);
+export const isRiddenWork = (piece: Piece) => isRidden(piece) && isWork(piece);
+
+/** One stretch of time, ridden once. */
+export const isLone = (piece: Piece) => !!piece.time && !piece.parts && !isCounted(piece);
 
 export const isCountOnly = (piece: Piece) =>
-  piece.counts.length > 0 && !piece.time && !piece.parts && !piece.form && !piece.every;
+  isCounted(piece) && !(piece.time ?? piece.parts ?? piece.form ?? piece.every);
 
-export const isFirstOrLast = (piece: Piece, position: 1 | -1) =>
+/** Whether it says what kind of riding, and not only how much. */
+export const namesSession = (piece: Piece) =>
+  hasIntensity(piece) || !!(piece.form ?? piece.goal ?? piece.cadence) || says(piece, 'surge');
+
+const hasOrdinal = (piece: Piece, position: number) =>
   piece.tokens.some((token) => is(token, 'ordinal') && valueOf(token) === position);
-
-export const timeOf = (seconds: number, like?: Token): Token => ({
-  from: 0,
-  to: 0,
-  ...like,
-  tag: 'time',
-  values: [seconds],
-  link: undefined,
-});
-
-export const powerOf = (pct: number, like?: Token): Token => ({
-  ...timeOf(pct, like),
-  tag: 'percent',
-});
+export const saysFirst = (piece: Piece) => says(piece, 'start') || hasOrdinal(piece, 1);
+export const saysLast = (piece: Piece) => says(piece, 'end') || hasOrdinal(piece, -1);
 
 /** A small figure that the power goes up or down by: "3% more each rep". */
 export const isRise = (piece: Piece) =>
   !!piece.power &&
   valueOf(piece.power) < 30 &&
-  says(piece, 'each', 'every', 'progress', 'raise', 'ramp', 'harder', 'add', 'lower', 'drop');
+  says(
+    piece,
+    'each',
+    'every',
+    'progress',
+    'raise',
+    'ramp',
+    'harder',
+    'easier',
+    'add',
+    'more',
+    'less',
+    'lower',
+    'drop',
+  );
+
+export const directionOf = (piece: Piece) =>
+  says(piece, 'lower', 'drop', 'easier', 'less') ? -1 : 1;
+
+/** Whether a pick such as "the last two" takes in this round, counted from zero. */
+export function isPicked(pick: Token, round: number, rounds: number) {
+  if (is(pick, 'odd', 'even')) return is(pick, 'odd') === (round % 2 === 0);
+  return pick.values.includes(round + 1) || pick.values.includes(round - rounds);
+}

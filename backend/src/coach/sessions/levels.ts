@@ -38,6 +38,12 @@ export const LEVEL_ORDER = Object.keys(LEVELS) as Level[];
 export const levelOf = (pct: number): Level =>
   LEVEL_ORDER.find((level) => pct <= LEVELS[level].topPct) ?? 'sprint';
 
+/** The powers of a level, in whole percents. */
+export function rangeOf(level: Level): Range {
+  const below = LEVEL_ORDER[LEVEL_ORDER.indexOf(level) - 1];
+  return { min: below ? LEVELS[below].topPct + 1 : 0, max: LEVELS[level].topPct };
+}
+
 export function targetFor(level: Level, seconds = LEVELS[level].effortSec.usual) {
   const { targets } = LEVELS[level];
   const [, pct = 0] = targets.find(([upToSec]) => seconds <= upToSec) ?? targets.at(-1) ?? [];

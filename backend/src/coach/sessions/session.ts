@@ -1,5 +1,5 @@
 import { usualBookendSec, type End } from '../outline/bookends';
-import { secondsOf, type Filler, type Part } from '../outline/outline';
+import { secondsOf, type Part } from '../outline/outline';
 import { targetFor } from './levels';
 import { MAIN_SETS, type Style } from './mainSets';
 
@@ -30,7 +30,5 @@ const FILLER_PCT: Partial<Record<Style, number>> = {
   rampTest: 50,
 };
 
-export function fillerFor(style: Style): Filler | undefined {
-  const targetPct = FILLER_PCT[style];
-  return targetPct === undefined ? undefined : { targetPct };
-}
+/** The power of the steady riding in a session that has its own. */
+export const fillerFor = (style: Style) => FILLER_PCT[style];

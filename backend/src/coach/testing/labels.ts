@@ -45,6 +45,14 @@ const CLAIMS = [
   // <80, >60: the highest and lowest power
   [/^<([\d.]+)$/, (steps, pct) => steps.every((step) => step.targetPct <= Number(pct))],
   [/^>([\d.]+)$/, (steps, pct) => steps.every((step) => step.targetPct >= Number(pct))],
+  // 140>90: the first power is ridden before the second
+  [
+    /^(\d+)>(\d+)$/,
+    (steps, ...pcts) => {
+      const [first, second] = pcts.map((pct) => steps.findIndex((step) => step.targetPct === +pct));
+      return first >= 0 && first < second;
+    },
+  ],
   // 16+@91-105 or 10+@0-100/50-65: at least so many minutes at this power and cadence
   [
     /^([\d.]+)\+@([\d.-]+)(?:\/([\d-]+))?$/,

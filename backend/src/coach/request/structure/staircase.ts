@@ -1,7 +1,7 @@
 import { WORKOUT_LIMITS } from '@smart-trainer/core/workout/limits';
-import { valueOf } from '../language/token';
-import { refuseTooMany } from '../outline/expand';
-import { EASY_PCT } from '../outline/outline';
+import { valueOf } from '../../language/token';
+import { refuseTooMany } from '../../outline/expand';
+import { EASY_PCT } from '../../outline/outline';
 import {
   emptyPiece,
   isRidden,
@@ -11,7 +11,7 @@ import {
   secondsIn,
   timeOf,
   type Piece,
-} from './piece';
+} from '../piece';
 
 const USUAL_TOP_PCT = 150;
 

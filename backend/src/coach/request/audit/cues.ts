@@ -1,0 +1,224 @@
+import { totalSeconds, type Step } from '@smart-trainer/core/workout/intervals';
+import { is, middleOf, valueOf, type Tag, type Token } from '../../language/token';
+import { ENDURANCE_TOP_PCT } from '../../outline/anatomy';
+import { levelOf, LEVELS } from '../../sessions/levels';
+import { ON_OFF } from '../../sessions/patterns';
+import { isCounted, isEnd, isRest, isRidden, isRise, isWork, says } from '../piece';
+import type { Claim } from './figures';
+import type { Ridden } from './ridden';
+
+/** A word's phrase, among the others and beside the finished workout. */
+interface Scene extends Claim {
+  claims: Claim[];
+  ridden: Ridden;
+}
+
+type Check = (scene: Scene, word: Token) => boolean;
+
+/** Words that are true of any workout, and those of figures, which are checked phrase by phrase. */
+// prettier-ignore
+const ALWAYS: Tag[] = [
+  'of', 'at', 'for', 'from', 'to', 'in', 'by', 'bike', 'workout', 'main', 'add', 'rep', 'set', 'on',
+  'spin', 'steady', 'after', 'goal', 'warmup', 'cooldown',
+  'number', 'time', 'percent', 'watts', 'rpm', 'count', 'group', 'level', 'ftp', 'easy', 'moderate',
+  'hard', 'allOut', 'pick', 'odd', 'even',
+];
+
+const isHardStep = (step: Step) => step.targetPct > ENDURANCE_TOP_PCT;
+const mainOf = ({ steps }: Ridden) =>
+  steps.filter(({ kind }) => kind === 'work' || kind === 'recovery');
+
+/** The steps that a phrase is about: its own, or for a remark the efforts. */
+function subjectOf({ phrase, stretches, isTotal, ridden }: Scene) {
+  if (isEnd(phrase)) return ridden.steps.filter(({ kind }) => kind === phrase.role);
+  return phrase.time && !isTotal ? stretches.flat() : mainOf(ridden);
+}
+
+/** Whether the power, cadence or length of neighbouring efforts ever goes this way. */
+const changes = (steps: Step[], direction: number, figure = (step: Step) => step.targetPct) =>
+  steps.some(
+    (step, index) => Math.sign(figure(step) - figure(steps[index - 1] ?? step)) === direction,
+  );
+
+const FIGURES = [
+  (step: Step) => step.targetPct,
+  (step: Step) => step.durationSec,
+  (step: Step) => step.cadenceRpm ?? 0,
+];
+const effortsOf = (ridden: Ridden) => mainOf(ridden).filter(({ kind }) => kind === 'work');
+
+const goes =
+  (direction: number): Check =>
+  ({ ridden, phrase }) =>
+    changes(isRise(phrase) ? ridden.steps : ridden.anatomy.efforts, direction);
+const varies: Check = ({ ridden }) =>
+  FIGURES.some((figure) => new Set(effortsOf(ridden).map(figure)).size > 1);
+const goesUpAndDown: Check = ({ ridden }) =>
+  FIGURES.some((figure) =>
+    [1, -1].every((direction) => changes(ridden.anatomy.efforts, direction, figure)),
+  );
+const repeats: Check = ({ ridden }) =>
+  ridden.anatomy.efforts.length > 1 || ridden.anatomy.rests.length > 0;
+const hasRole: Check = ({ phrase }) => !!phrase.role;
+const hasFigure: Check = ({ phrase }) => isRidden(phrase) || isRise(phrase);
+
+/** At the start or end of the main part, or of each effort. */
+const isAt =
+  (edge: 0 | -1): Check =>
+  ({ phrase, stretches, isTotal, ridden }) => {
+    const { efforts, reps } = ridden.anatomy;
+    const own = stretches.flat();
+    if (isEnd(phrase) || isTotal || isRise(phrase) || own.every(({ kind }) => kind !== 'work'))
+      return true;
+    const isAtEdge = (steps: Step[]) => own.some((step) => step === steps.at(edge));
+    if (isAtEdge(mainOf(ridden)) || (reps.length > 1 && reps.filter(isAtEdge).length > 1))
+      return true;
+    // The coach's own steady riding may be outside them, but not most of it.
+    const [first, last] = [
+      ridden.secondsBefore(efforts[0]),
+      ridden.totalSec - ridden.secondsBefore(efforts.at(-1)),
+    ];
+    return (
+      (!phrase.time && !isCounted(phrase) && !!phrase.power) ||
+      (isAtEdge(efforts) && (edge === 0 ? first <= last : last <= first))
+    );
+  };
+
+const isMidway: Check = ({ phrase, stretches, ridden }) => {
+  const own = stretches.flat().filter((step) => isRest(phrase) || isHardStep(step));
+  const [first, last] = [own[0], own.at(-1)];
+  if (!first || !last) return false;
+  const centre = (ridden.secondsBefore(first) + ridden.secondsBefore(last) + last.durationSec) / 2;
+  return Math.abs(centre / ridden.totalSec - 0.5) < 0.15;
+};
+
+/** Something said of each effort is ridden more than once, unless two efforts have one gap between them. */
+const isOfEach: Check = ({ phrase, stretches, ridden, claims }) => {
+  if (!phrase.time || stretches.length > 1 || phrase.time.values.length > 1) return true;
+  if (!isRest(phrase))
+    return [phrase.power, phrase.cadence].some((figure) => (figure?.values.length ?? 0) > 1);
+  const isOfTwo =
+    claims.some((other) => other.phrase.counts.includes(2)) || says(phrase, 'sets', 'set');
+  return isOfTwo || ridden.anatomy.efforts.length <= 2 || ridden.anatomy.sets.length === 2;
+};
+
+/** A rest comes between efforts. Anything else that is "between" must be a range. */
+const isBetween: Check = (scene, word) => {
+  const { time, power, cadence, role } = scene.phrase;
+  if (role === 'rest') return isOfEach(scene, word) && repeats(scene, word);
+  return (
+    [time, power, cadence].some((figure) => figure?.values.length === 2) ||
+    says(scene.phrase, 'alternate') ||
+    scene.isTotal ||
+    (!isRidden(scene.phrase) && !role)
+  );
+};
+
+/** The steps come round with the period, or each lasts that long. */
+const comesRound: Check = ({ phrase, ridden }) => {
+  if (!phrase.every) return isRest(phrase) || !isRidden(phrase);
+  const periodSec = middleOf(phrase.every);
+  return ridden.steps.some((_, index) =>
+    [1, 2].some((length) => totalSeconds(ridden.steps.slice(index, index + length)) === periodSec),
+  );
+};
+
+/** "Short" and "long" add nothing to a time. Without one they are said of the efforts or the ride. */
+const isOfSize =
+  (direction: number): Check =>
+  ({ phrase, isTotal, ridden, claims }) => {
+    if ((phrase.time && !isTotal) || !isWork(phrase) || phrase.goal?.style === 'climb') return true;
+    const isOfEfforts =
+      says(phrase, 'reps') || isCounted(phrase) || phrase.level?.level === 'sprint';
+    if (!isOfEfforts)
+      return (
+        claims.some((other) => other.isTotal) ||
+        (direction < 0 ? ridden.totalSec <= 2700 : ridden.totalSec >= 5400)
+      );
+    return ridden.anatomy.efforts.some(
+      (step) =>
+        Math.sign(step.durationSec - LEVELS[levelOf(step.targetPct)].effortSec.usual) !==
+        -direction,
+    );
+  };
+
+const hasForm: Check = (scene, word) => {
+  const { efforts, reps } = scene.ridden.anatomy;
+  if (word.style === 'overUnder') return reps.some((rep) => changes(rep, 1) || changes(rep, -1));
+  if (word.style === 'pyramid') return varies(scene, word);
+  if (word.style && ON_OFF[word.style]) return reps.length > 3;
+  return efforts.some(isHardStep);
+};
+
+const isShareOfEffort: Check = ({ ridden }, ratio) =>
+  ridden.anatomy.reps.some((rep) => {
+    const rest = ridden.steps[ridden.indexOf(rep.at(-1)) + 1];
+    return (
+      rest?.kind === 'recovery' &&
+      Math.abs(rest.durationSec - totalSeconds(rep) * valueOf(ratio)) <= 1
+    );
+  });
+
+const hasRests: Check = ({ phrase, ridden }) =>
+  !isRest(phrase) || isRidden(phrase) || ridden.anatomy.rests.length > 0;
+
+/** When each word that shapes a workout has been honoured. */
+const CHECKS: Partial<Record<Tag, Check>> = {
+  start: isAt(0),
+  end: isAt(-1),
+  ordinal: (scene, word) =>
+    Math.abs(valueOf(word)) === 1 && isAt(valueOf(word) > 0 ? 0 : -1)(scene, word),
+  middle: isMidway,
+  before: ({ phrase }) => isEnd(phrase),
+  spread: repeats,
+  reps: repeats,
+  sets: repeats,
+  repeat: repeats,
+  each: isOfEach,
+  between: isBetween,
+  every: comesRound,
+  total: ({ phrase, isTotal }) => isTotal || !phrase.time || isCounted(phrase) || !!phrase.role,
+  remainder: ({ phrase, isTotal }) => isTotal || !isRidden(phrase),
+  another: hasFigure,
+  more: hasFigure,
+  less: ({ phrase }) => isRise(phrase),
+  short: isOfSize(-1),
+  long: isOfSize(1),
+  ramp: (scene) =>
+    [1, -1].some((direction) =>
+      changes(
+        subjectOf(scene).filter(({ kind }) => kind !== 'recovery'),
+        direction,
+      ),
+    ),
+  raise: goes(1),
+  harder: goes(1),
+  lower: goes(-1),
+  easier: goes(-1),
+  drop: goes(-1),
+  progress: varies,
+  ladder: varies,
+  back: goesUpAndDown,
+  alternate: (scene, word) => goesUpAndDown(scene, word) || scene.ridden.anatomy.rests.length > 1,
+  unbroken: (scene) =>
+    (scene.phrase.time && !scene.isTotal) || scene.ridden.anatomy.reps.length < 2,
+  surge: ({ ridden }) =>
+    ridden.anatomy.efforts.some((step) => isHardStep(step) && step.durationSec <= 120),
+  cadence: ({ ridden }) => ridden.steps.some((step) => step.cadenceRpm),
+  form: hasForm,
+  ratio: isShareOfEffort,
+  rest: hasRests,
+  rests: hasRests,
+  recovery: hasRests,
+  off: hasRole,
+  over: hasRole,
+  under: hasRole,
+  above: hasRole,
+  below: hasRole,
+  overs: varies,
+  unders: varies,
+};
+
+/** A word earns silence only by a check that it passes. One with no check is named to the rider. */
+export const isHonoured = (word: Token, scene: Scene) =>
+  is(word, ...ALWAYS) || !!CHECKS[word.tag]?.(scene, word);

@@ -1,0 +1,104 @@
+import { isWithin } from '@smart-trainer/core/range';
+import { is, middleOf } from '../../language/token';
+import { ENDURANCE_TOP_PCT } from '../../outline/anatomy';
+import { mapSteps, stepsIn, type OutlineStep, type Part } from '../../outline/outline';
+import { levelOf, LEVEL_ORDER, LEVELS, targetFor } from '../../sessions/levels';
+import { MAIN_SETS, type Style } from '../../sessions/mainSets';
+import { mainSetFor } from '../../sessions/session';
+import { says, type Piece } from '../piece';
+import type { Setting, Wishes } from './setting';
+import { rpmOf } from './steps';
+
+const HARD_FOCUSES: Style[] = ['threshold', 'vo2max', 'sprint'];
+
+/** The kind of session that a phrase names, from its surest word to its vaguest. */
+function namedStyle(piece: Piece, { focus, unwanted }: Wishes, roomSec: number): Style {
+  const { form, power, cadence, feel } = piece;
+  const [level, goal] = [piece.level?.level, piece.goal?.style];
+  if (form?.style) return form.style;
+  if (power && middleOf(power) > ENDURANCE_TOP_PCT && !level) return levelOf(middleOf(power));
+  if (goal === 'openers' && !is(feel, 'easy') && (!level || level === 'sprint')) return 'openers';
+  if (level && level !== 'endurance') return level;
+  if (cadence?.style) return cadence.style;
+  if (level ?? power) return 'steady';
+  if (is(feel, 'easy')) return roomSec > 3000 && goal !== 'recovery' ? 'steady' : 'recovery';
+  if (says(piece, 'surge')) return 'sprint';
+  if (goal && !(feel && goal === 'recovery')) return goal;
+  if (is(feel, 'moderate')) return 'tempo';
+  if (unwanted.has('easy') && (unwanted.has('hard') || !HARD_FOCUSES.includes(focus)))
+    return 'tempo';
+  if (says(piece, 'ladder')) return 'pyramid';
+  if (feel) return focus === 'sprint' ? focus : 'vo2max';
+  if (says(piece, 'reps')) return HARD_FOCUSES.includes(focus) ? focus : 'threshold';
+  if (says(piece, 'spin') && roomSec <= 2100) return 'recovery';
+  return says(piece, 'steady', 'unbroken', 'spin') && focus !== 'recovery' ? 'steady' : focus;
+}
+
+const effortsOf = (parts: Part[]) => stepsIn(parts).filter((step) => step.kind === 'work');
+
+/** The named style, or the next easier one that the rider has not ruled out. */
+export function chooseStyle(piece: Piece, wishes: Wishes, roomSec: number): Style {
+  const { unwanted, bounds } = wishes;
+  const named = namedStyle(piece, wishes, roomSec);
+  const isAsked = !!(piece.form ?? piece.level ?? piece.power);
+  if (unwanted.has('intervals') && !isAsked) return named === 'recovery' ? named : 'steady';
+  const staysEasy =
+    unwanted.has('hard') && !unwanted.has('easy') && !isAsked && named !== 'openers';
+  const ceiling = Math.min(bounds.max, staysEasy ? ENDURANCE_TOP_PCT : Infinity);
+  const peakOf = (style: Style) =>
+    Math.max(0, ...effortsOf(mainSetFor(style, roomSec)).map((step) => step.targetPct));
+  // A session just over the ceiling is held down to it. One far over would lose its point.
+  const isAllowed = (style: Style, slackPct = 5) =>
+    !unwanted.has(style) &&
+    peakOf(style) <=
+      Math.min(ceiling + slackPct, unwanted.has('sprint') && !isAsked ? 125 : Infinity);
+  if (isAllowed(named, isAsked ? 30 : 5)) return named;
+  const easier = LEVEL_ORDER.filter(
+    (level) => level !== 'anaerobic' && level !== 'recovery' && targetFor(level) < peakOf(named),
+  );
+  const last = named === 'endurance' || named === 'steady' ? 'tempo' : 'steady';
+  return easier.findLast((level) => isAllowed(level)) ?? last;
+}
+
+/** Whether an effort has the length that "short intervals" or "nothing longer than 5 min" asks for. */
+function hasWishedLength(
+  { durationSec, targetPct }: OutlineStep,
+  piece: Piece,
+  { bounds }: Wishes,
+) {
+  const { usual } = LEVELS[levelOf(targetPct)].effortSec;
+  const isOfEfforts = says(piece, 'reps');
+  const min = isOfEfforts && says(piece, 'long') ? usual + 1 : 0;
+  const max =
+    bounds.longestEffortSec ?? (isOfEfforts && says(piece, 'short') ? usual - 1 : Infinity);
+  return isWithin(durationSec, { min, max });
+}
+
+/** The power that the rider gave for an effort of the coach's own session. */
+function givenPct(step: OutlineStep, style: Style, { power, level }: Piece, { defaults }: Setting) {
+  if (style === 'overUnder') {
+    const role = step.targetPct > 100 ? 'over' : 'under';
+    const stated = defaults[role]?.power;
+    if (power?.values.length === 2) return Math[role === 'over' ? 'max' : 'min'](...power.values);
+    return stated && middleOf(stated);
+  }
+  if (power) return middleOf(power);
+  return level?.level && style === 'pyramid' ? targetFor(level.level, step.durationSec) : undefined;
+}
+
+/** The main set of a style, with whatever power and cadence the rider gave for it. */
+export function toSession(style: Style, piece: Piece, setting: Setting, roomSec: number): Part[] {
+  const suits = (parts: Part[]) =>
+    effortsOf(parts).every((step) => hasWishedLength(step, piece, setting));
+  const parts = mainSetFor(style, roomSec, MAIN_SETS[style].some(suits) ? suits : undefined);
+  return mapSteps(parts, (step) => {
+    if (step.kind !== 'work') return step;
+    const cadenceRpm =
+      rpmOf(piece) ?? (setting.unwanted.has('cadence') ? undefined : step.cadenceRpm);
+    return {
+      ...step,
+      targetPct: givenPct(step, style, piece, setting) ?? step.targetPct,
+      cadenceRpm,
+    };
+  });
+}

@@ -1,0 +1,137 @@
+import { isWithin } from '@smart-trainer/core/range';
+import { Decline } from '../../answer';
+import { is, middleOf, valueOf } from '../../language/token';
+import { EASY_PCT, recovery, work, type OutlineStep, type Part } from '../../outline/outline';
+import { hardLevelFor, LEVELS, targetFor } from '../../sessions/levels';
+import { fillWith, withSurges } from '../../sessions/overlay';
+import { IMPLIED, OVER_UNDER } from '../../sessions/patterns';
+import {
+  implied,
+  isEnd,
+  isOverUnder,
+  roundsOf,
+  says,
+  saysFirst,
+  secondsIn,
+  type Piece,
+} from '../piece';
+import type { Setting } from './setting';
+
+export const styleOf = ({ form, cadence, goal }: Piece) =>
+  form?.style ?? cadence?.style ?? goal?.style;
+export const rpmOf = ({ cadence }: Piece) => cadence && Math.round(middleOf(cadence));
+
+const impliedBy = (piece: Piece) => IMPLIED[styleOf(piece) ?? 'steady'] ?? {};
+
+function effortSeconds(piece: Piece) {
+  if (piece.time) return Math.round(secondsIn(piece));
+  const level = says(piece, 'surge') || is(piece.feel, 'allOut') ? 'sprint' : piece.level?.level;
+  return impliedBy(piece).seconds ?? LEVELS[level ?? 'vo2max'].effortSec.usual;
+}
+
+/** The power that the rider's words give, if they give one. */
+function askedPct(piece: Piece, seconds: number, { defaults }: Setting) {
+  const { role, level, feel } = piece;
+  const power = piece.power ?? (role && defaults[role]?.power);
+  if (power) return Number(middleOf(power).toFixed(2));
+  if (is(level, 'ftp') && role !== 'over' && role !== 'under') return 100;
+  if (role === 'over' || role === 'under') return OVER_UNDER[role].pct;
+  if (level?.level) return targetFor(level.level, seconds);
+  if (is(feel, 'easy') || (says(piece, 'spin') && !feel && !piece.cadence)) return EASY_PCT;
+  if (is(feel, 'moderate')) return targetFor('tempo');
+  const { pct } = impliedBy(piece);
+  if (pct && !(feel && pct < 100)) return pct;
+  if (is(feel, 'allOut') && seconds <= 60) return targetFor('sprint', seconds);
+  if (says(piece, 'surge') && seconds <= 30) return 150;
+  return says(piece, 'steady') && !feel ? targetFor('endurance') : undefined;
+}
+
+/** `restSec` is the rest that follows, where it is known: 30 s is no sprint with 30 s to recover. */
+function chosenPct(
+  { feel }: Piece,
+  seconds: number,
+  { focus, notes }: Setting,
+  restSec = Infinity,
+) {
+  if (!feel) notes.add('note.choseTarget');
+  if (seconds <= 60 && restSec <= 1.5 * seconds) return seconds <= 20 ? 150 : 120;
+  const level = focus === 'endurance' && seconds >= 600 ? 'tempo' : focus;
+  const suitsFocus =
+    !feel &&
+    level !== 'recovery' &&
+    level !== 'endurance' &&
+    isWithin(seconds, LEVELS[level].effortSec);
+  return targetFor(suitsFocus ? level : hardLevelFor(seconds), seconds);
+}
+
+export function toRest(piece: Piece, effortSec: number, { defaults }: Setting): OutlineStep {
+  const { power, level } = (piece.power ?? piece.level) ? piece : (defaults.rest ?? piece);
+  const seconds = piece.time ? secondsIn(piece) : effortSec * valueOf(piece.ratio);
+  const pct = power ? middleOf(power) : level?.level && targetFor(level.level);
+  return { ...recovery(Math.round(seconds), pct), cadenceRpm: rpmOf(piece) };
+}
+
+/** Two powers are a ramp where the words say so, or where they are no sensible range to hold. */
+export function isRamp(piece: Piece) {
+  const [from = 0, to = 0, ...more] = piece.power?.values ?? [];
+  if (to === 0 || more.length > 0 || says(piece, 'between', 'alternate')) return false;
+  const isWide = isEnd(piece) ? to - from > 10 : to - from >= 20 && piece.power?.link === 'to';
+  return says(piece, 'ramp', 'from') || isWide || from > to;
+}
+
+export function toStep(piece: Piece, setting: Setting, restSec?: number): OutlineStep {
+  const seconds = effortSeconds(piece);
+  if (isRamp(piece))
+    return { ...work(seconds, valueOf(piece.power), rpmOf(piece)), endPct: piece.power?.values[1] };
+  const pct = askedPct(piece, seconds, setting) ?? chosenPct(piece, seconds, setting, restSec);
+  return work(seconds, pct, rpmOf(piece));
+}
+
+/** The two figures of "between 80 and 100%" or "60/100 rpm", where the words have them take turns. */
+function turnsOf(piece: Piece, slot: 'power' | 'cadence') {
+  const said = piece.surge ?? piece;
+  const figure = [said[slot], piece[slot]].find((one) => one?.values.length === 2);
+  const changesEvery = !!said.every && !piece.surge?.time && figure === said[slot];
+  const takeTurns = says(said, 'alternate') || changesEvery || figure?.link === 'slash';
+  return takeTurns || (slot === 'power' && isOverUnder(piece)) ? figure?.values : undefined;
+}
+
+/** Over-unders, or "flip between 80 and 100% every 2 min". */
+function alternating(piece: Piece, setting: Setting): OutlineStep[] | undefined {
+  const { power, surge } = piece;
+  const [powers, cadences] = [turnsOf(piece, 'power'), turnsOf(piece, 'cadence')];
+  const turnSec = valueOf((surge ?? piece).every);
+  if (cadences && !powers)
+    return cadences.map((rpm) => work(turnSec || 60, toStep(piece, setting).targetPct, rpm));
+  const isLongEnough = effortSeconds(piece) >= (power && !powers ? 360 : 240);
+  if (piece.role || surge?.time || !(powers || (isOverUnder(piece) && isLongEnough)))
+    return undefined;
+
+  const shift = power && !powers ? valueOf(power) - 100 : 0;
+  const [first = 0, second = 0] = powers ?? [];
+  const roles = first > second ? (['over', 'under'] as const) : (['under', 'over'] as const);
+  return roles.map((role, index) => {
+    const stated = setting.defaults[role]?.power;
+    const pct = powers?.[index] ?? (stated ? middleOf(stated) : OVER_UNDER[role].pct + shift);
+    return work(
+      turnSec || (piece.form ? OVER_UNDER[role].seconds : 60),
+      pct,
+      cadences?.[index] ?? rpmOf(piece),
+    );
+  });
+}
+
+/** One step of a request, which may be ridden as several. */
+export function toSteps(piece: Piece, setting: Setting, restSec?: number): Part[] {
+  const pattern = alternating(piece, setting);
+  if (pattern) return fillWith(pattern, effortSeconds(piece));
+  const { surge } = piece;
+  const base = toStep(piece, setting, restSec);
+  if (!surge) return [base];
+
+  const burst = toStep({ ...surge, tokens: [...surge.tokens, implied('surge')] }, setting);
+  const periodSec = surge.every ? middleOf(surge.every) : secondsIn(piece) / roundsOf(surge);
+  if (periodSec <= burst.durationSec || periodSec > base.durationSec)
+    throw new Decline('decline.surge');
+  return withSurges(base, burst, periodSec, saysFirst(surge));
+}

@@ -1,0 +1,96 @@
+import { inPercent } from '../../language/power';
+import type { Reading } from '../../language/reading';
+import { is, valueOf, type Near, type Tag, type Token } from '../../language/token';
+import { emptyPiece, isCounted, isPair, secondsIn, type Piece } from '../piece';
+import { plainly } from '../wording/plainly';
+import { nameRests, settleRoles } from './roles';
+import { fill, roleOf, slotOf, startsWithRole, startsWithSlot } from './slots';
+import { settleUnits } from './units';
+
+// prettier-ignore
+const SEPARATORS: Tag[] = [
+  'comma', 'stop', 'colon', 'dash', 'slash', 'plus', 'then', 'precededBy', 'and', 'but', 'with',
+  'into', 'line', 'blank', 'bullet',
+];
+/** These belong to the phrase of whatever follows them. Other words belong to the one before. */
+// prettier-ignore
+const LEADING: Tag[] = [
+  'of', 'at', 'for', 'from', 'to', 'in', 'by', 'every', 'ramp', 'alternate', 'start', 'ordinal',
+  'main', 'add', 'another', 'repeat', 'long', 'short',
+];
+/** These add nothing to a request. */
+// prettier-ignore
+const IDLE: Tag[] = [
+  'x', 'times', 'it', 'them', 'keep', 'length', 'power', 'slightly', 'greatly', 'everything', 'on',
+];
+
+function startsWithCount(count: Token, piece: Piece) {
+  if (count.isTrailing && isPair(piece) && !isCounted(piece)) return false;
+  return !!(piece.time ?? piece.parts ?? piece.role) || (!!count.isTrailing && isCounted(piece));
+}
+
+/** Cuts tokens into phrases: at punctuation, and wherever a phrase would say a thing twice. */
+function cut(words: Token[], reading: Reading): Piece[] {
+  const tokens = plainly(words, reading);
+  const pieces: Piece[] = [];
+  let piece = emptyPiece();
+  let pending: Token[] = [];
+  const close = () => {
+    if (piece.tokens.length === 0) return;
+    pieces.push(piece);
+    piece = emptyPiece();
+  };
+  const take = (...taken: Token[]) => {
+    piece.tokens.push(...pending, ...taken);
+    pending = [];
+  };
+
+  tokens.forEach((token, index) => {
+    const near: Near = (offset) => tokens[index + offset];
+    const role = roleOf(token, near, piece);
+    const slot = slotOf(token, near, piece, pending);
+    if (is(token, ...SEPARATORS)) {
+      take();
+      close();
+      piece.lead.push(token.tag);
+    } else if (role) {
+      if (startsWithRole(role, near, piece)) close();
+      piece.role = role;
+      take(token);
+    } else if (slot) {
+      if (startsWithSlot(slot, token, piece)) close();
+      fill(piece, slot, token);
+      take(token);
+    } else if (is(token, 'count')) {
+      if (startsWithCount(token, piece)) close();
+      piece.counts.push(valueOf(token));
+      take(token);
+      // In "1 min on 1 off x5 10 min easy" the count is not the ten minutes'.
+      const looksBack = token.isTrailing && pieces.length > 0 && !(piece.level ?? piece.form);
+      if (looksBack && is(near(1), 'time', 'rest', 'cooldown')) close();
+    } else if (token.inner) {
+      if (piece.time ?? piece.parts) close();
+      piece.parts = cut(token.inner, reading);
+      take(token);
+    } else if (is(token, ...LEADING)) pending.push(token);
+    else if (is(token, 'unknown', 'number')) reading.leaveOut(token);
+    else if (!is(token, ...IDLE)) take(token);
+  });
+  take();
+  close();
+  return pieces;
+}
+
+function settle(phrases: Piece[], reading: Reading): Piece[] {
+  for (const phrase of phrases) {
+    phrase.power &&= inPercent(phrase.power, secondsIn(phrase), reading);
+    phrase.parts &&= settle(phrase.parts, reading);
+  }
+  nameRests(phrases);
+  settleUnits(phrases, reading);
+  return settleRoles(phrases, reading);
+}
+
+/** The phrases of a request in the order written, each with its units and its role settled. */
+export const readPhrases = (tokens: Token[], reading: Reading) =>
+  settle(cut(tokens, reading), reading);

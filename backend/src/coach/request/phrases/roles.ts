@@ -1,0 +1,144 @@
+import type { Reading } from '../../language/reading';
+import {
+  isCounted,
+  isCountOnly,
+  isEnd,
+  isHard,
+  isLedBy,
+  isLone,
+  isPair,
+  isRest,
+  isRidden,
+  isRiddenWork,
+  namesSession,
+  powerOf,
+  says,
+  secondsIn,
+  statedPct,
+  type Piece,
+} from '../piece';
+
+const LONGEST_REST_SEC = 600;
+
+/** Easy riding between or after efforts is a rest, though the rider does not call it that. */
+export function nameRests(phrases: Piece[]) {
+  for (const phrase of phrases) {
+    const isPlaced =
+      says(phrase, 'between') || (says(phrase, 'after') && says(phrase, 'each', 'every'));
+    const isRestful = !isCounted(phrase) && !isHard(phrase) && !phrase.time?.link;
+    if (isRestful && (phrase.ratio || (isPlaced && phrase.time))) phrase.role ??= 'rest';
+  }
+}
+
+/** In "8 x 30 s sprint / 4 min" the second time is the rest. Without the slash that is a guess. */
+function guessRest(phrase: Piece, effort: Piece | undefined, reading: Reading) {
+  const isPlain =
+    isLone(phrase) &&
+    !(phrase.role ?? phrase.every ?? phrase.pick) &&
+    !isPair(phrase) &&
+    !namesSession(phrase);
+  const followsEffort =
+    !!effort?.time && isCounted(effort) && isHard(effort) && !isLedBy(phrase, 'then', 'colon');
+  if (!isPlain || !followsEffort || secondsIn(phrase) > LONGEST_REST_SEC) return;
+  if (says(phrase, 'for', 'total', 'of', 'ordinal')) return;
+  phrase.role = 'rest';
+  if (!isLedBy(phrase, 'slash') && !says(phrase, 'spin'))
+    reading.notes.add('note.readAsRest', { words: reading.quote(phrase.tokens) });
+}
+
+const isEffort = (piece: Piece) =>
+  isRiddenWork(piece) && (isCounted(piece) || !!piece.role || isHard(piece) || isPair(piece));
+
+/** "Recovery" is a rest after an effort, and a kind of ride anywhere else. */
+function readRecoveryRide(phrase: Piece, index: number, phrases: Piece[]) {
+  const word = phrase.tokens.find(({ tag }) => tag === 'recovery');
+  if (!word || !isRest(phrase) || says(phrase, 'between')) return;
+  const firstEffort = phrases.findIndex(isEffort);
+  if (firstEffort >= 0 && (firstEffort < index || secondsIn(phrase) < 900)) return;
+  phrase.role = undefined;
+  phrase.level ??= { ...word, tag: 'level', level: 'recovery' };
+}
+
+/** "The rest" is what is left of the ride in "the rest in zone 2" and "the rest sweet spot". */
+function readRemainder(phrase: Piece) {
+  const word = phrase.tokens.find(({ tag }) => tag === 'rest');
+  const isRide = phrase.level && phrase.level.level !== 'recovery' && !says(phrase, 'at');
+  if (!word || !isRide || isRidden(phrase)) return;
+  phrase.role = undefined;
+  phrase.tokens = phrase.tokens.map((token) =>
+    token === word ? { ...word, tag: 'remainder' } : token,
+  );
+}
+
+/** A hard figure at the end of "30 s on, 30 s off at 120%" is the effort's, not the rest's. */
+function handBack(rest: Piece, index: number, phrases: Piece[]) {
+  const effort = phrases
+    .slice(0, index)
+    .findLast((piece) => isRiddenWork(piece) && !isCountOnly(piece));
+  if (!rest.role || !effort || effort.power) return;
+  const [first, second] = rest.power?.link === 'slash' ? rest.power.values : [];
+  if (first && second) [effort.power, rest.power] = [powerOf(first), powerOf(second)];
+  if (!isRest(rest) || !isHard(rest) || statedPct(rest) < statedPct(effort) - 15) return;
+  for (const slot of ['power', 'level', 'feel', 'form', 'cadence'] as const) {
+    effort[slot] ??= rest[slot];
+    rest[slot] = undefined;
+  }
+}
+
+/** The further lines under a "Warm-up" or "Cool-down" heading, where it is clear that they end. */
+function sectionUnder(heading: Piece, [first, ...following]: Piece[]) {
+  const leavesList = (piece: Piece) =>
+    isLedBy(first, 'bullet') && isLedBy(piece, 'line') && !isLedBy(piece, 'bullet');
+  const end = following.findIndex(
+    (piece) => isLedBy(piece, 'blank') || says(piece, 'main') || isEnd(piece) || leavesList(piece),
+  );
+  if (heading.role === 'cooldown') return end < 0 ? following : [];
+  return heading.role === 'warmup' && end >= 0 && !isEnd(following[end])
+    ? following.slice(0, end)
+    : [];
+}
+
+function canBeNamed(piece: Piece) {
+  const isOneHardFigure = isHard(piece) && !piece.power?.link;
+  return (
+    !piece.role && !isCounted(piece) && (!isOneHardFigure || isLedBy(piece, 'colon', 'bullet'))
+  );
+}
+
+/** A line that only says "Warm-up" names what follows it. One after a dash names what came before. */
+function applyHeadings(phrases: Piece[]): Piece[] {
+  const queue = [...phrases];
+  const done: Piece[] = [];
+  for (let phrase = queue.shift(); phrase; phrase = queue.shift()) {
+    const [before, next] = [done.at(-1), queue[0]];
+    const { role, lead, tokens } = phrase;
+    const isHeading = !!role && !isRidden(phrase) && !namesSession(phrase);
+    const isTag = isLedBy(phrase, 'dash') && !isLedBy(next, 'colon');
+    if (isHeading && isTag && before?.time && !before.role && !isHard(before)) before.role = role;
+    else if (
+      isHeading &&
+      !isTag &&
+      next &&
+      isLedBy(next, 'colon', 'dash', 'line') &&
+      canBeNamed(next)
+    ) {
+      const section = sectionUnder(phrase, queue);
+      if (section.some(isRidden))
+        done.push({ ...phrase, parts: queue.splice(0, section.length + 1) });
+      else queue[0] = { ...next, role, lead, tokens: [...next.tokens, ...tokens] };
+    } else done.push(phrase);
+  }
+  return done;
+}
+
+/** Settles which phrases are rests, warm-ups and cool-downs, by the phrases around them. */
+export function settleRoles(phrases: Piece[], reading: Reading): Piece[] {
+  phrases.forEach((phrase, index) => {
+    readRecoveryRide(phrase, index, phrases);
+    readRemainder(phrase);
+  });
+  const named = applyHeadings(phrases);
+  named.forEach(handBack);
+  named.forEach((phrase, index) => guessRest(phrase, named[index - 1], reading));
+  return named;
+}

@@ -1,0 +1,163 @@
+import type { Reading } from '../../language/reading';
+import {
+  emptyPiece,
+  firstLeaf,
+  hasIntensity,
+  isCounted,
+  isCountOnly,
+  isGentle,
+  isLedBy,
+  isOverUnder,
+  isPair,
+  isRidden,
+  isRiddenWork,
+  isWork,
+  says,
+  secondsIn,
+  type Piece,
+} from '../piece';
+import { attachRemarks, describe } from './remarks';
+import { attachRest, isRestOf, isSpacer } from './rests';
+import { isStep, isSurgeIn, joinsRound, takePattern, takeRun } from './rounds';
+import { unfold } from './shorthand';
+import { attachVariations } from './variations';
+
+const isEffort = (piece: Piece) => isWork(piece) && !isGentle(piece);
+const hasTrailingCount = (piece: Piece) => piece.tokens.some((token) => token.isTrailing);
+
+function describeAll(members: Piece[], remark: Piece) {
+  for (const member of members) describe(firstLeaf(member), remark);
+}
+
+/** One set inside another for each count of `head`. */
+function nest(head: Piece, members: Piece[]): Piece {
+  const { counts, tokens, lead, risePct } = head;
+  const [count = 1, ...inner] = counts;
+  const isInnermost = inner.length === 0;
+  const [own, passedOn] = [true, false].map((stays) =>
+    head.exceptions?.filter(
+      (exception) =>
+        (isInnermost || (says(exception, 'set', 'sets') && !says(exception, 'each'))) === stays,
+    ),
+  );
+  const parts = isInnermost
+    ? members
+    : [nest({ ...head, counts: inner, risePct: undefined, exceptions: passedOn }, members)];
+  return emptyPiece({ counts: [count], parts, tokens, lead, risePct, exceptions: own });
+}
+
+/** Without brackets, a round of several efforts could as well have ended sooner. */
+function ownUpToRound(members: Piece[], reading: Reading) {
+  const efforts = members.filter((member) => isEffort(member) && !member.role);
+  const isMarkedOut = members.slice(1).every((member) => isLedBy(member, 'slash', 'bullet'));
+  if (efforts.length > 1 && !isMarkedOut)
+    reading.notes.add('note.readAsRound', {
+      words: reading.quote(members.flatMap((member) => member.tokens)),
+    });
+}
+
+/** Whether a count, as in "repeat 4 times", is of the steps before it and not of those after. */
+function countsBack(count: Piece, last?: Piece, next?: Piece) {
+  if (!isCountOnly(count) || !last || !isRidden(last) || says(count, 'surge')) return false;
+  if (last.role === 'warmup' || last.role === 'cooldown') return false;
+  const namesOwnEfforts = !!(count.level ?? count.goal) && !hasTrailingCount(count);
+  if (namesOwnEfforts && (!isLedBy(count, 'comma') || hasIntensity(last))) return false;
+  if (!next || !isRiddenWork(next) || isCountOnly(next)) return true;
+  if (isLedBy(next, 'colon') || says(count, 'of', 'main') || isLedBy(count, 'blank')) return false;
+  return (
+    count.lead.length === 0 ||
+    isLedBy(next, 'then', 'blank', 'stop') ||
+    (hasTrailingCount(count) && !isGentle(last))
+  );
+}
+
+function repeatRun(count: Piece, done: Piece[], reading: Reading) {
+  const [before, last] = [done.at(-2), done.at(-1)];
+  const isAfterSet = !!last && isRestOf(last) && isCounted(before);
+  const rest = last && before && (isSpacer(last) || isAfterSet) ? done.pop() : undefined;
+  const run = takeRun(done, count.lead.length === 0);
+  describeAll(run.filter(isEffort), count);
+  ownUpToRound(run, reading);
+  done.push({ ...nest(count, run), lead: run[0]?.lead ?? [] });
+  if (rest && !attachRest(rest, done)) done.push(rest);
+}
+
+/** Whether a time, as in "for 20 min", is how long the steps before it go on. */
+function spansRun(span: Piece, done: Piece[]) {
+  const last = done.at(-1);
+  if (!span.time || span.role || isCounted(span) || !says(span, 'for') || !isStep(last))
+    return false;
+  return !(hasIntensity(span) && hasIntensity(last)) && (!!last.parts || isStep(done.at(-2)));
+}
+
+/** Takes the steps that `head` counts or fills from the queue, and gives the set that they make. */
+function takeSet(head: Piece, queue: Piece[], reading: Reading): Piece {
+  const pattern = head.parts ? undefined : takePattern(head, queue);
+  if (pattern) {
+    describeAll(pattern.filter(isWork), head);
+    const filled = emptyPiece({
+      time: head.time,
+      parts: pattern,
+      tokens: head.tokens,
+      lead: head.lead,
+    });
+    return isCounted(head) ? nest(head, [filled]) : filled;
+  }
+  if (!isCounted(head)) return head;
+  const [next] = queue;
+  const isHeading =
+    isCountOnly(head) &&
+    !!next &&
+    isRiddenWork(next) &&
+    !next.every &&
+    !isLedBy(next, 'then', 'and', 'plus', 'stop');
+  const inner = isHeading && isCounted(next) ? queue.shift() : undefined;
+  const own = { ...head, counts: [], risePct: undefined, exceptions: undefined };
+  const members: Piece[] = inner ? [takeSet(inner, queue, reading)] : isHeading ? [] : [own];
+  while (joinsRound(head, members, queue)) members.push(...queue.splice(0, 1));
+  if (isCountOnly(head)) describeAll(members.filter(isEffort), head);
+  else ownUpToRound(members, reading);
+  return nest(head, members.length > 0 ? members : [own]);
+}
+
+/** In "15/15s, 3 sets of 8 min" the pattern comes before the set that it fills. */
+function putSetsFirst(pieces: Piece[]) {
+  pieces.forEach((pattern, index) => {
+    const set = pieces[index + 1];
+    const isRoomy = !!set && isCounted(set) && secondsIn(set) >= 3 * secondsIn(pattern);
+    if (!isRoomy || !pattern.time || isCounted(pattern) || isPair(set)) return;
+    if (isPair(pattern))
+      pieces.splice(index, 2, { ...set, lead: pattern.lead }, { ...pattern, lead: [] });
+    else if (isOverUnder(pattern) && says(pattern, 'each')) {
+      describe(set, pattern);
+      pieces.splice(index, 2, { ...set, every: pattern.time });
+    }
+  });
+  return pieces;
+}
+
+/** Gathers a run of phrases into steps and sets, each with its rests and surges. */
+export function gather(phrases: Piece[], reading: Reading): Piece[] {
+  const queue = putSetsFirst(attachRemarks(attachVariations(phrases, reading))).map((piece) => {
+    if (!piece.parts) return unfold(piece);
+    const parts = gather(piece.parts, reading);
+    describeAll(parts.filter(isWork), piece);
+    return { ...piece, parts };
+  });
+  const done: Piece[] = [];
+  for (let piece = queue.shift(); piece; piece = queue.shift()) {
+    const host = done.findLast(isRiddenWork);
+    const mayBeSurge = isWork(piece) && (isCounted(host) || !!piece.every);
+    if (countsBack(piece, done.at(-1), queue[0])) repeatRun(piece, done, reading);
+    else if (spansRun(piece, done)) {
+      const run = takeRun(done, false);
+      describeAll(run.filter(isWork), piece);
+      done.push({ ...piece, parts: run.length === 1 ? (run[0]?.parts ?? run) : run });
+    } else if (host && mayBeSurge && isSurgeIn(firstLeaf(host), piece))
+      firstLeaf(host).surge = piece;
+    else if (!isRidden(piece)) done.push(piece);
+    else if (!attachRest(piece, done))
+      done.push(isWork(piece) ? takeSet(piece, queue, reading) : piece);
+  }
+  return done;
+}

@@ -1,0 +1,196 @@
+import { isWithin } from '@smart-trainer/core/range';
+import type { Reading } from '../../language/reading';
+import type { Token } from '../../language/token';
+import { ENDS } from '../../outline/bookends';
+import { usualRoomSec } from '../../sessions/session';
+import {
+  emptyPiece,
+  hasIntensity,
+  implied,
+  isEnd,
+  isGentle,
+  isHard,
+  isLedBy,
+  isLone,
+  isOverUnder,
+  isRidden,
+  isWork,
+  namesSession,
+  says,
+  saysFirst,
+  saysLast,
+  secondsIn,
+  statedPct,
+  timeOf,
+  type Piece,
+  type Role,
+} from '../piece';
+import type { Unwanted } from '../wording/refusals';
+import { foldIntoWarmup, isWrittenOut, nameEnds } from './ends';
+import { gather } from './gather';
+import { isSpacer } from './rests';
+import { findRide } from './ride';
+import { unfoldStaircase } from './staircase';
+import { isRideLength, mergeWishes, openRound } from './unspecified';
+
+/** A request sorted into the parts of a ride. */
+export interface Layout {
+  /** Absent where the rider wrote the ride out step by step, so that nothing is added. */
+  length?: { seconds: number; isFirm: boolean };
+  ends: Piece[];
+  /** The main part, in order. One with nothing to ride names a session for the coach to choose. */
+  blocks: Piece[];
+  /** What to ride in the time that is left. */
+  steady?: Piece;
+  /** Said of every step with a role, as in "overs at 110%" or "3 min rests". */
+  defaults: Partial<Record<Role, Piece>>;
+}
+
+const withoutTime = (piece: Piece): Piece => ({ ...piece, time: undefined });
+const isDefault = (piece: Piece) =>
+  !!piece.role && !isEnd(piece) && (!isRidden(piece) || isSpacer(piece));
+
+/** Whether the ride's own phrase says what to ride around the efforts: "2 h Z2 with 3x15". */
+const isBackground = (ride: Piece, phrases: Piece[]) =>
+  isGentle(ride) ||
+  (ride.level?.level === 'tempo' && phrases.some((piece) => statedPct(piece) > 90));
+
+/** The length that was asked for, or else the prefilled one, which "quick" and "long" change. */
+function lengthOf(ride: Piece | undefined, phrases: Piece[], prefilledSec: number) {
+  if (ride?.time) {
+    const [min = 0, max = min] = ride.time.values;
+    return isWithin(prefilledSec, { min, max }) ? prefilledSec : Math.round(secondsIn(ride));
+  }
+  const isOfEfforts = (piece: Piece) =>
+    says(piece, 'reps') || piece.goal?.style === 'climb' || piece.level?.level === 'sprint';
+  const wish = phrases.find(
+    (piece) =>
+      says(piece, 'short', 'long') && !piece.role && !isRidden(piece) && !isOfEfforts(piece),
+  );
+  if (!wish) return prefilledSec;
+  return says(wish, 'short')
+    ? Math.min(prefilledSec, 1800)
+    : Math.max(prefilledSec, isHard(wish) ? 5400 : 7200);
+}
+
+/** Surges with no step to sit in are spread over the ride. */
+function spreadSurges(blocks: Piece[], background: Piece | undefined, rideSec: number) {
+  const host = background ?? emptyPiece({ level: { ...implied('level'), level: 'endurance' } });
+  return blocks.map((piece) => {
+    const takesTurns =
+      isOverUnder(piece) ||
+      (!!piece.time && [piece.power, piece.cadence].some((figure) => figure?.values.length === 2));
+    if (!piece.every || takesTurns) return piece;
+    return { ...host, role: undefined, time: timeOf(usualRoomSec(rideSec)), surge: piece };
+  });
+}
+
+/** The order written, but for "B after A", "start with A" and "finish with B". */
+function inOrder(blocks: Piece[]) {
+  const ordered: Piece[] = [];
+  for (const piece of blocks)
+    ordered.splice(isLedBy(piece, 'precededBy') ? -1 : ordered.length, 0, piece);
+  const rank = (piece: Piece) =>
+    isLedBy(piece, 'then') ? 0 : Number(saysLast(piece)) - Number(saysFirst(piece));
+  return ordered.toSorted((a, b) => rank(a) - rank(b));
+}
+
+/** Beside steps that are spelled out, "then some VO2" is a block, where a title such as "VO2:" is not. */
+function isAddedBlock(remark: Piece, next?: Piece) {
+  const isJoined =
+    !isLedBy(next, 'colon') &&
+    [remark, next].some((piece) => isLedBy(piece, 'with', 'then', 'and', 'plus', 'precededBy'));
+  return (
+    (isJoined || saysFirst(remark) || saysLast(remark)) &&
+    (!!remark.form || (!!remark.level && isHard(remark)))
+  );
+}
+
+/** Sorts the pieces of the main part into its blocks, and the steady riding around them. */
+function sortMain(pieces: Piece[], background: Piece | undefined, tooShortSec: number) {
+  const spelled = pieces.filter(isRidden);
+  if (spelled.length === 0) {
+    const wishes = mergeWishes([...(background ? [background] : []), ...pieces]);
+    if (wishes.every(isGentle)) return { blocks: wishes.length > 0 ? wishes : [emptyPiece()] };
+    return { blocks: wishes.filter((piece) => !isGentle(piece)), steady: wishes.find(isGentle) };
+  }
+  const open = openRound(
+    spelled,
+    spelled.length > 1 || spelled[0]?.parts ? tooShortSec : Math.min(tooShortSec, 300),
+  );
+  const blocks = pieces.flatMap((piece, index) => {
+    if (!isRidden(piece)) return isAddedBlock(piece, pieces[index + 1]) ? piece : [];
+    return !open ? piece : piece === spelled[0] ? open : [];
+  });
+  const named = pieces.find(
+    (piece) => !isRidden(piece) && isGentle(piece) && !!(piece.level ?? piece.power),
+  );
+  return { blocks, steady: background ?? named };
+}
+
+export function layOut(
+  said: Piece[],
+  unwanted: Map<Unwanted, Token>,
+  prefilledSec: number,
+  reading: Reading,
+): Layout {
+  const phrases = unfoldStaircase(said);
+  let ride = findRide(phrases);
+  // What the ride's phrase says beside its length is a remark like any other, unless it is the background.
+  const background = ride && isBackground(ride, phrases) ? withoutTime(ride) : undefined;
+  const rideRemark = ride && !background && namesSession(ride) ? [withoutTime(ride)] : [];
+  const pieces = foldIntoWarmup(
+    gather(
+      phrases.flatMap((piece) => (piece === ride ? rideRemark : piece)),
+      reading,
+    ),
+  );
+  if (!ride) nameEnds(pieces);
+  const ends = pieces.filter(isEnd);
+  const remainder = pieces.find(
+    (piece) => says(piece, 'remainder') && !isRidden(piece) && isGentle(piece),
+  );
+  let main = pieces.filter((piece) => !isEnd(piece) && !isDefault(piece) && piece !== remainder);
+
+  const [only, another] = main.filter(isRidden);
+  const followsTimedEnd =
+    !!only &&
+    pieces.slice(0, pieces.indexOf(only)).some((piece) => isEnd(piece) && isRidden(piece));
+  if (
+    !ride &&
+    only &&
+    !another &&
+    isLone(only) &&
+    isWork(only) &&
+    !followsTimedEnd &&
+    isRideLength(only, prefilledSec)
+  ) {
+    ride = only;
+    main = main.map((piece) => (piece === only ? withoutTime(piece) : piece));
+  }
+
+  const seconds = lengthOf(ride, phrases, prefilledSec);
+  const around = remainder ?? background;
+  const surgeHost = around ?? main.find((piece) => !isRidden(piece) && hasIntensity(piece));
+  const hasBothEnds = ENDS.every(
+    (end) => unwanted.has(end) || ends.some((piece) => piece.role === end && isRidden(piece)),
+  );
+  const tooShortSec = hasBothEnds ? 0 : ride ? 901 : 300;
+  const { blocks, steady } = sortMain(spreadSurges(main, surgeHost, seconds), around, tooShortSec);
+
+  for (const piece of blocks.filter(
+    (block) => isLone(block) && !block.role && !namesSession(block),
+  ))
+    reading.notes.add('note.readAsEffort', { words: reading.quote(piece.tokens) });
+  const isList = phrases.filter((piece) => isLedBy(piece, 'bullet') && isRidden(piece)).length > 1;
+  const isWhole =
+    (hasBothEnds || isList) && blocks.every((piece) => isRidden(piece) && !piece.isOpen);
+  const isWritten = !ride && !steady && (isWhole || isWrittenOut(blocks, ends, prefilledSec));
+  return {
+    length: isWritten ? undefined : { seconds, isFirm: !!ride },
+    ends,
+    blocks: inOrder(blocks),
+    steady,
+    defaults: Object.fromEntries(pieces.filter(isDefault).map((piece) => [piece.role, piece])),
+  };
+}

@@ -1,0 +1,100 @@
+import {
+  hasIntensity,
+  isCounted,
+  isCountOnly,
+  isEnd,
+  isGentle,
+  isHard,
+  isLedBy,
+  isRidden,
+  isWork,
+  says,
+  saysFirst,
+  statedPct,
+  type Piece,
+} from '../piece';
+
+const INTENSITY = ['power', 'level', 'feel'] as const;
+const DESCRIBING = [...INTENSITY, 'form', 'goal', 'cadence'] as const;
+
+/** Gives a piece whatever a remark says and it does not. A figure outranks a name. */
+export function describe(piece: Piece, remark: Piece) {
+  if (!hasIntensity(piece) || (remark.power && !piece.power))
+    for (const slot of INTENSITY) piece[slot] ??= remark[slot];
+  piece.form ??= remark.form;
+  piece.goal ??= remark.goal;
+  const style = piece.cadence?.style;
+  if (style && remark.cadence && !remark.cadence.style)
+    piece.cadence = { ...remark.cadence, style };
+  piece.cadence ??= remark.cadence;
+}
+
+export function absorb(piece: Piece, remark: Piece) {
+  describe(piece, remark);
+  piece.tokens.push(...remark.tokens);
+}
+
+/** Whether everything that a remark says is news to the piece, or agrees with it. */
+const canAbsorb = (piece: Piece, remark: Piece) =>
+  DESCRIBING.filter((slot) => remark[slot]).every((slot) => {
+    if (slot === 'cadence')
+      return !piece.cadence || !!(piece.cadence.style ?? remark.cadence?.style);
+    if (slot === 'level' && hasIntensity(piece))
+      return Math.abs(statedPct(piece) - statedPct(remark)) <= 7;
+    if (slot === 'feel' && hasIntensity(piece)) return isHard(piece) === isHard(remark);
+    return slot === 'goal' || !piece[slot];
+  });
+
+/** "Then tempo" and "with some sprints" are riding of their own, for the coach to fill in. */
+function isOwnBlock(remark: Piece, effort?: Piece) {
+  if (isLedBy(remark, 'then', 'precededBy')) return DESCRIBING.some((slot) => remark[slot]);
+  const isNamed = !!(remark.level ?? remark.form);
+  return isNamed && isLedBy(remark, 'with', 'and', 'plus') && !!effort && hasIntensity(effort);
+}
+
+/** The piece that a remark is about, among those ridden before and after it. */
+function subjectOf(remark: Piece, earlier: Piece[], later: Piece[], next?: Piece) {
+  const [host, last] = [earlier.at(-2), earlier.at(-1)];
+  const effort =
+    earlier.findLast((piece) => isWork(piece) && !isCountOnly(piece)) ?? earlier.findLast(isWork);
+  // "First 45 s at 140%, then 105%" goes back to the effort that the 45 s are part of.
+  if (last && saysFirst(last) && isCounted(host) && !host?.power && remark.power) return host;
+  if (isOwnBlock(remark, effort)) return undefined;
+  const isHeading = isLedBy(next, 'colon') || isLedBy(remark, 'line', 'blank', 'stop');
+  if (!last || (isHeading && later.length > 0)) return later.find(isWork);
+  const suitsRest = isGentle(remark) ? !last.power : !hasIntensity(remark) && !!effort?.cadence;
+  const isOfRest = !isWork(last) && !isLedBy(remark, 'stop') && suitsRest;
+  const isOfEnd = isEnd(last) && !(effort ?? remark.level ?? remark.form);
+  return isOfRest || isOfEnd ? last : (effort ?? later.find(isWork));
+}
+
+/**
+ * Gives each phrase that has no time or count of its own to the piece that it describes. One that
+ * describes none stays in its place.
+ */
+export function attachRemarks(pieces: Piece[]): Piece[] {
+  const ridden = pieces.filter(isRidden);
+  const general: Piece[] = [];
+  const left = pieces.filter((remark, index) => {
+    if (isRidden(remark) || says(remark, 'remainder')) return true;
+    const earlier = pieces.slice(0, index).filter(isRidden);
+    const later = ridden.slice(earlier.length);
+    const subject = subjectOf(remark, earlier, later, pieces[index + 1]);
+    const subjects = ridden
+      .filter((piece) => (remark.role ? piece.role === remark.role : piece === subject))
+      .filter((piece) => canAbsorb(piece, remark));
+    for (const piece of subjects) absorb(piece, remark);
+    const isOutside = later.length === 0 || earlier.length === 0;
+    if (!remark.role && isOutside && subjects.some(isWork)) general.push(remark);
+    return subjects.length === 0;
+  });
+  // "3x10, then 2x5, all at 95%" describes every effort that has no figure of its own.
+  for (const remark of general) {
+    const reaches = (piece: Piece) => isCounted(piece) || (!!piece.time && says(remark, 'each'));
+    for (const piece of ridden.filter(
+      (other) => isWork(other) && reaches(other) && !hasIntensity(other),
+    ))
+      describe(piece, { ...remark, form: undefined });
+  }
+  return left;
+}

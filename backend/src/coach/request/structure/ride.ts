@@ -1,0 +1,122 @@
+import { SHORTEST_RIDE_SEC } from '../../language/bounds';
+import {
+  hasIntensity,
+  isCounted,
+  isEnd,
+  isGentle,
+  isHard,
+  isLedBy,
+  isLone,
+  isPair,
+  isRidden,
+  isWork,
+  says,
+  secondsIn,
+  type Piece,
+} from '../piece';
+
+const MIN = 60;
+/** A pattern such as 30/30s is ridden for at most this long without a break. */
+const LONGEST_BLOCK_SEC = 25 * MIN;
+
+/** A phrase with a time, among the others that have something to ride. */
+interface Candidate {
+  piece: Piece;
+  seconds: number;
+  before?: Piece;
+  next?: Piece;
+  others: Piece[];
+}
+
+const isPattern = (piece?: Piece) =>
+  !!piece &&
+  (isPair(piece) || !!piece.parts || says(piece, 'on', 'off', 'over', 'under', 'alternate'));
+
+function isOneStep({ piece, seconds }: Candidate) {
+  const isPlain =
+    isLone(piece) &&
+    !piece.role &&
+    !piece.pick &&
+    !isPair(piece) &&
+    (piece.time?.values.length ?? 0) <= 2;
+  const isEffort = says(piece, 'rep', 'reps')
+    ? seconds < 20 * MIN
+    : piece.form?.style === 'ftpTest' && seconds <= 20 * MIN;
+  return !isPlain || isEffort || says(piece, 'ordinal');
+}
+
+const isCalledTotal = ({ piece, seconds, next }: Candidate) =>
+  says(piece, 'total') && !says(piece, 'each') && seconds >= 5 * MIN && !isLedBy(next, 'then');
+
+function hasRoomForOthers({ piece, seconds, others }: Candidate) {
+  const fits = (other: Piece) =>
+    secondsIn(other) * (other.counts[0] ?? 1) < seconds ||
+    (isCounted(other) && !hasIntensity(piece));
+  return seconds >= SHORTEST_RIDE_SEC && others.length > 0 && others.every(fits);
+}
+
+/** "20 min of 30/30s", "1 min on, 1 min off for 20 min". */
+function isPatternBlock({ piece, seconds, before, next }: Candidate) {
+  const spansNext = isPattern(next) || says(next, 'of') || (isLedBy(next, 'colon') && !isEnd(next));
+  const followsSteps =
+    isPattern(before) || (!!before && !isCounted(before) && !hasIntensity(piece));
+  const spansBefore = says(piece, 'for') && followsSteps;
+  return (spansNext || spansBefore) && !isCounted(next) && seconds <= LONGEST_BLOCK_SEC;
+}
+
+const isOnlyATime = ({ piece, next }: Candidate) =>
+  !hasIntensity(piece) && !(piece.form ?? piece.cadence ?? next?.every) && !isLedBy(piece, 'then');
+
+function isInSequence({ piece, next }: Candidate) {
+  const isLineOfList =
+    isLedBy(next, 'line') && hasIntensity(piece) && !says(piece, 'workout', 'bike');
+  return (
+    isLineOfList ||
+    isLedBy(piece, 'then', 'plus', 'bullet', 'precededBy') ||
+    isLedBy(next, 'then', 'plus', 'precededBy')
+  );
+}
+
+const isCalledRide = ({ piece, before }: Candidate) =>
+  says(piece, 'in', 'bike', 'workout') || (!!before?.every && says(piece, 'for', 'of'));
+
+/** "2 h Z2 with 3x15", where "20 min at 90% with a surge every 2 min" is one effort. */
+function holdsTheOthers({ piece, seconds, before, next, others }: Candidate) {
+  const isHeld =
+    !!(piece.power ?? next?.every) ||
+    says(piece, 'at') ||
+    (!!piece.form && seconds <= LONGEST_BLOCK_SEC);
+  if (before || (isHard(piece) && isHeld && seconds < 45 * MIN)) return false;
+  if (isLedBy(next, 'with', 'colon') || next?.every) return true;
+  if (others.some((other) => says(other, 'middle', 'spread', 'ordinal', 'end'))) return true;
+  const isPart = (other: Piece) =>
+    !isWork(other) || isCounted(other) || isPattern(other) || says(other, 'reps');
+  const roles = others.map((other) => other.role);
+  const isWarmup = isGentle(piece) && roles.includes('cooldown') && !roles.includes('warmup');
+  return others.every(isPart) && !isWarmup && seconds >= (isGentle(piece) ? 45 : 30) * MIN;
+}
+
+/** The phrase that is about the whole ride: "75 min in all", or the first of "2 h Z2 with 3x15". */
+export function findRide(phrases: Piece[]): Piece | undefined {
+  const timed = phrases.filter(isRidden);
+  const all = timed
+    .map((piece, index) => ({
+      piece,
+      seconds: secondsIn(piece),
+      before: timed[index - 1],
+      next: timed[index + 1],
+      others: timed.filter((other) => other !== piece),
+    }))
+    .filter((candidate) => !isOneStep(candidate));
+  const roomy = all.filter(
+    (candidate) => hasRoomForOthers(candidate) && !isPatternBlock(candidate),
+  );
+  const apart = roomy.filter((candidate) => !isInSequence(candidate));
+  // From the surest sign to the weakest.
+  const found =
+    all.find(isCalledTotal) ??
+    roomy.find(isOnlyATime) ??
+    apart.find(isCalledRide) ??
+    apart.find(holdsTheOthers);
+  return found?.piece;
+}

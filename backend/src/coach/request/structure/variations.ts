@@ -1,0 +1,45 @@
+import type { Reading } from '../../language/reading';
+import { valueOf } from '../../language/token';
+import {
+  directionOf,
+  emptyPiece,
+  implied,
+  isCounted,
+  isRidden,
+  isRise,
+  isWork,
+  says,
+  type Piece,
+} from '../piece';
+
+const USUAL_RISE_PCT = 3;
+
+/** "Alternate 60 and 100 rpm each rep" is one figure for the odd rounds and one for the even. */
+function byTurns(phrase: Piece): Piece[] | undefined {
+  const slot = (['power', 'cadence'] as const).find((name) => phrase[name]?.values.length === 2);
+  const figure = slot && phrase[slot];
+  if (!figure || isRidden(phrase) || !says(phrase, 'alternate') || !says(phrase, 'rep', 'reps'))
+    return undefined;
+  return figure.values.map((value, index) =>
+    emptyPiece({ pick: implied(index === 0 ? 'odd' : 'even'), [slot]: implied(figure.tag, value) }),
+  );
+}
+
+/** Gives a set the phrases that say how its rounds differ: "the last at 105%", "3% more each time". */
+export function attachVariations(phrases: Piece[], { notes }: Reading): Piece[] {
+  return phrases.filter((phrase, index) => {
+    const set = phrases.slice(0, index).findLast((other) => isCounted(other) && isWork(other));
+    if (!set || isCounted(phrase) || !isWork(phrase)) return true;
+    const exceptions = phrase.pick ? [phrase] : byTurns(phrase);
+    const saysChange =
+      !phrase.power &&
+      says(phrase, 'harder', 'easier') &&
+      says(phrase, 'each', 'every', 'progress', 'ramp');
+    if (exceptions) set.exceptions = [...(set.exceptions ?? []), ...exceptions];
+    else if (!isRidden(phrase) && (isRise(phrase) || saysChange)) {
+      if (saysChange) notes.add('note.choseRise', { pct: USUAL_RISE_PCT });
+      set.risePct = (valueOf(phrase.power) || USUAL_RISE_PCT) * directionOf(phrase);
+    } else return true;
+    return false;
+  });
+}

@@ -1,0 +1,106 @@
+import type { Reading } from '../../language/reading';
+import {
+  CLAUSE_ENDS,
+  flatten,
+  fuse,
+  has,
+  is,
+  rewrite,
+  skipPast,
+  splitBefore,
+  valueOf,
+  type Rule,
+  type Tag,
+  type Token,
+} from '../../language/token';
+import type { Style } from '../../sessions/mainSets';
+
+const BREAKS: Tag[] = [...CLAUSE_ENDS, 'dash'];
+const FIGURES: Tag[] = ['time', 'count', 'number', 'percent', 'watts'];
+
+const asGoal = (token: Token, style: Style): Token => ({
+  ...token,
+  tag: 'goal',
+  style,
+  values: [],
+});
+const saysEffort = (tokens: Token[]) =>
+  has(tokens, 'level', 'easy', 'hard', 'form', 'recovery', 'spin', 'time');
+
+/** "Did VO2 yesterday" and "race tomorrow" are reasons for today's ride, not parts of it. */
+function setOtherDayAside(clause: Token[], others: Token[], reading: Reading): Token[] {
+  const marker = clause.findLast((token) => is(token, 'earlier', 'did', 'tomorrow'));
+  if (!marker) return clause;
+  const start = is(clause[0], ...BREAKS) ? 1 : 0;
+  const at = clause.indexOf(marker);
+  const and = clause.findIndex((token, index) => index > at && is(token, 'and'));
+  const looksAhead = is(marker, 'did') || at === start;
+  const end = looksAhead ? (and < 0 ? clause.length : and) : at + 1;
+  const [aside, after] = [clause.slice(start, end), clause.slice(end)];
+  const asReason = (style: Style) => [...clause.slice(0, start), asGoal(marker, style), ...after];
+
+  const isAhead = is(marker, 'tomorrow');
+  if (isAhead && has(aside, 'goal') && !saysEffort(aside)) return asReason('openers');
+  if (isAhead && has(aside, 'goal'))
+    return clause.map((token) =>
+      is(token, 'goal', 'tomorrow') ? asGoal(token, 'openers') : token,
+    );
+  const isTheRequest = isAhead
+    ? has(aside, 'count', 'for') || !saysEffort([...others, ...after])
+    : has(aside, 'count') && !saysEffort(others);
+  if (isTheRequest) return clause.filter((token) => token !== marker);
+  if (has(aside, ...FIGURES)) reading.leaveOut(...aside);
+  return asReason('recovery');
+}
+
+/** "Recover from a hard week" and "after a long day" describe no effort. */
+const cause: Rule = (token, near) => {
+  const isCause = is(token, 'after', 'from') && is(near(1), 'hard', 'long', 'goal', 'sport');
+  if (!isCause || is(near(2), 'rep', 'reps', 'warmup', 'to')) return undefined;
+  return [[asGoal(token, 'recovery')], is(near(2), 'goal', 'bike', 'workout', 'sport') ? 3 : 2];
+};
+
+/** "The second half" is the last so many minutes. */
+const halfOf =
+  (rideSec: number): Rule =>
+  (token, near) => {
+    const next = near(1);
+    const isHalf = is(next, 'number') && valueOf(next) === 0.5;
+    const isHour = is(next, 'time') && valueOf(next) === 3600 && rideSec === 7200;
+    if (!next || !is(token, 'ordinal') || !(isHalf || isHour)) return undefined;
+    const position = { ...token, values: [valueOf(token) === 1 ? 1 : -1] };
+    return [[position, { ...next, tag: 'time', values: [rideSec / 2] }], 2];
+  };
+
+/** Takes out what is no part of today's ride, and turns it into a goal where it is one. */
+export function readCircumstances(
+  tokens: Token[],
+  prefilledSec: number,
+  reading: Reading,
+): Token[] {
+  const { notes, ftpWatts } = reading;
+  const statedFtp: Rule = (token, near) => {
+    const at = is(near(1), 'of', 'colon') ? 2 : 1;
+    const isTarget = is(near(-1), 'at', 'time', 'count', 'number');
+    const isWatts = is(near(at), 'watts', 'number') && valueOf(near(at)) >= 50;
+    if (!is(token, 'ftp') || isTarget || !isWatts) return undefined;
+    if (valueOf(near(at)) !== ftpWatts) notes.add('note.profileFtp', { watts: ftpWatts });
+    return [[], at + 1];
+  };
+  const ailment: Rule = (token, near) => {
+    if (is(token, 'not') && is(near(1), 'ailment', 'medical'))
+      return [[], skipPast(near, 1, ['ailment', 'medical'])];
+    if (!is(token, 'ailment')) return undefined;
+    notes.add('note.ailment');
+    return [[asGoal(token, 'recovery')], 1];
+  };
+  const times = flatten(tokens).filter((token) => is(token, 'time') && valueOf(token) >= 1800);
+  const rideSec = Math.max(0, ...times.map(valueOf)) || prefilledSec;
+  const clauses = splitBefore(
+    rewrite(tokens, statedFtp, ailment, cause, halfOf(rideSec)),
+    ...BREAKS,
+  );
+  return clauses.flatMap((clause) =>
+    setOtherDayAside(clause, clauses.filter((other) => other !== clause).flat(), reading),
+  );
+}

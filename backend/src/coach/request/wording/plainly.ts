@@ -1,0 +1,156 @@
+import type { Reading } from '../../language/reading';
+import {
+  CLAUSE_ENDS,
+  fuse,
+  is,
+  middleOf,
+  rewrite,
+  skipPast,
+  valueOf,
+  type Rule,
+  type Tag,
+  type Token,
+} from '../../language/token';
+
+const RPE_PCT = [45, 52, 62, 70, 78, 88, 98, 108, 120, 160];
+const RESTS: Tag[] = ['rest', 'rests', 'recovery', 'off'];
+const SYNONYMS: Partial<Record<Tag, Tag>> = { max: 'allOut', shorter: 'short', longer: 'long' };
+const SHARES: Partial<Record<Tag, number>> = { same: 1, halve: 0.5, double: 2 };
+
+const synonym: Rule = (token, near) => {
+  const tag = SYNONYMS[token.tag];
+  if (tag) return fuse(near, 1, { tag });
+  if (is(token, 'ftp')) return fuse(near, 1, { level: 'threshold' });
+  const isSpan = is(token, 'over') && is(near(1), 'time') && !is(near(-1), 'time', 'number');
+  if (isSpan) return fuse(near, 1, { tag: 'for' });
+  const compares =
+    is(near(-1), 'percent', 'watts', 'each', 'rep', 'ramp', 'slightly') ||
+    is(near(1), 'each', 'every', 'by', 'progress');
+  if (!is(token, 'easier', 'harder') || compares) return undefined;
+  return fuse(near, 1, { tag: is(token, 'easier') ? 'easy' : 'hard' });
+};
+
+/** A rest told by way of the effort: "same rest", "half the recovery", "rests twice as long". */
+const share: Rule = (token, near) => {
+  const isHalf = is(token, 'number') && valueOf(token) === 0.5;
+  const value = isHalf ? 0.5 : SHARES[token.tag];
+  const isOfRest = is(near(1), ...RESTS, 'length') || (!isHalf && is(near(-1), ...RESTS));
+  if (!value || !isOfRest) return undefined;
+  return fuse(near, is(near(1), 'rep', 'reps') ? 2 : 1, { tag: 'ratio', values: [value] });
+};
+
+/** "The same again" repeats what came before it. */
+const again: Rule = (token, near) => {
+  const isAgain = is(token, 'ratio') && valueOf(token) === 1 && is(near(-1), 'then', 'and');
+  if (!isAgain || (near(1) && !is(near(1), ...CLAUSE_ENDS, 'then'))) return undefined;
+  return fuse(near, 1, { tag: 'count', values: [2], isTrailing: true });
+};
+
+/** "My 5 minute power" asks for hard efforts of that length, and "40 min in zone" for that much in all. */
+const effortLength: Rule = (token, near) => {
+  const isPower =
+    is(token, 'power') && is(near(-1), 'time') && !is(near(1), 'at', 'percent', 'watts', 'colon');
+  if (isPower) return [(['reps', 'hard'] as const).map((tag) => ({ ...token, tag })), 1];
+  const time = is(token, 'dose') ? near(1) : is(near(1), 'dose') ? token : undefined;
+  if (!time || !is(time, 'time')) return undefined;
+  const reps = Math.max(1, Math.round(valueOf(time) / (valueOf(time) <= 1500 ? 240 : 720)));
+  return [
+    [
+      { ...time, tag: 'count', values: [reps] },
+      { ...time, values: [valueOf(time) / reps] },
+    ],
+    2,
+  ];
+};
+
+/** "The last one", "the first two at 90%" and "the third at 100%" pick rounds of a set. */
+const pick: Rule = (token, near) => {
+  if (!is(token, 'ordinal')) return undefined;
+  const isSeveral =
+    is(near(1), 'count', 'number') &&
+    valueOf(near(1)) <= 5 &&
+    is(near(2), 'at', 'reps', 'sets', 'percent');
+  if (!isSeveral && !is(near(1), 'rep', 'set', 'at', 'percent', 'watts')) return undefined;
+  const first = valueOf(token);
+  const values = Array.from(
+    { length: isSeveral ? valueOf(near(1)) : 1 },
+    (_, step) => first + step * Math.sign(first),
+  );
+  return fuse(near, isSeveral ? 2 : 1, { tag: 'pick', values });
+};
+
+/** "In the last 20 min" only says where. */
+const when: Rule = (token, near) => {
+  const isWhere =
+    is(token, 'in') && is(near(1), 'ordinal') && is(near(2), 'time') && valueOf(near(2)) >= 900;
+  return isWhere ? fuse(near, 3, { tag: valueOf(near(1)) === 1 ? 'start' : 'end' }) : undefined;
+};
+
+/** Between two things to ride, "before" is "then", and "after" is "then" the other way round. */
+const order: Rule = (token, near) => {
+  const isBetween =
+    !!near(-1) &&
+    !is(near(-1), ...CLAUSE_ENDS, 'then', 'and') &&
+    is(near(1), 'count', 'time', 'level', 'form', 'group', 'warmup', 'cooldown');
+  if (!is(token, 'before', 'after') || !isBetween) return undefined;
+  return fuse(near, 1, { tag: is(token, 'before') ? 'then' : 'precededBy' });
+};
+
+/** The label of "Step 2: 5 min at 90%", and the title of "10-20-30: 30 s easy, …". */
+const label: Rule = (token, near) => {
+  if (is(token, 'number') && !near(-1) && is(near(1), 'colon') && token.values.length > 2)
+    return [[], 2];
+  return is(token, 'rep', 'set') && is(near(1), 'number') && is(near(2), 'colon', 'dash')
+    ? [[], 3]
+    : undefined;
+};
+
+/** Brings other ways of saying a thing to the one that phrases are made of. */
+export function plainly(tokens: Token[], reading: Reading): Token[] {
+  const exertion: Rule = (token, near) => {
+    const pct = is(token, 'rpe') && RPE_PCT[Math.round(middleOf(token)) - 1];
+    if (!pct) return undefined;
+    reading.notes.add('note.exertion');
+    return fuse(near, 1, { tag: 'percent', values: [pct], link: undefined });
+  };
+
+  const posture: Rule = (token) => {
+    if (!is(token, 'posture')) return undefined;
+    reading.notes.add('note.posture', { words: reading.quote([token]) });
+    return [[], 1];
+  };
+
+  /** A workout has no branches: of "4x8 or 3x10" the first is ridden, and the other is owned up to. */
+  const alternative: Rule = (token, near) => {
+    if (!is(token, 'or')) return undefined;
+    const length = skipPast(near, 1, [
+      'count',
+      'time',
+      'number',
+      'percent',
+      'watts',
+      'level',
+      'form',
+    ]);
+    reading.leaveOut({ ...token, to: near(length - 1)?.to ?? token.to });
+    return [[], length];
+  };
+
+  /** Brackets make a set beside a count. Anywhere else they hold a remark. */
+  const brackets: Rule = (token, near) => {
+    if (!token.inner) return undefined;
+    const times = token.inner.filter((inner) => is(inner, 'time', 'number'));
+    const hasSteps = times.flatMap((time) => time.values).length > 1;
+    const isIntroduced = is(near(-1), 'of', 'sets', 'reps', 'colon') && !is(near(-2), 'time');
+    const isCounted = isIntroduced || is(near(-1), 'count') || is(near(1), 'count');
+    if (isCounted && hasSteps) return [[token], 1];
+    const joint = (tag: Tag): Token[] => (isCounted ? [] : [{ ...token, tag, inner: undefined }]);
+    return [
+      [...joint(hasSteps ? 'colon' : 'dash'), ...plainly(token.inner, reading), ...joint('comma')],
+      1,
+    ];
+  };
+
+  const rules = [synonym, share, again, effortLength, pick, when, order, label];
+  return rewrite(tokens, ...rules, exertion, posture, alternative, brackets);
+}
