@@ -2,7 +2,6 @@ import type { Reading } from '../../language/reading';
 import {
   CLAUSE_ENDS,
   flatten,
-  fuse,
   has,
   is,
   rewrite,
