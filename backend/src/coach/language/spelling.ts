@@ -12,9 +12,9 @@ const strays = (word: string, key: string) =>
   [...word].filter((letter) => !key.includes(letter)).length;
 
 /** The key word that an unknown word is a slip or two away from. */
-export function respell(word: string) {
+export function respell(word: string, keyWords = KEY_WORDS) {
   if (word.length < 4 || LOOKALIKES.includes(word)) return undefined;
-  const near = KEY_WORDS.filter(
+  const near = keyWords.filter(
     (key) => key[0] === word[0] && Math.abs(key.length - word.length) <= 2,
   );
   const within = (slips: number) => (key: string) =>

@@ -50,7 +50,7 @@ const MEANINGS = dictionary(VOCABULARY);
 const UNIT_MEANINGS = dictionary(UNITS);
 const LONGEST_PHRASE = 5;
 
-const KNOWN_WORDS = new Set(
+export const KNOWN_WORDS = new Set(
   [...MEANINGS.keys(), ...UNIT_MEANINGS.keys()].flatMap((key) => key.split(' ')),
 );
 

@@ -11,6 +11,13 @@ export const BASES = {
   thirties: 'w12@60 8x(30s@125 r30s@50)- r5@50 8x(30s@125 r30s@50)- c8@45',
   endurance: 'w10@55 45@68 c5@45',
   mixed: 'w3@50 w4@62 w3@74 2x(12@90 r4@50) 3x(15s@180 r3@50)- 10@65 c5@45',
+  pyramid: 'w10@55 1@115 r1@50 2@112 r2@50 3@110 r3@50 2@112 r2@50 1@115 c10@45',
+  ramp: 'w10@50 4@70 4@80 4@90 4@100 4@110 c10@45',
+  nested:
+    'w15@60 4x(40s@120 r20s@50)- r4@50 4x(40s@120 r20s@50)- r4@50 4x(40s@120 r20s@50)- c10@45',
+  bare: '2x(20@90 r5@55)-',
+  steadyByHand: '8@50 60@70 6@50',
+  mixedByHand: '5@50 5@65 15@85 5@55 3x(2@118 2@55) 10@50',
   // As a rider might build it, with every interval left as work.
   byHand: '10@55 4x(5@104/90 2@50)- 8@50',
 };

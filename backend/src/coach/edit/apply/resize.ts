@@ -1,12 +1,12 @@
 import { totalSeconds, type Step } from '@smart-trainer/core/workout/intervals';
-import { Decline } from '../answer';
-import { sayDuration } from '../messages';
-import { ENDURANCE_TOP_PCT } from '../outline/anatomy';
-import { refuseLength } from '../outline/expand';
-import { work } from '../outline/outline';
+import { Decline } from '../../answer';
+import { sayDuration } from '../../messages';
+import { ENDURANCE_TOP_PCT } from '../../outline/anatomy';
+import { refuseLength } from '../../outline/expand';
+import { ENDURANCE_PCT, work } from '../../outline/outline';
 import type { Draft } from './draft';
-import { scaleTo } from './length';
-import { removeWithRest } from './reps';
+import { scaleTo } from './time';
+import { removeGroups } from './count';
 
 /** The ends give way down to the first figure freely, and to the second to save the main set. */
 const END_SEC = { warmup: [360, 240], cooldown: [180, 60] } as const;
@@ -32,12 +32,12 @@ function grow(extraSec: number, draft: Draft) {
   );
   const steps = [elasticOf(draft), ...ends].find((group) => group.length > 0);
   if (steps) return scaleTo(steps, totalSeconds(steps) + extraSec);
-  draft.splice(draft.mainEnd, 0, [work(extraSec, draft.fillerPct)]);
-  draft.reading.notes.add('note.filled', { time: sayDuration(extraSec) });
+  draft.insert(draft.mainEnd, [work(extraSec, ENDURANCE_PCT)]);
+  draft.notes.add('note.filled', { time: sayDuration(extraSec) });
 }
 
 function shrink(wantedSec: number, keepsMain: boolean, draft: Draft) {
-  const { notes } = draft.reading;
+  const { notes } = draft;
   const time = sayDuration(wantedSec);
   const spareIn = (steps: Step[], leastSec: number) =>
     steps.some((step) => draft.kept.has(step)) ? 0 : Math.max(0, totalSeconds(steps) - leastSec);
@@ -68,7 +68,7 @@ function shrink(wantedSec: number, keepsMain: boolean, draft: Draft) {
   const repsBefore = draft.anatomy.reps.length;
   const isOver = () => draft.seconds - endSpare('warmup', 0) - endSpare('cooldown', 0) > wantedSec;
   while (!keepsMain && draft.anatomy.reps.length > 1 && isOver())
-    removeWithRest(draft.anatomy.reps.at(-1) ?? [], draft);
+    removeGroups(draft.anatomy.reps.slice(-1), draft);
   const repsAfter = draft.anatomy.reps.length;
   if (repsAfter < repsBefore)
     notes.add('note.droppedReps', { time, from: repsBefore, to: repsAfter });

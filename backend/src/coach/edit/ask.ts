@@ -1,0 +1,141 @@
+import type { Level } from '../sessions/levels';
+import type { Style } from '../sessions/mainSets';
+
+export type Field = 'time' | 'power' | 'cadence' | 'count';
+export type Effort = Level | 'easy' | 'hard' | 'allOut';
+
+/** Times are in seconds. A `number` has no unit, and a `ratio` is of rest to effort. */
+export interface Figure {
+  unit: 'time' | 'percent' | 'watts' | 'rpm' | 'count' | 'number' | 'ratio' | 'effort';
+  values: number[];
+  /** What several values are: 40/20, 88-94% or 90, 95 and 100%. */
+  series?: 'pair' | 'range' | 'list';
+  effort?: Effort;
+}
+
+/** The parts that a rider can name, then the pronouns, which the earlier asks settle. */
+export type Part =
+  | 'warmup'
+  | 'cooldown'
+  | 'reps'
+  | 'sets'
+  | 'blocks'
+  | 'main'
+  | 'rests'
+  | 'overs'
+  | 'unders'
+  | 'steps'
+  | 'steady'
+  | 'ride'
+  | 'everything'
+  | 'it'
+  | 'them'
+  | 'ones'
+  | 'others';
+
+export type Trait =
+  'middle' | 'odd' | 'even' | 'longer' | 'shorter' | 'longest' | 'shortest' | 'hardest' | 'easiest';
+
+/** Which intervals: "the last two sprints of each set". */
+export interface Selection {
+  part: Part;
+  /** The rider's words for it. */
+  words: string;
+  isPlural?: boolean;
+  /** Said with "all", "each" or "every". */
+  isEach?: boolean;
+  level?: Level;
+  /** Counted from 1, or back from -1. */
+  places?: number[];
+  trait?: Trait;
+  /** What they are now: "the 10 min efforts". */
+  like?: Figure;
+  within?: Selection;
+  /** Where a rest is, or which end of the workout the intervals are at. */
+  at?: Place;
+  except?: Selection[];
+}
+
+export interface Place {
+  relation: 'before' | 'after' | 'between' | 'start' | 'end' | 'middle' | 'spread';
+  anchor?: Selection;
+}
+
+/** What happens to one field. A `nudge` is "a bit longer", and its amount is a degree from 0 to 2. */
+export interface Change {
+  field: Field;
+  how: 'to' | 'by' | 'times' | 'nudge' | 'atMost' | 'atLeast' | 'clear';
+  figure: Figure;
+  /** The way that the rider expects it to go, or 0. */
+  sign: number;
+  /** What the rider says it is now. */
+  from?: Figure;
+  /** How it is shared among several intervals, where they do not all get the same. */
+  spread?: 'ramp' | 'stepwise' | 'alternate' | 'total';
+  /** A bare number, whose field was guessed from its size. */
+  isGuess?: boolean;
+}
+
+/** New riding: "3 x 1 min at 120% with 2 min rest". */
+export interface Riding {
+  sets?: number;
+  count?: number;
+  time?: Figure;
+  power?: Figure;
+  rpm?: number;
+  restTime?: Figure;
+  restPower?: Figure;
+  style?: Style;
+  /** Called "efforts" or "sprints", so that several may be meant. */
+  isPlural?: boolean;
+  words: string;
+}
+
+/** The first or last part of an interval, or a part that comes round every so often. */
+export interface Slice {
+  side: 'start' | 'end';
+  seconds?: number;
+  isHalf?: boolean;
+  everySec?: number;
+}
+
+export type Action =
+  | { action: 'adjust'; changes: Change[]; isFlat?: boolean }
+  | { action: 'add'; riding: Riding; place?: Place }
+  | { action: 'replace'; riding: Riding }
+  | { action: 'overlay'; slice: Slice; changes: Change[] }
+  | { action: 'remove' }
+  | { action: 'keep'; field?: Field; isException?: boolean }
+  | { action: 'move'; place: Place }
+  | { action: 'swap' }
+  | { action: 'reverse' }
+  | { action: 'lead' }
+  | { action: 'repeat'; times: number }
+  | { action: 'split'; pieces: number; time?: Figure; restTime?: Figure }
+  | { action: 'merge'; time?: Figure }
+  | { action: 'remark' };
+
+/** One thing that an instruction asks for: an action, and the intervals that it is about. */
+export type Ask<Name extends Action['action'] = Action['action']> = Extract<
+  Action,
+  { action: Name }
+> & {
+  subject: Selection[];
+  words: string;
+  /** Says why, and gives way to an ask that says how: "too hard", "to make it shorter". */
+  isReason?: boolean;
+};
+
+export const firstValue = ({ values }: Figure) => values[0] ?? 0;
+
+export const isEasyPart = ({ part }: Selection) =>
+  part === 'warmup' || part === 'cooldown' || part === 'rests';
+
+export const isPicked = (selection: Selection) =>
+  !!(selection.places ?? selection.trait ?? selection.like ?? selection.except);
+
+export const isWholeRide = ({ part }: Selection) =>
+  part === 'ride' || part === 'everything' || part === 'it';
+
+export const isEasyEffort = (effort?: Effort) =>
+  effort === 'easy' || effort === 'recovery' || effort === 'endurance';

@@ -1,0 +1,144 @@
+import type { Effort, Field, Part, Trait } from '../ask';
+import type { Meaning } from './word';
+
+type Entry = [phrases: string, meaning: Meaning];
+
+const noun = (part: Part, singular: string, plural = ''): Entry[] => [
+  [singular, { tag: 'noun', part }],
+  [plural, { tag: 'noun', part, isPlural: true }],
+];
+/** Every phrase that the lists make when joined: "hard|tough" and "bit|part" make four. */
+const joined = (...lists: string[]) =>
+  lists
+    .map((list) => list.split('|'))
+    .reduce((heads, tails) => heads.flatMap((head) => tails.map((tail) => `${head} ${tail}`)))
+    .join('|');
+
+const PIECE = 'bit|part|section|portion|period|segment|phase|stuff';
+const PIECES = 'bits|parts|sections|portions|periods|segments|phases';
+
+// prettier-ignore
+const NOUNS = [
+  noun('warmup', 'warmup|warm up|wu|w/u|warming up|warmups|warm ups|to warm up|warm me up'),
+  noun('cooldown', 'cooldown|cool down|cd|c/d|cooling down|warm down|warmdown|spin down|wind down|cooldowns|cool downs|to cool down'),
+  noun('reps', `rep|interval|effort|repetition|dig|piece|bout|${joined('hard|work', `${PIECE}|interval`)}`,
+    `reps|intervals|efforts|repeats|repetitions|digs|pieces|bouts|ints|ons|work|${joined('hard|work|on|main', `${PIECES}|intervals|ones|efforts|blocks`)}`),
+  noun('sets', 'set', 'sets|series'),
+  noun('blocks', 'block|round', 'blocks|rounds'),
+  noun('main', 'main set|main part|main block|main work|whole set|entire set'),
+  noun('rests', `rest|recovery|break|breather|pause|gap|float|rec|recover|to recover|${joined('rest|recovery', `${PIECE}|interval|block`)}`,
+    `rests|recoveries|breaks|gaps|pauses|floats|offs|valleys|recoverys|${joined('rest|recovery|easy|off', `${PIECES}|intervals|ones|blocks`)}`),
+  noun('overs', `over|${joined('over', PIECE)}`, `overs|${joined('over', PIECES)}`),
+  noun('unders', `under|${joined('under', PIECE)}`, `unders|${joined('under', PIECES)}`),
+  noun('steps', `step|stage|${PIECE}`, `steps|stages|${PIECES}`),
+  noun('steady', joined('steady|easy|flat', `${PIECE}|block|riding`)),
+  noun('ride', 'ride|workout|work out|session|training|thing|sesh'),
+  noun('everything', 'everything|across the board|all of it|it all'),
+  noun('it', 'it|its|this|that|thats'),
+  noun('them', '', 'them|they|theyre|these|those|em'),
+  noun('ones', '', 'ones'),
+  noun('others', 'other|remaining|remainder', 'others|rest of them|everything else|anything else|else|rest of it'),
+].flat();
+
+const QUALITIES: [Field, up: string, down: string][] = [
+  [
+    'power',
+    'hard|tough|intense|difficult|challenging|brutal|heavy|strong',
+    'easy|light|soft|gentle',
+  ],
+  ['time', 'long', 'short|brief'],
+  ['cadence', 'fast', 'slow'],
+];
+
+const direction = (sign: number, phrases: string, more: Partial<Meaning> = {}): Entry => [
+  phrases,
+  { tag: 'direction', sign, ...more },
+];
+
+/** "Too hard" and "not easy enough" are complaints, and "less hard" is a wish. */
+const comparisons = (sign: number, words: string, more: Partial<Meaning>): Entry[] => [
+  direction(sign, joined('more', words), more),
+  direction(-sign, joined('less|not so|not as|not quite so|not quite as', words), more),
+  direction(-sign, joined('too', words), { ...more, isComplaint: true }),
+  direction(sign, joined('not|isnt|arent|wasnt', words, 'enough'), { ...more, isComplaint: true }),
+];
+
+/** A `field` is certain. A word that only `leans` to one gives way to a figure or a named field. */
+// prettier-ignore
+const DIRECTIONS = [
+  direction(1, 'harder|tougher|stronger|heavier|spicier', { field: 'power', trait: 'hardest' }),
+  direction(-1, 'easier|lighter|gentler|softer', { field: 'power', trait: 'easiest' }),
+  direction(1, 'longer', { field: 'time', trait: 'longer' }),
+  direction(-1, 'shorter', { field: 'time', trait: 'shorter' }),
+  direction(1, 'faster|spin faster|pedal faster', { field: 'cadence' }),
+  direction(-1, 'slower|spin slower|pedal slower', { field: 'cadence' }),
+  direction(-1, 'fewer', { field: 'count' }),
+  direction(1, 'higher|high', { leans: 'power' }),
+  direction(-1, 'lower|low', { leans: 'power' }),
+  direction(1, 'long|bigger|big', { leans: 'time', trait: 'longer' }),
+  direction(-1, 'short|smaller|small|quick|quicker', { leans: 'time', trait: 'shorter' }),
+  direction(1, 'more'),
+  direction(-1, 'less'),
+
+  direction(1, 'intensify|toughen|harden|spice|beef', { field: 'power', isVerb: true }),
+  direction(-1, 'ease|ease off|ease up|ease back|soften|lighten|tone|go easy|take it easy', { field: 'power', isVerb: true }),
+  direction(1, 'lengthen|extend|stretch|prolong|pad|extending|lengthening', { field: 'time', isVerb: true }),
+  direction(-1, 'shorten|shrink|compress|condense|squeeze|shortening', { field: 'time', isVerb: true }),
+  direction(1, 'raise|up|bump|boost|lift|crank|push|raising|ramp it up|turn up|dial up', { leans: 'power', isVerb: true }),
+  direction(-1, 'down|back|back off|dial back|dial down|scale back|scale down|turn down|lowering', { leans: 'power', isVerb: true }),
+  direction(-1, 'trim|cut back|cut down|shave|trimming', { leans: 'time', isVerb: true }),
+  direction(1, 'increase|increasing|increased', { isVerb: true }),
+  direction(-1, 'reduce|decrease|reducing|reduced|decreased|decreasing', { isVerb: true }),
+
+  ...QUALITIES.flatMap(([field, up, down]) => [...comparisons(1, up, { field }), ...comparisons(-1, down, { field })]),
+  direction(-1, 'too much|too many|too high', { isComplaint: true }),
+  direction(1, 'too few|too little|too low|not enough', { isComplaint: true }),
+  direction(-1, `tired|exhausted|knackered|fatigued|sore|cooked|wrecked|shattered|not feeling it
+    |not feeling great|not feeling good`, { field: 'power', isComplaint: true }),
+];
+
+const effort = (name: Effort, phrases: string): Entry => [
+  phrases,
+  { tag: 'figure', figure: { unit: 'effort', values: [], effort: name } },
+];
+const field = (name: Field, phrases: string): Entry => [phrases, { tag: 'field', field: name }];
+const trait = (name: Trait, phrases: string): Entry => [phrases, { tag: 'trait', trait: name }];
+const valued = (tag: Meaning['tag'], value: number, phrases: string): Entry => [
+  phrases,
+  { tag, value },
+];
+
+/** The words that carry a value: parts, directions, fields and degrees. */
+// prettier-ignore
+export const TERMS: Entry[] = [
+  ...NOUNS,
+  ...DIRECTIONS,
+  ['drop|dropping', { tag: 'drop', sign: -1, isVerb: true, leans: 'power' }],
+  ['cut|cutting|chop|knock|take|taking|minus|subtract|lop', { tag: 'drop', sign: -1, isVerb: true, leans: 'time' }],
+  ['surge|burst|kick|spike|acceleration|attack', { tag: 'level', level: 'sprint', isSurge: true }],
+  ['surges|bursts|kicks|spikes|accelerations|attacks', { tag: 'level', level: 'sprint', isSurge: true, isPlural: true }],
+  ['sprints', { tag: 'level', level: 'sprint', isPlural: true }],
+  ['ftp', { tag: 'figure', figure: { unit: 'percent', values: [100] } }],
+  ['twice', { tag: 'figure', figure: { unit: 'count', values: [2] } }],
+  ['zone|z', { tag: 'zone' }],
+  effort('easy', 'easy|gentle|light|easy spin|easy spinning|spin|spinning|soft pedaling|soft pedalling'),
+  effort('hard', 'hard'),
+  effort('allOut', 'all out|flat out|full gas|max effort|maximal'),
+  field('power', 'power|watts|wattage|intensity|resistance|target|targets|power target|power targets|target power|difficulty|percentage|load'),
+  field('time', 'time|length|duration|durations|lengths'),
+  field('cadence', 'cadence|rpm|rpms|cad|revs|leg speed|cadence target|cadence targets|target cadence|cadences'),
+  field('count', 'number|number of|count|amount of'),
+  trait('middle', 'middle|mid|halfway|half way|midway|centre|center'),
+  trait('odd', 'odd|odd numbered'),
+  trait('even', 'even numbered|every other|every second|every 2nd'),
+  trait('longest', 'longest'),
+  trait('shortest', 'shortest'),
+  trait('hardest', 'hardest|highest|top|peak'),
+  trait('easiest', 'easiest|lowest'),
+  valued('degree', 0, 'slightly|a bit|a little|a little bit|little bit|a touch|a tad|a notch|a hair|a smidge|a wee bit|somewhat|a fraction|tiny bit|a tiny bit'),
+  valued('degree', 1, 'even|quite a bit'),
+  valued('degree', 2, 'much|a lot|lots|way|far|loads|significantly|considerably|a good deal'),
+  valued('factor', 2, 'double|doubled|twice as long|twice as many|twice the'),
+  valued('factor', 3, 'triple|three times as long'),
+  valued('factor', 0.5, 'halve|halved|in half|by half|half as long|half as many'),
+];

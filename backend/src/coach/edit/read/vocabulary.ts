@@ -1,0 +1,102 @@
+/**
+ * Words that cannot change which intervals are meant, or by how much. They are the only ones that
+ * an ask may pass over. The grammar sees them as what a word comes `after`.
+ */
+export const QUIET = {
+  a: 'a|an|some|a few|few|several|any',
+  the: 'the|teh|my|our|your',
+  be: 'is|are|was|were|be|feel|feels|felt|seem|seems|look|looks|being',
+  only: 'only|just',
+  speaker: `i|im|id|ive|ill|we|lets|let us|can you|could you|would you|will you|can u|could u|please
+    |pls|plz|how about|what about|what if|maybe|perhaps|kindly`,
+  make: `make|making|made|do|doing|go|going|go with|go for|give|gimme|use|try|get|bring|want|wants|wanna
+    |need|needs|like|prefer|rather|should|must|want to|need to|needs to|like to|have to|has to|got to
+    |prefer to|gotta|become|set it up`,
+  polite: `me|us|you|u|can|could|would|will|shall|may|might|am|thanks|thank you|thx|cheers|ta|hi|hey
+    |hello|yo|coach|mate|ok|okay|yes|yeah|sure|well|um|uh|er|erm|hmm|oh|really|very|pretty|quite|kinda
+    |kind of|sort of|actually|honestly|basically|still|today|tonight|now|right now|this time|for me
+    |for today|this morning|this evening|about|around|roughly|approx|approximately|ish|~|exactly|say
+    |or so|good|great|nice|perfect|cool|lovely|awesome|love it|think|reckon|guess|if possible|possible
+    |if you can|possible to|it possible to|if thats ok|instead|there|here|right|straight|out|as well
+    |possibly|probably|definitely|simply|just right|of ftp|of my ftp|of threshold|pace|worth|riding
+    |active|current|existing|new|proper|little|'|"|#|*`,
+};
+
+/** The words that give an instruction its structure, by their job. */
+export const WORDS = {
+  stop: '.|!|?|;|but|though|however|then|and then|also|and also|plus|while|so|because|since|cos|cause',
+  comma: ',|(|)|:|=|-|->|=>',
+  and: 'and|&|as well as|or|nor',
+  slash: '/',
+  x: 'x|times|lots of|by x',
+
+  to: 'to|into|onto|on to|until',
+  by: 'by',
+  at: 'at|@|as',
+  of: 'of',
+  from: 'from|out of|off of',
+  in: 'in|during|inside|across|through',
+  for: 'for|lasting',
+  on: 'on',
+  off: 'off',
+  with: 'with|using|separated by',
+  old: 'instead of|rather than|in place of',
+  before: 'before|ahead of|prior to|in front of',
+  after: 'after|following|behind|afterwards|after that',
+  between: 'between|in between|inbetween|btw|btwn|apart',
+  start: 'start|starts|starting|begin|begins|beginning|front|open|kick off|start off|up front',
+  end: 'end|ends|ending|finish|finishes|finishing|finish off|finish up|finisher',
+  spread: 'spread|spread out|throughout|scattered|evenly|evenly spaced|spaced out|along the way',
+  each: 'each|every|per|apiece|all|both|each and every|every single',
+  half: 'half',
+  one: 'one',
+
+  change: `change|changing|adjust|modify|alter|tweak|touch|touching|mess with|edit|update|turn|convert
+    |switch to|switch it to|hold|aim for|shoot for`,
+  put: 'put|stick|place|throw|chuck|pop|slot',
+  have: 'have|has|got|have got|available|to spare|time for|free|left|spare',
+  add: `add|adding|insert|include|append|throw in|put in|chuck in|tack|tack on|stick in|squeeze in|toss in
+    |add in|add on|sprinkle|sprinkle in|mix in|pop in|slot in|sneak in|+|another|extra|additional`,
+  remove: `remove|removing|delete|deleting|get rid of|getting rid of|take out|take away|cut out|leave out
+    |ditch|lose|scrap|omit|axe|eliminate|clear|kill|bin|skip|skipping|cancel|erase|forget|nix|strip
+    |no more|without|no|dont need|do not need|dont want|do not want|no need for|do without|scratch`,
+  keep: 'keep|keeping|leave|leaving|maintain|stay|stays|staying|preserve|retain|remain|remains',
+  same: `same|unchanged|alone|as is|as it is|as they are|untouched|intact|fine|how it is|how they are
+    |the way it is|the way they are|where it is|where they are|as before|identical`,
+  not: 'not|dont|do not|never|doesnt|shouldnt|nothing|none|without making',
+  except: 'except|except for|apart from|other than|excluding|besides|aside from|bar',
+  replace: 'replace|replacing|substitute|trade',
+  swap: 'swap|swapping|switch|exchange|swap round|swap around|switch around|switch places|swap places',
+  move: 'move|moving|shift|relocate',
+  reverse: `reverse|reversed|backwards|invert|flip|other way round|other way around|reverse order
+    |in reverse|in reverse order|opposite order`,
+  order: 'order|sequence|position|positions|places',
+  split: 'split|splitting|divide|break up|broken up|break down|chop up|cut up',
+  merge: 'merge|combine|join|fuse|join up|together',
+  repeat: 'repeat|repeated|repeating|duplicate|copy|again|once more|one more time|a second time',
+  scale: 'scale',
+
+  atMost: `max|maximum|at most|cap|capped|ceiling|limit|below|less than|no more than|not more than
+    |no longer than|not longer than|no higher than|not higher than|no harder than|not harder than|tops
+    |nothing above|nothing over|nothing higher than|nothing harder than|not above|not over|never above
+    |not exceed|dont exceed|dont go above|dont go over|do not go above|do not go over|never go above
+    |within|fit|fits|fit in|fit into|fits in|fits into|or less|done in|finished in|leave in`,
+  atLeast: `at least|minimum|no less than|not less than|nothing below|nothing under|not below|or more
+    |dont go below|dont go under|never below|no lower than|no shorter than`,
+  total: 'total|in total|overall|altogether|in all|all in|all together|whole|entire',
+  ramp: `ramp|ramps|ramping|ramped|build|builds|building|gradually|gradual|progressive|progressively
+    |negative split|ascending|step up|stepping up`,
+  stepwise: `than the last|than the last one|than the previous|than the previous one|than the one before
+    |each time|than the one before it|than previous|than last`,
+  alternate: 'alternate|alternating|alternately|alternate between|alternating between',
+  flat: 'steady|flat|constant|continuous|solid|unbroken|steady state|flatten',
+  equal: 'equal|equal to|same as|as long as|same length as|match|matching',
+
+  /** Marks talk about the rider, which asks for nothing. */
+  story: `yesterday|last night|last week|last time|tomorrow|cant hold|cannot hold|couldnt hold|cant do
+    |couldnt finish|cant finish|cant complete|cant manage|struggled|struggling|struggle|blew up|failed
+    |killing me|killed me|kills me|died|boring|bored|already warm|warmed up|already warmed up|enough`,
+  /** Makes what is asked depend on something that the coach cannot know. */
+  doubt: `if|unless|when|whenever|depending|either|otherwise|why|whether|i mean|wait|scratch that|undo
+    |never mind|nevermind|than`,
+};
