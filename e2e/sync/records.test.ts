@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { aRide, aWorkout } from '@smart-trainer/core/testing/records';
 import { expect, test } from 'vitest';
 import { answerWith, holdAnswer, noAnswer } from './network';
@@ -201,4 +202,17 @@ test('a ride whose samples the server fails on holds up no older one', async () 
   await eventually(async () =>
     expect(await app.currentStore().read((tx) => tx.keys('samples'))).toEqual([older.id]),
   );
+});
+
+test('records made at the same instant keep their order after a restart', async () => {
+  const { app } = await launchSignedIn();
+  for (const digit of ['5', '9', '1']) {
+    const id = `${digit.repeat(8)}-0000-4000-8000-${randomUUID().slice(-12)}`;
+    await app.saveWorkout(aWorkout({ id }));
+    await app.saveFinishedRide(aRide(60, { id }));
+  }
+  const order = ({ workouts, rides }) => [...workouts, ...rides].map(({ id }) => id[0]).join('');
+  expect(order(app.records())).toBe('951951');
+  const restarted = await launch();
+  await eventually(() => expect(order(restarted.records())).toBe('951951'));
 });

@@ -12,7 +12,7 @@ type Rows = { [Name in Mirrored]: Map<string, Tables[Name]> };
 export const isMirrored = (change: Change): change is Change & { table: Mirrored } =>
   (MIRRORED as readonly Table[]).includes(change.table);
 
-// ISO times and dates sort as text, and `localeCompare` is slow on a phone.
+// ISO times and dates sort as text, and `localeCompare` is slow on a phone. Ids break ties.
 const ascending = (one: string, other: string) => Number(one > other) - Number(one < other);
 
 /** Keeps the screens' copy of a store. A row that has not changed stays the same object. */
@@ -27,7 +27,9 @@ export function createMirror(read: DeviceStore['read'], signal: AbortSignal) {
     );
     const inLibrary = new Set(workouts.map(({ id }) => id));
     return {
-      workouts: workouts.sort((one, other) => ascending(other.createdAt, one.createdAt)),
+      workouts: workouts.sort((one, other) =>
+        ascending(other.createdAt + other.id, one.createdAt + one.id),
+      ),
       plan: [...rows.plan.values()]
         .filter(({ deletedAt, workoutId }) => !deletedAt && inLibrary.has(workoutId))
         .sort((one, other) => ascending(one.date + one.id, other.date + other.id)),
@@ -43,7 +45,7 @@ export function createMirror(read: DeviceStore['read'], signal: AbortSignal) {
       ...(changed.has('rides') &&
         hasRides && {
           rides: [...rows.rides.values()].sort((one, other) =>
-            ascending(other.startedAt, one.startedAt),
+            ascending(other.startedAt + other.id, one.startedAt + one.id),
           ),
         }),
     }));
