@@ -1,8 +1,11 @@
-import { expect, test } from 'vitest';
+import { afterEach, expect, test, vi } from 'vitest';
 import { expo } from '../scripts/expo';
+import completeConfig from './app.config';
 
 const config = JSON.parse(String(expo(['config', '--type', 'introspect', '--json'], 'pipe')));
 const { android, ios } = config._internal.modResults;
+
+afterEach(() => vi.unstubAllEnvs());
 
 test('Android asks for Bluetooth, the network, vibration, and location up to Android 11', () => {
   const { manifest } = android.manifest;
@@ -34,4 +37,14 @@ test('iOS asks for Bluetooth, also in the background, and for a server on the lo
   ]);
   expect(ios.infoPlist.UIBackgroundModes).toEqual(['bluetooth-central']);
   expect(ios.infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsLocalNetworking: true });
+});
+
+test('a release is not built without an HTTPS server to talk to', () => {
+  vi.stubEnv('EAS_BUILD_PROFILE', 'production');
+  for (const address of [undefined, 'http://192.168.1.20:5280']) {
+    vi.stubEnv('API_URL', address);
+    expect(() => completeConfig({ config: {} })).toThrow('needs API_URL');
+  }
+  vi.stubEnv('API_URL', 'https://rides.example.com');
+  expect(completeConfig({ config: {} }).extra.apiUrl).toBe('https://rides.example.com');
 });
