@@ -8,14 +8,14 @@ export interface Choice<Id extends string> {
   variant?: ButtonVariant;
 }
 
-export interface Question<Id extends string = string> {
+interface Question<Id extends string = string> {
   title: string;
   message?: string;
   /** The first is the safe or main choice. */
   choices: Choice<Id>[];
 }
 
-export interface Toast {
+interface Toast {
   message: string;
   tone: 'success' | 'danger' | 'accent';
 }

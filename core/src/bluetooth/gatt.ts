@@ -32,6 +32,7 @@ const characteristic = <Value>(
   parse: (bytes: Uint8Array) => Value | null,
 ) => ({ service: SERVICES[service], uuid: fullUuid(shortId), parse });
 
+/** Training status and the resistance range complete the fitness machine; no ride reads them. */
 export const CHARACTERISTICS = {
   machineFeature: characteristic('fitnessMachine', '2acc', parseMachineFeature),
   indoorBikeData: characteristic('fitnessMachine', '2ad2', parseIndoorBikeData),

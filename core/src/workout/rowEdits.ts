@@ -33,7 +33,7 @@ const setOf = (effort: RowStep): RowBody => ({
 });
 
 const NEW_ROWS = { interval: lone(EFFORT), recovery: lone(RECOVERY), set: setOf(EFFORT) };
-export type NewRow = keyof typeof NEW_ROWS;
+type NewRow = keyof typeof NEW_ROWS;
 
 const spliced = <Item>(items: readonly Item[], at: number, removed: number, ...added: Item[]) => [
   ...items.slice(0, at),

@@ -1,6 +1,6 @@
+import type { Fault } from '../typedText';
 import { toIntervals, type Step } from './intervals';
 import { blockLength, expandBlock, findBlocks, type Block } from './sets';
-import type { Fault } from '../typedText';
 
 export type StepField = 'durationSec' | 'targetPct' | 'cadenceRpm';
 

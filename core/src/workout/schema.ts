@@ -6,7 +6,7 @@ import { INTERVAL_KINDS, WORKOUT_LIMITS, WORKOUT_ORIGINS } from './limits';
 
 const { intervalCount, totalSec } = WORKOUT_LIMITS;
 
-export const stepSchema = z.object({
+const stepSchema = z.object({
   kind: z.enum(INTERVAL_KINDS),
   durationSec: wholeWithin(WORKOUT_LIMITS.intervalSec),
   targetPct: numberWithin(WORKOUT_LIMITS.targetPct),

@@ -27,7 +27,7 @@ export const setupOf = (steps: readonly Step[] | null): RideSetup => ({
   utcOffsetMin: 60,
 });
 
-export const SETTINGS: RideSettings = { intensityPct: 100, freeWatts: 125, controlOn: true };
+const SETTINGS: RideSettings = { intensityPct: 100, freeWatts: 125, controlOn: true };
 
 type DeviceName = 'trainer' | 'powerMeter' | 'cadenceSensor' | 'strap';
 
