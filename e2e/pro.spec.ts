@@ -1,25 +1,15 @@
-import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { addDays } from 'date-fns/addDays';
-import { format } from 'date-fns/format';
 import { decodeActivity } from '../backend/src/providers/testing/fakeProvider';
 import { aRide, aWorkout } from '../core/src/testing/records';
 import { expectAccessible } from './support/access';
 import { openTab, signIn } from './support/account';
+import { button } from './support/editor';
 import { expect, test } from './support/fixtures';
+import { planForToday } from './support/plan';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-
-/** A Pro workout that is in the library and planned for today. */
-async function planProWorkout(account) {
-  const workout = aWorkout({ name: 'Coach special', origin: 'pro_coach' });
-  const { updatedAt, id: workoutId } = workout;
-  const item = { workoutId, date: format(new Date(), 'yyyy-MM-dd'), done: false };
-  const put = (path, data) => account.api.put(path, { data, failOnStatusCode: true });
-  await put(`/api/workouts/${workoutId}`, workout);
-  await put(`/api/plan/${randomUUID()}`, { ...item, version: 1, updatedAt });
-  return workout;
-}
+const planProWorkout = (account) =>
+  planForToday(account, aWorkout({ name: 'Coach special', origin: 'pro_coach' }));
 
 const workoutRow = (page, name) =>
   page

@@ -74,6 +74,8 @@ export const SIZE = {
   form: 450,
   /** From this window width on, cards may stand side by side. */
   wide: 760,
+  /** Under this window height, headers shrink and ornaments go. */
+  short: 500,
 } as const;
 
 export const TYPE = {

@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import SyncIndicator from '@/components/sync/SyncIndicator';
 import { PALETTE } from '@/constants/Theme';
+import { useIsShort } from '@/hooks/useIsShort';
 
 const TABS = [
   { route: 'index', name: 'home', Glyph: House },
@@ -32,13 +33,15 @@ const renderTabBar = (props: BottomTabBarProps) => (
 export default function TabsLayout() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const height = useIsShort() ? 46 : 60;
   const options: BottomTabNavigationOptions = {
     headerShown: false,
     tabBarHideOnKeyboard: true,
     tabBarActiveTintColor: PALETTE.sky,
     tabBarInactiveTintColor: PALETTE.muted,
-    tabBarStyle: { height: 60 + bottom },
-    tabBarLabelStyle: { fontSize: 12, fontWeight: '700' },
+    tabBarStyle: { height: height + bottom },
+    // The bar's own face differs from that of all other text on some desktops.
+    tabBarLabelStyle: { fontFamily: 'System', fontSize: 12, fontWeight: '700' },
   };
   return (
     <Tabs screenOptions={options} tabBar={renderTabBar}>

@@ -36,7 +36,7 @@ export default function HistoryScreen() {
     <Screen
       title={t('history.title')}
       eyebrow={t('history.count', { count: rides.length })}
-      scrolls={false}
+      list={<RideList rides={rides} />}
       action={
         <ExportAllButton
           count={rides.length}
@@ -46,7 +46,6 @@ export default function HistoryScreen() {
       }
     >
       {state && <ExportAllStatus state={state} onDismiss={dismiss} />}
-      <RideList rides={rides} />
     </Screen>
   );
 }

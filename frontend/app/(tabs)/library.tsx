@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import Library from 'lucide-react-native/icons/library-big';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
+import type { ListRenderItem } from 'react-native';
 import type { Workout } from '@smart-trainer/core/workout/schema';
 import WorkoutOptions from '@/components/library/WorkoutOptions';
 import WorkoutRow from '@/components/library/WorkoutRow';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
+import List from '@/components/ui/List';
 import Screen from '@/components/ui/Screen';
-import { GAP } from '@/constants/Theme';
 import { useRecords } from '@/stores/records';
 
 const openBuild = () => router.push('/build');
@@ -21,31 +21,20 @@ const renderWorkout: ListRenderItem<Workout> = ({ item }) => (
 export default function LibraryScreen() {
   const { t } = useTranslation();
   const workouts = useRecords((records) => records.workouts);
+  const empty = (
+    <EmptyState
+      icon={Library}
+      title={t('library.empty.title')}
+      message={t('library.empty.message')}
+      action={{ label: t('library.empty.action'), onPress: openBuild }}
+    />
+  );
   return (
     <Screen
-      scrolls={false}
       eyebrow={t('library.eyebrow')}
       title={t('library.title')}
       action={<Button small icon={Plus} label={t('library.build')} onPress={openBuild} />}
-    >
-      <FlatList
-        data={workouts}
-        renderItem={renderWorkout}
-        initialNumToRender={8}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        ListEmptyComponent={
-          <EmptyState
-            icon={Library}
-            title={t('library.empty.title')}
-            message={t('library.empty.message')}
-            action={{ label: t('library.empty.action'), onPress: openBuild }}
-          />
-        }
-      />
-    </Screen>
+      list={<List data={workouts} renderItem={renderWorkout} ListEmptyComponent={empty} />}
+    />
   );
 }
-
-const styles = StyleSheet.create({ list: { gap: GAP.sm, paddingBottom: GAP.lg } });

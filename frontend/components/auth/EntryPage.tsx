@@ -7,7 +7,8 @@ import type { Icon } from '@/components/ui/icon';
 import IconTile from '@/components/ui/IconTile';
 import Text from '@/components/ui/Text';
 import { PRODUCT_NAME } from '@/constants/Brand';
-import { GAP, GRADIENTS } from '@/constants/Theme';
+import { GAP, GRADIENTS, SIZE } from '@/constants/Theme';
+import { useIsShort } from '@/hooks/useIsShort';
 
 interface EntryPageProps {
   icon: Icon;
@@ -18,13 +19,14 @@ interface EntryPageProps {
 
 /** The frame of the screens that come before Home. */
 export default function EntryPage({ icon, title, subtitle, children }: EntryPageProps) {
+  const isShort = useIsShort();
   return (
     <LinearGradient role="main" colors={GRADIENTS.entry} style={styles.page}>
       <KeyboardAvoidingView behavior="padding" style={styles.page}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
           <SafeAreaView edges={['top', 'bottom']}>
-            <Column narrow>
-              <View style={styles.heading}>
+            <Column width={isShort ? SIZE.column : SIZE.form} style={isShort && styles.sideBySide}>
+              <View style={[styles.heading, isShort && styles.aside]}>
                 <IconTile ring icon={icon} />
                 <Text variant="label" tone="accent" style={styles.product}>
                   {PRODUCT_NAME}
@@ -36,7 +38,7 @@ export default function EntryPage({ icon, title, subtitle, children }: EntryPage
                   {subtitle}
                 </Text>
               </View>
-              {children}
+              <View style={[styles.form, isShort && styles.main]}>{children}</View>
             </Column>
           </SafeAreaView>
         </ScrollView>
@@ -49,5 +51,9 @@ const styles = StyleSheet.create({
   page: { flex: 1 },
   centre: { flexGrow: 1, justifyContent: 'center', paddingVertical: GAP.lg },
   heading: { alignItems: 'center', gap: GAP.xs, marginBottom: GAP.sm },
+  form: { gap: GAP.md },
+  sideBySide: { flexDirection: 'row' },
+  aside: { flex: 2, marginTop: GAP.lg },
+  main: { flex: 3 },
   product: { marginTop: 12 },
 });

@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import WorkoutChart from '@/components/chart/WorkoutChart';
+import WorkoutThumbnail from '@/components/chart/WorkoutThumbnail';
 import Button from '@/components/ui/Button';
 import IconButton from '@/components/ui/IconButton';
 import ListRow from '@/components/ui/ListRow';
@@ -44,11 +44,7 @@ export default function DraftList() {
               duration: formatDuration(durationSec),
               day: formatDate(new Date(draft.touchedAt), 'day'),
             })}
-            leading={
-              <View style={styles.chart}>
-                <WorkoutChart intervals={intervals} height={36} />
-              </View>
-            }
+            leading={<WorkoutThumbnail intervals={intervals} />}
             trailing={
               <IconButton
                 icon={Trash}
@@ -73,4 +69,4 @@ export default function DraftList() {
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: GAP.sm }, chart: { width: 64 } });
+const styles = StyleSheet.create({ list: { gap: GAP.sm } });

@@ -1,6 +1,7 @@
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import { useTranslation } from 'react-i18next';
 import Banner from '@/components/ui/Banner';
+import Card from '@/components/ui/Card';
 import EmptyState from '@/components/ui/EmptyState';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useDevices } from '@/stores/devices';
@@ -20,11 +21,13 @@ export default function PairedDevices() {
         <DeviceCard key={device.id} device={device} title={titleAmong(device, devices)} />
       ))}
       {paired.length === 0 && hasRoom && (
-        <EmptyState
-          icon={Bluetooth}
-          title={t('devices.empty.title')}
-          message={t('devices.empty.message')}
-        />
+        <Card>
+          <EmptyState
+            icon={Bluetooth}
+            title={t('devices.empty.title')}
+            message={t('devices.empty.message')}
+          />
+        </Card>
       )}
     </>
   );

@@ -81,7 +81,7 @@ export default function ExportAllStatus({ state, onDismiss }: ExportAllStatusPro
 }
 
 const styles = StyleSheet.create({
-  card: { gap: GAP.sm },
+  card: { marginBottom: GAP.sm, gap: GAP.sm },
   words: { flex: 1, gap: GAP.xs },
   track: {
     height: 8,

@@ -10,6 +10,7 @@ import Card from '@/components/ui/Card';
 import Row from '@/components/ui/Row';
 import Text from '@/components/ui/Text';
 import { GAP } from '@/constants/Theme';
+import { useIsShort } from '@/hooks/useIsShort';
 import type { PlannedWorkout } from '@/hooks/usePlannedWorkouts';
 import { useWorkoutEntry } from '@/hooks/useWorkoutEntry';
 import { startRide } from '@/services/ride/startRide';
@@ -17,37 +18,48 @@ import { startRide } from '@/services/ride/startRide';
 export default function PlannedCard({ item, workout }: PlannedWorkout) {
   const { t } = useTranslation();
   const { isLocked, figures, open } = useWorkoutEntry(workout);
+  const isShort = useIsShort();
+  const chart = <WorkoutChart intervals={workout.intervals} height={isShort ? 120 : 72} />;
   return (
-    <Card testID="today-card">
-      <View style={styles.words}>
-        {item.done ? (
-          <Badge solid tone="success" icon={Check} label={t('home.done')} />
+    <Card testID="today-card" style={isShort && styles.sideBySide}>
+      <View style={[styles.stack, isShort && styles.half]}>
+        <View style={styles.words}>
+          {item.done ? (
+            <Badge solid tone="success" icon={Check} label={t('home.done')} />
+          ) : (
+            <Badge solid label={t('home.today')} />
+          )}
+          <Text variant="title" level={2} numberOfLines={isShort ? 1 : 2}>
+            {workout.name}
+          </Text>
+          <Text variant="caption">{figures}</Text>
+        </View>
+        {!isShort && chart}
+        {isLocked ? (
+          <Button variant="pro" icon={Lock} label={t('home.unlock')} onPress={open} />
         ) : (
-          <Badge solid label={t('home.today')} />
+          <Row>
+            <Button
+              testID="ride-today"
+              variant={item.done ? 'secondary' : 'light'}
+              icon={Play}
+              label={t(item.done ? 'home.rideAgain' : 'home.start')}
+              onPress={() => startRide(workout)}
+              style={styles.start}
+            />
+            <Button small variant="quiet" label={t('home.open')} onPress={open} />
+          </Row>
         )}
-        <Text variant="title" level={2} numberOfLines={2}>
-          {workout.name}
-        </Text>
-        <Text variant="caption">{figures}</Text>
       </View>
-      <WorkoutChart intervals={workout.intervals} height={72} />
-      {isLocked ? (
-        <Button variant="pro" icon={Lock} label={t('home.unlock')} onPress={open} />
-      ) : (
-        <Row>
-          <Button
-            testID="ride-today"
-            variant={item.done ? 'secondary' : 'light'}
-            icon={Play}
-            label={t(item.done ? 'home.rideAgain' : 'home.start')}
-            onPress={() => startRide(workout)}
-            style={styles.start}
-          />
-          <Button small variant="quiet" label={t('home.open')} onPress={open} />
-        </Row>
-      )}
+      {isShort && <View style={styles.half}>{chart}</View>}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ words: { gap: GAP.sm }, start: { flex: 1, maxWidth: 280 } });
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-end' },
+  half: { flex: 1 },
+  stack: { gap: GAP.md },
+  words: { gap: GAP.sm },
+  start: { flex: 1, maxWidth: 280 },
+});

@@ -30,6 +30,7 @@ export default function TodayCards({ now }: TodayCardsProps) {
           icon={Sparkles}
           title={t('home.noWorkouts.title')}
           message={t('home.noWorkouts.message')}
+          action={{ label: t('home.noWorkouts.action'), onPress: () => router.push('/build') }}
         />
       </Card>
     );

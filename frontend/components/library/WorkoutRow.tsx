@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Workout } from '@smart-trainer/core/workout/schema';
-import WorkoutChart from '@/components/chart/WorkoutChart';
+import WorkoutThumbnail from '@/components/chart/WorkoutThumbnail';
 import ListRow from '@/components/ui/ListRow';
 import Row from '@/components/ui/Row';
-import { CORNER, GAP, PALETTE } from '@/constants/Theme';
 import { useWorkoutEntry } from '@/hooks/useWorkoutEntry';
 import OriginBadge from './OriginBadge';
 
@@ -18,17 +16,12 @@ interface WorkoutRowProps {
 
 export default function WorkoutRow({ workout, onPress, badge, trailing }: WorkoutRowProps) {
   const { isLocked, figures, open } = useWorkoutEntry(workout);
-  const chart = (
-    <View style={styles.thumbnail}>
-      <WorkoutChart intervals={workout.intervals} height={36} />
-    </View>
-  );
   return (
     <ListRow
       testID="workout-row"
       title={workout.name}
       subtitle={figures}
-      leading={chart}
+      leading={<WorkoutThumbnail intervals={workout.intervals} />}
       trailing={trailing}
       onPress={onPress ?? open}
     >
@@ -39,13 +32,3 @@ export default function WorkoutRow({ workout, onPress, badge, trailing }: Workou
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  thumbnail: {
-    width: 60,
-    paddingHorizontal: 6,
-    paddingVertical: GAP.sm,
-    borderRadius: CORNER.tile,
-    backgroundColor: PALETTE.screen,
-  },
-});

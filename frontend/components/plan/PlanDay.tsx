@@ -9,6 +9,7 @@ import IconButton from '@/components/ui/IconButton';
 import Row from '@/components/ui/Row';
 import Text from '@/components/ui/Text';
 import { GAP, PALETTE } from '@/constants/Theme';
+import { useIsWide } from '@/hooks/useIsWide';
 import { usePlannedWorkouts } from '@/hooks/usePlannedWorkouts';
 import { removePlanItem } from '@/services/records';
 import { attempt } from '@/utils/attempt';
@@ -24,14 +25,40 @@ export default function PlanDay({ day, isToday, onAdd }: PlanDayProps) {
   const { t } = useTranslation();
   const planned = usePlannedWorkouts(day);
   const dayName = formatDate(day, 'day');
+  const isWide = useIsWide();
+
+  const name = (
+    <Row style={isWide ? styles.nameBeside : styles.fill}>
+      <Text variant="strong" level={3} tone={isToday ? 'accent' : 'plain'}>
+        {dayName}
+      </Text>
+      {isToday && <Badge solid label={t('plan.today')} />}
+    </Row>
+  );
+  const workouts = planned.map(({ item, workout }) => (
+    <WorkoutRow
+      key={item.id}
+      workout={workout}
+      badge={item.done && <Badge tone="success" icon={Check} label={t('plan.done')} />}
+      trailing={
+        <IconButton
+          icon={X}
+          tone="muted"
+          label={t('plan.remove', { name: workout.name, day: dayName })}
+          onPress={() => attempt(removePlanItem(item.id))}
+        />
+      }
+    />
+  ));
+
   return (
-    <View testID={isToday ? 'plan-today' : undefined} style={styles.day}>
-      <Row>
-        <Text variant="strong" level={3} tone={isToday ? 'accent' : 'plain'}>
-          {dayName}
-        </Text>
-        <Row style={styles.notes}>{isToday && <Badge solid label={t('plan.today')} />}</Row>
-        {planned.length === 0 && <Text variant="caption">{t('plan.restDay')}</Text>}
+    <View testID={isToday ? 'plan-today' : undefined} style={[styles.day, styles.stack]}>
+      <Row gap="md">
+        {name}
+        <View style={isWide && [styles.fill, styles.stack]}>
+          {planned.length === 0 && <Text variant="caption">{t('plan.restDay')}</Text>}
+          {isWide && workouts}
+        </View>
         <IconButton
           icon={Plus}
           tone="accent"
@@ -39,31 +66,14 @@ export default function PlanDay({ day, isToday, onAdd }: PlanDayProps) {
           onPress={onAdd}
         />
       </Row>
-      {planned.map(({ item, workout }) => (
-        <WorkoutRow
-          key={item.id}
-          workout={workout}
-          badge={item.done && <Badge tone="success" icon={Check} label={t('plan.done')} />}
-          trailing={
-            <IconButton
-              icon={X}
-              tone="muted"
-              label={t('plan.remove', { name: workout.name, day: dayName })}
-              onPress={() => attempt(removePlanItem(item.id))}
-            />
-          }
-        />
-      ))}
+      {!isWide && workouts}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  day: {
-    gap: GAP.sm,
-    paddingVertical: GAP.sm,
-    borderTopWidth: 1,
-    borderTopColor: PALETTE.hairline,
-  },
-  notes: { flex: 1 },
+  day: { paddingVertical: GAP.sm, borderTopWidth: 1, borderTopColor: PALETTE.hairline },
+  stack: { gap: GAP.sm },
+  fill: { flex: 1 },
+  nameBeside: { width: 180, flexWrap: 'wrap' },
 });

@@ -2,7 +2,6 @@ import type { RideOverview } from '@smart-trainer/core/ride/schema';
 import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import ExportRideCard from '@/components/export/ExportRideCard';
 import { rideDate, rideName } from '@/components/history/rideLabels';
 import ShareRideButton from '@/components/share/ShareRideButton';
@@ -12,7 +11,6 @@ import Columns from '@/components/ui/Columns';
 import Screen from '@/components/ui/Screen';
 import Skeleton from '@/components/ui/Skeleton';
 import UploadsCard from '@/components/uploads/UploadsCard';
-import { GAP } from '@/constants/Theme';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useWholeRide } from '@/hooks/useWholeRide';
 import EffortCard from './EffortCard';
@@ -34,45 +32,39 @@ export default function RideSummary({ overview }: RideSummaryProps) {
 
   return (
     <Screen title={rideName(overview)} eyebrow={rideDate(overview)} backTo="/history">
-      <View style={styles.stack}>
-        {overview.simulated && <Banner tone="accent" message={t('summary.simulated')} />}
-        <FiguresCard summary={overview.summary} />
-        {ride && <EffortCard ride={ride} chartHeight={chartHeight} />}
-        {!ride && problem === null && <Skeleton rows={1} height={chartHeight + CHART_FRAME} />}
-        {problem !== null && (
-          <Banner
-            tone="warning"
-            title={t('summary.noSamples')}
-            message={problem}
-            action={{ label: t('common.retry'), onPress: retry }}
-          />
-        )}
-        <Columns
-          first={
-            <>
-              <ExportRideCard ride={ride} />
-              <UploadsCard ride={overview} />
-            </>
-          }
-          second={
-            <>
-              <ShareRideButton ride={ride} summary={overview.summary} />
-              {overview.workout && <SaveWorkoutButton workout={overview.workout} />}
-              <Button
-                variant="secondary"
-                icon={History}
-                label={t('summary.toHistory')}
-                testID="to-history"
-                onPress={() => router.dismissTo('/history')}
-              />
-            </>
-          }
+      {overview.simulated && <Banner tone="accent" message={t('summary.simulated')} />}
+      <FiguresCard summary={overview.summary} />
+      {ride && <EffortCard ride={ride} chartHeight={chartHeight} />}
+      {!ride && problem === null && <Skeleton rows={1} height={chartHeight + CHART_FRAME} />}
+      {problem !== null && (
+        <Banner
+          tone="warning"
+          title={t('summary.noSamples')}
+          message={problem}
+          action={{ label: t('common.retry'), onPress: retry }}
         />
-      </View>
+      )}
+      <Columns
+        first={
+          <>
+            <ExportRideCard ride={ride} />
+            <ShareRideButton ride={ride} summary={overview.summary} />
+          </>
+        }
+        second={
+          <>
+            <UploadsCard ride={overview} />
+            {overview.workout && <SaveWorkoutButton workout={overview.workout} />}
+            <Button
+              variant="secondary"
+              icon={History}
+              label={t('summary.toHistory')}
+              testID="to-history"
+              onPress={() => router.dismissTo('/history')}
+            />
+          </>
+        }
+      />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  stack: { gap: GAP.md },
-});

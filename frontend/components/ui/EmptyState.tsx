@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { GAP, SIZE, type Tone } from '@/constants/Theme';
+import { useIsShort } from '@/hooks/useIsShort';
 import Button, { type ButtonProps } from './Button';
 import type { Icon } from './icon';
 import IconTile from './IconTile';
@@ -14,9 +15,10 @@ interface EmptyStateProps {
 }
 
 export default function EmptyState({ icon, tone, title, message, action }: EmptyStateProps) {
+  const isShort = useIsShort();
   return (
-    <View style={styles.empty}>
-      <IconTile ring icon={icon} tone={tone} />
+    <View style={[styles.empty, !isShort && styles.roomy]}>
+      {!isShort && <IconTile ring icon={icon} tone={tone} />}
       <View style={styles.words}>
         <Text variant="title" level={2} centered>
           {title}
@@ -36,7 +38,8 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     maxWidth: SIZE.form,
     gap: GAP.md,
-    paddingVertical: GAP.lg,
+    paddingVertical: GAP.sm,
   },
+  roomy: { paddingVertical: GAP.lg },
   words: { gap: GAP.sm },
 });

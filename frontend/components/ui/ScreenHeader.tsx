@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP } from '@/constants/Theme';
+import { useIsShort } from '@/hooks/useIsShort';
 import { goBack } from '@/utils/navigation';
 import Column from './Column';
 import IconButton from './IconButton';
@@ -24,8 +25,10 @@ export interface ScreenHeaderProps {
 export default function ScreenHeader({ title, eyebrow, backTo, action }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
+  const isShort = useIsShort();
+  const margin = isShort ? GAP.sm : GAP.md;
   return (
-    <Column style={{ paddingTop: top + GAP.md, paddingBottom: GAP.md }}>
+    <Column style={{ paddingTop: top + margin, paddingBottom: margin }}>
       <Row style={styles.row}>
         {backTo && (
           <IconButton
@@ -41,7 +44,7 @@ export default function ScreenHeader({ title, eyebrow, backTo, action }: ScreenH
               {eyebrow}
             </Text>
           )}
-          <Text variant={backTo ? 'title' : 'hero'} level={1} numberOfLines={2}>
+          <Text variant={backTo || isShort ? 'title' : 'hero'} level={1} numberOfLines={2}>
             {title}
           </Text>
         </View>
