@@ -46,4 +46,4 @@ export default function HomeScreen() {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: GAP.md, paddingBottom: GAP.lg } });
+const styles = StyleSheet.create({ content: { paddingBottom: GAP.lg } });

@@ -1,10 +1,11 @@
 import type { PlannedLoad } from '@smart-trainer/core/workout/load';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Card from '@/components/ui/Card';
+import Meter from '@/components/ui/Meter';
 import Row from '@/components/ui/Row';
 import Text from '@/components/ui/Text';
-import { CORNER, GAP, PALETTE, ZONE_COLORS } from '@/constants/Theme';
+import { GAP, ZONE_COLORS } from '@/constants/Theme';
 import { formatClock } from '@/utils/format';
 
 interface ZoneTimesProps {
@@ -25,17 +26,11 @@ export default function ZoneTimes({ load }: ZoneTimesProps) {
           <Text variant="field" style={styles.name}>
             {t(`editor.zones.${zone}`)}
           </Text>
-          <View style={styles.track}>
-            <View
-              style={[
-                styles.share,
-                {
-                  width: `${(100 * seconds) / load.durationSec}%`,
-                  backgroundColor: ZONE_COLORS[zone],
-                },
-              ]}
-            />
-          </View>
+          <Meter
+            share={seconds / load.durationSec}
+            color={ZONE_COLORS[zone]}
+            style={styles.meter}
+          />
           <Text variant="field" style={styles.time}>
             {formatClock(seconds)}
           </Text>
@@ -48,7 +43,6 @@ export default function ZoneTimes({ load }: ZoneTimesProps) {
 const styles = StyleSheet.create({
   card: { padding: GAP.md, gap: GAP.sm },
   name: { minWidth: 112 },
-  track: { flex: 1, borderRadius: CORNER.round, backgroundColor: PALETTE.screen },
-  share: { height: 8, minWidth: 8, borderRadius: CORNER.round },
+  meter: { flex: 1 },
   time: { minWidth: 56, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

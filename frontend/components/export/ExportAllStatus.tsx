@@ -3,9 +3,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { rideDate, rideName } from '@/components/history/rideLabels';
 import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
+import Meter from '@/components/ui/Meter';
 import Row from '@/components/ui/Row';
 import Text from '@/components/ui/Text';
-import { CORNER, GAP, PALETTE } from '@/constants/Theme';
+import { GAP, PALETTE } from '@/constants/Theme';
 import type { ExportAllState } from '@/hooks/useExportAll';
 import { describeRideProblem } from '@/services/export/describeFailure';
 
@@ -50,16 +51,15 @@ export default function ExportAllStatus({ state, onDismiss }: ExportAllStatusPro
         />
       </Row>
       {state.status === 'running' && (
-        <View
+        <Meter
           role="progressbar"
           aria-label={t('export.all.running')}
           aria-valuemin={0}
           aria-valuemax={state.total}
           aria-valuenow={state.done}
-          style={styles.track}
-        >
-          <View style={[styles.filled, { width: `${(100 * state.done) / state.total}%` }]} />
-        </View>
+          share={state.done / state.total}
+          color={PALETTE.sky}
+        />
       )}
       {leftOut.length > 0 && (
         <ScrollView tabIndex={0} nestedScrollEnabled style={styles.leftOut}>
@@ -83,13 +83,5 @@ export default function ExportAllStatus({ state, onDismiss }: ExportAllStatusPro
 const styles = StyleSheet.create({
   card: { marginBottom: GAP.sm, gap: GAP.sm },
   words: { flex: 1, gap: GAP.xs },
-  track: {
-    height: 8,
-    marginTop: GAP.xs,
-    borderRadius: CORNER.round,
-    backgroundColor: PALETTE.screen,
-    overflow: 'hidden',
-  },
-  filled: { height: '100%', backgroundColor: PALETTE.sky },
   leftOut: { maxHeight: 120 },
 });

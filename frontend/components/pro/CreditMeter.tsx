@@ -1,9 +1,10 @@
 import { MONTHLY_ALLOWANCE, type CreditCounter } from '@smart-trainer/core/account/credits';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Meter from '@/components/ui/Meter';
 import Row from '@/components/ui/Row';
 import Text from '@/components/ui/Text';
-import { CORNER, GAP, PALETTE, TONES } from '@/constants/Theme';
+import { GAP, TONES } from '@/constants/Theme';
 import { useCreditsLeft } from '@/hooks/usePro';
 
 interface CreditMeterProps {
@@ -14,7 +15,7 @@ export default function CreditMeter({ counter }: CreditMeterProps) {
   const { t } = useTranslation();
   const left = useCreditsLeft(counter);
   const allowance = MONTHLY_ALLOWANCE[counter];
-  const backgroundColor = counter === 'freeCreatedUsed' ? TONES.accent : TONES.pro;
+  const color = counter === 'freeCreatedUsed' ? TONES.accent : TONES.pro;
   return (
     <View accessible testID={`credits-${counter}`} style={styles.meter}>
       <Row spread wrap>
@@ -23,15 +24,11 @@ export default function CreditMeter({ counter }: CreditMeterProps) {
           {t('pro.credits.left', { left, allowance })}
         </Text>
       </Row>
-      <View style={styles.track}>
-        <View style={[styles.fill, { backgroundColor, width: `${(100 * left) / allowance}%` }]} />
-      </View>
+      <Meter share={left / allowance} color={color} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   meter: { gap: GAP.sm },
-  track: { height: 6, borderRadius: CORNER.round, backgroundColor: PALETTE.screen },
-  fill: { height: '100%', borderRadius: CORNER.round },
 });

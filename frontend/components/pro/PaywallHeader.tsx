@@ -1,15 +1,13 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Crown from 'lucide-react-native/icons/crown';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Badge from '@/components/ui/Badge';
-import Column from '@/components/ui/Column';
+import Hero from '@/components/ui/Hero';
 import IconButton from '@/components/ui/IconButton';
 import Row from '@/components/ui/Row';
 import Text from '@/components/ui/Text';
-import { CORNER, GAP, GRADIENTS, PALETTE, SIZE } from '@/constants/Theme';
+import { SIZE } from '@/constants/Theme';
 import { useHasPro } from '@/hooks/usePro';
 import { useRecords } from '@/stores/records';
 import { goBack } from '@/utils/navigation';
@@ -17,45 +15,34 @@ import { describeSubscription } from './describeSubscription';
 
 export default function PaywallHeader() {
   const { t } = useTranslation();
-  const { top } = useSafeAreaInsets();
   const entitlement = useRecords((records) => records.standing.entitlement);
   const hasPro = useHasPro();
   const isNewToPro = entitlement.tier === 'free';
   const subscriberTitle = hasPro ? 'activeTitle' : 'lapsedTitle';
   return (
-    <LinearGradient colors={GRADIENTS.header} style={[styles.header, { paddingTop: top + GAP.md }]}>
-      <Column>
-        <Row spread>
-          <IconButton
-            icon={ArrowLeft}
-            label={t('common.back')}
-            testID="back"
-            onPress={() => goBack('/account')}
-          />
-          <View>
-            <Badge label={t(hasPro ? 'pro.name' : 'pro.paywall.pill')} tone="pro" icon={Crown} />
-          </View>
-          <View style={styles.counterweight} />
-        </Row>
-        <Text variant="hero" level={1}>
-          {t(`pro.paywall.${isNewToPro ? 'title' : subscriberTitle}`)}
-        </Text>
-        <Text tone="muted">
-          {isNewToPro ? t('pro.paywall.pitch') : describeSubscription(entitlement, hasPro).detail}
-        </Text>
-      </Column>
-    </LinearGradient>
+    <Hero>
+      <Row spread>
+        <IconButton
+          icon={ArrowLeft}
+          label={t('common.back')}
+          testID="back"
+          onPress={() => goBack('/account')}
+        />
+        <View>
+          <Badge label={t(hasPro ? 'pro.name' : 'pro.paywall.pill')} tone="pro" icon={Crown} />
+        </View>
+        <View style={styles.counterweight} />
+      </Row>
+      <Text variant="hero" level={1}>
+        {t(`pro.paywall.${isNewToPro ? 'title' : subscriberTitle}`)}
+      </Text>
+      <Text tone="muted">
+        {isNewToPro ? t('pro.paywall.pitch') : describeSubscription(entitlement, hasPro).detail}
+      </Text>
+    </Hero>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    paddingBottom: GAP.lg,
-    marginBottom: GAP.md,
-    borderBottomWidth: 1,
-    borderColor: PALETTE.hairline,
-    borderBottomLeftRadius: CORNER.header,
-    borderBottomRightRadius: CORNER.header,
-  },
   counterweight: { width: SIZE.touch },
 });
