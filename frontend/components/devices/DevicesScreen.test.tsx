@@ -199,3 +199,13 @@ test('two pedals with one name are told apart, each with its watts', async () =>
   expect(right).toHaveTextContent(/Pedal \(3C4D\).*120 W/);
   expect(ui.screen.getByText(/each reads half your power/)).toBeTruthy();
 });
+
+test('a device with no name, or with a padded one, is listed readably', async () => {
+  await launch();
+  for (const device of Object.values(bike.devices)) device.switchOff();
+  bike.addDevice('C4:00:1A:2B', '', bike.strap.firmware);
+  bike.addDevice('C4:00:3C:4D', 'Pedal \0\0', bike.powerMeter.firmware);
+  await show('DevicesScreen');
+  expect(ui.screen.getByText('Pedal')).toBeTruthy();
+  expect(ui.screen.getByText('Unnamed device')).toBeTruthy();
+});

@@ -9,7 +9,7 @@ export function forgetEarlier(device: KnownDevice | undefined) {
   useDevices.setState(({ earlier }) => ({ earlier: earlier.filter((other) => other !== device) }));
 }
 
-/** For desktop, straight from a click. Given a known device, the chooser lists only its name. */
+/** For desktop, straight from a click. Given a known device, the chooser lists only its namesakes. */
 export async function pairFromChooser(known?: KnownDevice) {
   const name = known?.name === displayName(null) ? undefined : known?.name;
   const chosen = await chooseDevice(name).catch(() => {

@@ -3,8 +3,9 @@ import { t } from 'i18next';
 import { showToast } from '@/stores/feedback';
 import { equipment } from './equipment';
 
+/** Some devices pad their name with spaces or zero bytes. */
 export const displayName = (name: string | null | undefined) =>
-  name?.trim() || t('devices.unnamed');
+  name?.split('\0')[0]?.trim() || t('devices.unnamed');
 
 /** Tells the rider when it fails. */
 export async function pairDevice(device: KnownDevice) {

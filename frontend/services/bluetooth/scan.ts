@@ -1,12 +1,20 @@
 import { advertisedCapabilities } from '@smart-trainer/core/bluetooth/capabilities';
 import type { KnownDevice } from '@smart-trainer/core/bluetooth/deviceLink';
 import { SENSOR_SERVICES } from '@smart-trainer/core/bluetooth/gatt';
-import { BleErrorCode, ScanMode, type BleError, type BleManager } from 'react-native-ble-plx';
+import {
+  BleErrorCode,
+  ScanMode,
+  type BleError,
+  type BleManager,
+  type Device,
+} from 'react-native-ble-plx';
 import { clock } from '@/services/clock';
 import { displayName } from './pairing';
 import { readyManager } from './phoneManager';
 
 const SCAN_MS = 60_000;
+/** Many devices send their name in a second packet, which iOS reports by itself. */
+const NAME_FOLLOWS_MS = 1000;
 /** Android silently ignores an app that starts more scans than this. */
 const START_LIMIT = { count: 5, withinMs: 30_000 };
 
@@ -39,6 +47,14 @@ export function scan(onFound: (device: KnownDevice) => void, onEnd: (ending: Sca
   const fail = (error: Partial<BleError>) =>
     end(error.errorCode === BleErrorCode.LocationServicesDisabled ? 'locationOff' : 'failed');
 
+  function report({ id, localName, name, serviceUUIDs }: Device) {
+    const given = localName || name;
+    const capabilities = advertisedCapabilities(serviceUUIDs ?? []);
+    const tell = () => manager && onFound({ id, name: displayName(given), capabilities });
+    if (given) tell();
+    else clock.after(NAME_FOLLOWS_MS, tell);
+  }
+
   async function start() {
     startTimes.push(clock.now());
     cancelTimer = clock.after(SCAN_MS, () => end('done'));
@@ -48,12 +64,7 @@ export function scan(onFound: (device: KnownDevice) => void, onEnd: (ending: Sca
       { scanMode: ScanMode.LowLatency },
       (error, device) => {
         if (error) fail(error);
-        if (!device) return;
-        onFound({
-          id: device.id,
-          name: displayName(device.localName || device.name),
-          capabilities: advertisedCapabilities(device.serviceUUIDs ?? []),
-        });
+        if (device) report(device);
       },
     );
   }

@@ -12,10 +12,13 @@ import { createTurns } from '@/utils/turns';
 const chosen = new Map<string, BluetoothDevice>();
 
 /** Must be called straight from a click. Gives null when the rider closes the chooser. */
-export async function chooseDevice(name?: string) {
+export async function chooseDevice(namePrefix?: string) {
   try {
     const device = await navigator.bluetooth.requestDevice({
-      filters: SENSOR_SERVICES.map((service) => ({ services: [service], ...(name && { name }) })),
+      filters: SENSOR_SERVICES.map((service) => ({
+        services: [service],
+        ...(namePrefix && { namePrefix }),
+      })),
       optionalServices: Object.values(SERVICES),
     });
     chosen.set(device.id, device);

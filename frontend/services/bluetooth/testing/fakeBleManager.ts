@@ -79,12 +79,17 @@ export class FakeBleManager {
 
   async startDeviceScan(uuids: string[], _options: object, listener) {
     this.scanStarts += 1;
+    const heard = new Set<string>();
     this.advertising = setInterval(() => {
       if (this.scanError) return listener(this.scanError, null);
       for (const device of Object.values(this.devices)) {
         const serviceUUIDs = this.servicesOf(device.id).filter((uuid) => uuids.includes(uuid));
         if (!device.isOn || device.isConnected || serviceUUIDs.length === 0) continue;
-        listener(null, { id: device.id, name: device.name || null, localName: null, serviceUUIDs });
+        // On iOS the first report comes before the packet that holds the name.
+        const hasName = this.os === 'android' || heard.has(device.id);
+        heard.add(device.id);
+        const name = (hasName && device.name) || null;
+        listener(null, { id: device.id, name, localName: null, serviceUUIDs });
       }
     }, 200);
   }
