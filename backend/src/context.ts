@@ -25,7 +25,7 @@ export interface Context {
 declare module 'express-serve-static-core' {
   interface Request {
     context: Context;
-    /** Set by `requireRider`. */
+    /** Set by `requireRider` or `requireAccount`. */
     userId: string;
   }
 }

@@ -4,7 +4,7 @@ import { getUnixTime } from 'date-fns/getUnixTime';
 import jwt from 'jsonwebtoken';
 import type { Context } from '../context';
 import { signedOut } from '../failures';
-import { addSession, findSessionUser, rotateSession } from '../models/sessions';
+import { addSession, rotateSession } from '../models/sessions';
 import { withAccount } from '../models/users';
 
 const ACCESS_TOKEN_SEC = 15 * 60;
@@ -35,7 +35,8 @@ export async function renewTokens(context: Context, token: string): Promise<Toke
   return { accessToken: accessTokenFor(context, sessionId), refreshToken };
 }
 
-function sessionIdIn(accessToken: string, { keys, now }: Context) {
+/** Undefined for a forged or expired token. Only the database knows whether the session has ended. */
+export function sessionIdIn({ keys, now }: Context, accessToken: string) {
   try {
     const claims = jwt.verify(accessToken, keys.accessTokens, {
       algorithms: ['HS256'],
@@ -45,12 +46,4 @@ function sessionIdIn(accessToken: string, { keys, now }: Context) {
   } catch {
     return undefined;
   }
-}
-
-/** Asks the database too, so that a sign-out, a reset or a deletion ends the token at once. */
-export async function userIdOf(context: Context, accessToken: string): Promise<string> {
-  const sessionId = sessionIdIn(accessToken, context);
-  const userId = sessionId && (await findSessionUser(context.db, sessionId));
-  if (!userId) throw signedOut();
-  return userId;
 }

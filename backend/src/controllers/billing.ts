@@ -2,7 +2,7 @@ import { PRO_PERIODS } from '@smart-trainer/core/account/entitlement';
 import type { Request, RequestHandler } from 'express';
 import * as z from 'zod/mini';
 import { ApiFailure } from '../failures';
-import { getAccountState } from '../models/accountState';
+import { requireAccount } from '../middleware/access';
 import { grantPro } from '../models/entitlements';
 import { withAccount } from '../models/users';
 import { standingOf } from '../services/standing';
@@ -12,9 +12,7 @@ import { owned } from './owned';
 const purchaseSchema = z.object({ period: z.enum(PRO_PERIODS) });
 
 async function standingReply(req: Request) {
-  const { context, userId } = req;
-  const state = await getAccountState(context.db, userId, context.now());
-  const { entitlement, credits, ...rest } = standingOf(context, state);
+  const { entitlement, credits, ...rest } = standingOf(req.context, await requireAccount(req));
   return { entitlement: owned(req, entitlement), credits: owned(req, credits), ...rest };
 }
 

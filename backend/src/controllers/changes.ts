@@ -5,7 +5,8 @@ import type { Request, RequestHandler } from 'express';
 import * as z from 'zod/mini';
 import type { Db } from '../database/database';
 import { ApiFailure } from '../failures';
-import { getAccountState, type AccountState } from '../models/accountState';
+import { requireAccount } from '../middleware/access';
+import type { AccountState } from '../models/accountState';
 import { changeOf, cursorAt, FIRST_CURSOR } from '../models/changes';
 import { changedPlanItems } from '../models/planItems';
 import { changedRides } from '../models/rides';
@@ -32,15 +33,15 @@ interface Span extends ChangeSpan {
 }
 
 /** Ends at the last change committed so far, so the queries that follow need no transaction. */
-async function spanOf({ context: { db, now }, userId, query }: Request): Promise<Span> {
-  const { cursor, since = cursor, limit } = parse(querySchema, query);
+async function spanOf(req: Request): Promise<Span> {
+  const { cursor, since = cursor, limit } = parse(querySchema, req.query);
   const start = since || FIRST_CURSOR;
-  const account = await getAccountState(db, userId, now(), start);
+  const account = await requireAccount(req, start);
   if (!account.knowsCursor) {
     throw new ApiFailure('cursor_unknown', 'since is not known here. Ask again without it.');
   }
   return {
-    userId,
+    userId: account.userId,
     account,
     after: changeOf(start),
     upTo: changeOf(account.latestCursor),

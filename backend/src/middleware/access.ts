@@ -1,11 +1,29 @@
-import type { RequestHandler } from 'express';
-import { userIdOf } from '../auth/tokens';
+import type { Request, RequestHandler } from 'express';
+import { sessionIdIn } from '../auth/tokens';
+import { signedOut } from '../failures';
+import { getAccountState } from '../models/accountState';
+import { getSessionUser } from '../models/sessions';
 
-export const requireRider: RequestHandler = async (req, _res, next) => {
+function sessionIdOf(req: Request) {
   const [, token = ''] = /^Bearer +(\S+)$/i.exec(req.get('Authorization') ?? '') ?? [];
-  req.userId = await userIdOf(req.context, token);
+  const sessionId = sessionIdIn(req.context, token);
+  if (!sessionId) throw signedOut();
+  return sessionId;
+}
+
+/** Asks the database too, so that a sign-out, a reset or a deletion ends the token at once. */
+export const requireRider: RequestHandler = async (req, _res, next) => {
+  req.userId = await getSessionUser(req.context.db, sessionIdOf(req));
   next();
 };
+
+/** Does what `requireRider` does and reads the account in the same query, for the busiest routes. */
+export async function requireAccount(req: Request, since?: string) {
+  const { db, now } = req.context;
+  const account = await getAccountState(db, sessionIdOf(req), now(), since);
+  req.userId = account.userId;
+  return account;
+}
 
 export const limitByAddress: RequestHandler = async (req, _res, next) => {
   await req.context.limits.attemptsByAddress.take(req.ip ?? '');

@@ -8,12 +8,14 @@ import { connections } from './connections';
 import { creditColumns, creditLedgers } from './credits';
 import { entitlements, toEntitlement } from './entitlements';
 import { profiles } from './profiles';
-import { stillThere, users } from './users';
+import { sessions } from './sessions';
+import { stillThere } from './users';
 
 const selectState = preparedOnce((db) => {
   const latest = alias(changes, 'latest');
   return db
     .select({
+      userId: sessions.userId,
       latest: { change: latest.change, tag: latest.tag },
       seen: { change: changes.change, tag: changes.tag },
       profile: profiles.record,
@@ -21,35 +23,36 @@ const selectState = preparedOnce((db) => {
       credits: creditColumns,
       connection: { provider: connections.provider, isDead: connections.isDead },
     })
-    .from(users)
+    .from(sessions)
     .leftJoin(
       latest,
-      and(eq(latest.userId, users.id), eq(latest.change, latestChange(sql.placeholder('userId')))),
+      and(eq(latest.userId, sessions.userId), eq(latest.change, latestChange(sessions.userId))),
     )
     .leftJoin(
       changes,
-      and(eq(changes.userId, users.id), eq(changes.change, sql.placeholder('seen'))),
+      and(eq(changes.userId, sessions.userId), eq(changes.change, sql.placeholder('seen'))),
     )
-    .leftJoin(profiles, eq(profiles.userId, users.id))
-    .leftJoin(entitlements, eq(entitlements.userId, users.id))
+    .leftJoin(profiles, eq(profiles.userId, sessions.userId))
+    .leftJoin(entitlements, eq(entitlements.userId, sessions.userId))
     .leftJoin(
       creditLedgers,
       and(
-        eq(creditLedgers.userId, users.id),
+        eq(creditLedgers.userId, sessions.userId),
         eq(creditLedgers.monthKey, sql.placeholder('monthKey')),
       ),
     )
-    .leftJoin(connections, eq(connections.userId, users.id))
-    .where(eq(users.id, sql.placeholder('userId')))
+    .leftJoin(connections, eq(connections.userId, sessions.userId))
+    .where(eq(sessions.id, sql.placeholder('sessionId')))
     .prepare('account_state');
 });
 
 /** All that a sync with nothing new needs, in one query. `since` is the device's cursor. */
-export async function getAccountState(db: Db, userId: string, now: Date, since = FIRST_CURSOR) {
+export async function getAccountState(db: Db, sessionId: string, now: Date, since = FIRST_CURSOR) {
   const monthKey = monthKeyOf(now);
-  const rows = await selectState(db).execute({ userId, monthKey, seen: changeOf(since) });
-  const { latest, seen, profile, entitlement, credits } = stillThere(rows);
+  const rows = await selectState(db).execute({ sessionId, monthKey, seen: changeOf(since) });
+  const { userId, latest, seen, profile, entitlement, credits } = stillThere(rows);
   return {
+    userId,
     latestCursor: cursorOf(latest),
     knowsCursor: cursorOf(seen) === since,
     profile,

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { and, eq, sql, type Placeholder } from 'drizzle-orm';
-import { pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { and, eq, sql } from 'drizzle-orm';
+import { pgTable, primaryKey, text, type PgColumn } from 'drizzle-orm/pg-core';
 import { changeNumber } from '../database/columns';
 import type { Db } from '../database/database';
 import { ownerId, stillThere } from './users';
@@ -23,7 +23,7 @@ export const cursorOf = (row?: { change: number; tag: string } | null) =>
 export const changeOf = (cursor: string) => Number.parseInt(cursor);
 
 /** The number of the rider's latest change, or 0. */
-export const latestChange = (userId: string | Placeholder) =>
+export const latestChange = (userId: string | PgColumn) =>
   sql`(select coalesce(max(change), 0) from ${changes} own where own.user_id = ${userId})`;
 
 /**

@@ -6,7 +6,7 @@ import { digestOf } from '../auth/keys';
 import { moment } from '../database/columns';
 import type { Db } from '../database/database';
 import { preparedOnce } from '../database/prepared';
-import { ownerId } from './users';
+import { ownerId, stillThere } from './users';
 
 /** Long enough to outlast a summer of riding outdoors. */
 const IDLE_DAYS = 270;
@@ -61,10 +61,8 @@ const selectUser = preparedOnce((db) =>
     .prepare('session_user'),
 );
 
-export async function findSessionUser(db: Db, id: string) {
-  const [session] = await selectUser(db).execute({ id });
-  return session?.userId;
-}
+export const getSessionUser = async (db: Db, id: string) =>
+  stillThere(await selectUser(db).execute({ id })).userId;
 
 export const endSession = (db: Db, token: string) => db.delete(sessions).where(holding(token));
 

@@ -29,7 +29,7 @@ export async function findUserByEmail(db: Db, email: string) {
   return user;
 }
 
-/** The account may have been deleted since its token was checked. */
+/** A token can outlive its session or its account. */
 export function stillThere<Row>([row]: Row[]): Row {
   if (!row) throw signedOut();
   return row;

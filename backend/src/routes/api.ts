@@ -33,24 +33,27 @@ api.post('/auth/signout', body, signOut);
 // The provider sends the rider's browser here, so `state` stands in for a token.
 api.get('/connections/:provider/callback', finishConnection);
 
+// These find the rider themselves, with `requireAccount`.
+api.get('/sync', getChanges);
+api.get('/workouts', listWorkouts);
+api.get('/plan', listPlan);
+api.get('/rides', listRides);
+api.get('/entitlement', showStanding);
+
 // Everything below needs a rider, and a body is read only once the rider is known.
 api.use(requireRider);
 
 api.delete('/account', body, deleteAccount);
 api.get('/profile', getProfile);
 api.put('/profile', body, putProfile);
-api.get('/sync', getChanges);
 
-api.get('/workouts', listWorkouts);
 api.get('/workouts/:id', getWorkout);
 api.put('/workouts/:id', body, putWorkout);
 api.delete('/workouts/:id', deleteWorkout);
 
-api.get('/plan', listPlan);
 api.put('/plan/:id', body, putPlanItem);
 api.delete('/plan/:id', deletePlanItem);
 
-api.get('/rides', listRides);
 api.post('/rides', rideBody, postRide);
 api.get('/rides/:id', getRide);
 for (const format of RIDE_FORMATS) api.get(`/rides/:id/export.${format}`, exportRide(format));
@@ -62,7 +65,6 @@ api.post('/rides/:id/upload/:provider', postUpload);
 api.post('/coach/generate', body, generate);
 api.post('/coach/edit', body, edit);
 api.get('/coach/edits/:id', countFreeEdits);
-api.get('/entitlement', showStanding);
 api.post('/billing/purchase', body, purchase);
 
 api.use(noSuchRoute);
