@@ -7,7 +7,7 @@ import { fileURLToPath } from 'node:url';
 import { PGlite } from '@electric-sql/pglite';
 import pg from 'pg';
 import type { Database } from '../database/database';
-import { adoptPglite } from '../database/embedded';
+import { adoptPglite, FAST_BYTES } from '../database/embedded';
 import { openPostgres } from '../database/postgres';
 
 const fromHere = (path: string) => fileURLToPath(new URL(path, import.meta.url));
@@ -51,7 +51,8 @@ export async function createScratchDatabase(serverUrl: string) {
 export async function openTestDatabase(): Promise<Database> {
   const serverUrl = process.env.TEST_DATABASE_URL;
   if (!serverUrl) {
-    return adoptPglite(await PGlite.create({ loadDataDir: await emptySnapshot() }), MIGRATIONS);
+    const client = await PGlite.create({ ...FAST_BYTES, loadDataDir: await emptySnapshot() });
+    return adoptPglite(client, MIGRATIONS);
   }
   const scratch = await createScratchDatabase(serverUrl);
   const database = await openPostgres(scratch.url, MIGRATIONS);
