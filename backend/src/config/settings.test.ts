@@ -1,3 +1,4 @@
+import { homedir } from 'node:os';
 import { resolve } from 'node:path';
 import { expect, it } from 'vitest';
 import { OperatorError } from '../failures';
@@ -48,4 +49,9 @@ it.each([
   ],
 ])('refuses %o in one line', (env, message) => {
   expect(() => readSettings(env)).toThrow(new OperatorError(message));
+});
+
+it('reads a leading ~ in DATA_DIR as the home folder', () => {
+  expect(readSettings({ DATA_DIR: '~/rides' }).DATA_DIR).toBe(resolve(homedir(), 'rides'));
+  expect(readSettings({ DATA_DIR: '~rides' }).DATA_DIR).toBe(resolve('~rides'));
 });

@@ -1,3 +1,4 @@
+import { homedir } from 'node:os';
 import { resolve } from 'node:path';
 import { wholeWithin } from '@smart-trainer/core/fields';
 import type { Range } from '@smart-trainer/core/range';
@@ -23,6 +24,9 @@ const list = z.pipe(
   z.transform((items) => items.split(/\s*,\s*/)),
 );
 
+/** No shell expands it in a `.env` file or a service's settings. */
+const HOME_SIGN = /^~(?=$|[\\/])/;
+
 const shape = {
   HOST: z._default(z.string(), '127.0.0.1'),
   PORT: whole({ min: 0, max: 65535 }, 5280),
@@ -31,7 +35,7 @@ const shape = {
   CORS_ORIGINS: z._default(z.pipe(list, z.array(address)), []),
   LOG_LEVEL: oneOf(['info', 'warn', 'error', 'silent'], 'info'),
   DATA_DIR: z._default(
-    z.string().check(z.overwrite((folder) => resolve(folder))),
+    z.string().check(z.overwrite((folder) => resolve(folder.replace(HOME_SIGN, homedir)))),
     envPaths('smart-trainer-cycling', { suffix: '' }).data,
   ),
   DATABASE_URL: z.optional(
