@@ -25,6 +25,8 @@ export interface Context {
 declare module 'express-serve-static-core' {
   interface Request {
     context: Context;
+    /** Set by `requireToken`. */
+    sessionId: string;
     /** Set by `requireRider` or `requireAccount`. */
     userId: string;
   }

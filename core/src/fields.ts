@@ -2,12 +2,16 @@ import * as z from 'zod/mini';
 import type { Range } from './range';
 
 /** Lower case, so that one record cannot hide behind two spellings of its id. */
-export const idField = z.uuid().check(z.toLowerCase());
+export const idField = z.guid().check(z.toLowerCase());
+
+/** Java leaves out zero seconds, and `strftime` the offset's colon. */
+const inFullForm = (time: string) =>
+  time.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
 
 /** Any ISO time with an offset, kept in UTC so that two times compare as text. */
 export const timeField = z
   .pipe(
-    z.iso.datetime({ offset: true }),
+    z.pipe(z.string().check(z.overwrite(inFullForm)), z.iso.datetime({ offset: true })),
     z.transform((time) => new Date(time).toISOString()),
   )
   // An offset can push a time past the years that this field reads back.

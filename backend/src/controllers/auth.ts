@@ -8,10 +8,13 @@ import { ApiFailure } from '../failures';
 import { endSession } from '../models/sessions';
 import { addUser, findUserByEmail, getUser, type UserRow } from '../models/users';
 import { removeUserAndGrants } from '../providers/connections';
-import { fieldsOf, parse } from '../validation';
+import { parse } from '../validation';
+import { fieldsOf } from './request';
 
 const tokenSchema = z.object({ refreshToken: z.string() });
 const confirmationSchema = z.pick(signInSchema, { password: true });
+
+const badCredentials = () => new ApiFailure('bad_credentials', 'The email or password is wrong.');
 
 const signedIn = async (context: Context, user: UserRow): Promise<SignInReply> => ({
   ...(await issueTokens(context, user.id)),
@@ -39,8 +42,12 @@ export const signIn: RequestHandler = async (req, res) => {
   const { email, password } = parse(signInSchema, fieldsOf(req));
   const user = await findUserByEmail(req.context.db, email);
   const isRight = await checkPassword(req.context, email, password, user?.passwordHash);
-  if (!user || !isRight) throw new ApiFailure('bad_credentials', 'The email or password is wrong.');
-  res.json(await signedIn(req.context, user));
+  if (!user || !isRight) throw badCredentials();
+  const reply = await signedIn(req.context, user);
+  // A reset while the password was being checked has ended every session but this one.
+  const { passwordHash } = await getUser(req.context.db, user.id);
+  if (passwordHash !== user.passwordHash) throw badCredentials();
+  res.json(reply);
 };
 
 export const refresh: RequestHandler = async (req, res) => {

@@ -6,8 +6,9 @@ import { requireAccount } from '../middleware/access';
 import { grantPro } from '../models/entitlements';
 import { withAccount } from '../models/users';
 import { standingOf } from '../services/standing';
-import { fieldsOf, parse } from '../validation';
+import { parse } from '../validation';
 import { owned } from './owned';
+import { fieldsOf } from './request';
 
 const purchaseSchema = z.object({ period: z.enum(PRO_PERIODS) });
 

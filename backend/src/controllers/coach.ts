@@ -3,8 +3,9 @@ import type { RequestHandler } from 'express';
 import { getFreeEditsUsed } from '../models/credits';
 import { findProfile } from '../models/profiles';
 import { editWorkout, generateWorkout } from '../services/coaching';
-import { fieldsOf, idOf, parse } from '../validation';
+import { parse } from '../validation';
 import { owned } from './owned';
+import { fieldsOf, idOf } from './request';
 
 export const generate: RequestHandler = async (req, res) => {
   const profile = await findProfile(req.context.db, req.userId);

@@ -3,7 +3,8 @@ import type { Request, RequestHandler } from 'express';
 import * as z from 'zod/mini';
 import { disconnect } from '../providers/connections';
 import { beginApproval, finishApproval } from '../providers/oauth';
-import { parse, providerOf } from '../validation';
+import { parse } from '../validation';
+import { providerOf } from './request';
 
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d{1,5})?$/;
 

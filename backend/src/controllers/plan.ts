@@ -4,8 +4,9 @@ import { found } from '../failures';
 import { findPlanItem } from '../models/planItems';
 import { withAccount } from '../models/users';
 import { asDeleted, impliedVersion, mergePlanItem } from '../services/library';
-import { addressedFieldsOf, idOf, parse } from '../validation';
+import { parse } from '../validation';
 import { owned } from './owned';
+import { addressedFieldsOf, idOf } from './request';
 
 export const putPlanItem: RequestHandler = async (req, res) => {
   const { context, userId } = req;

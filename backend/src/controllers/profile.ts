@@ -4,8 +4,9 @@ import type { RequestHandler } from 'express';
 import { found } from '../failures';
 import { findProfile, storeProfile } from '../models/profiles';
 import { withAccount } from '../models/users';
-import { fieldsOf, parse } from '../validation';
+import { parse } from '../validation';
 import { owned } from './owned';
+import { fieldsOf } from './request';
 
 export const getProfile: RequestHandler = async (req, res) => {
   res.json(owned(req, found(await findProfile(req.context.db, req.userId), 'profile')));

@@ -5,8 +5,8 @@ import pLimit from 'p-limit';
 import { found } from '../failures';
 import { findProfile } from '../models/profiles';
 import { addRide, findRide, packRide } from '../models/rides';
-import { fieldsOf, idOf } from '../validation';
 import { owned } from './owned';
+import { fieldsOf, idOf } from './request';
 import { parseRide } from './rideInput';
 
 /** Rides take turns at the processor, so that small requests get in between them. */

@@ -4,8 +4,9 @@ import { found } from '../failures';
 import { withAccount } from '../models/users';
 import { findWorkout } from '../models/workouts';
 import { asDeleted, impliedVersion, mergeWorkout } from '../services/library';
-import { addressedFieldsOf, idOf, parse } from '../validation';
+import { parse } from '../validation';
 import { owned } from './owned';
+import { addressedFieldsOf, idOf } from './request';
 
 export const getWorkout: RequestHandler = async (req, res) => {
   const held = await findWorkout(req.context.db, req.userId, idOf(req));

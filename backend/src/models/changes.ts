@@ -3,7 +3,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { pgTable, primaryKey, text, type PgColumn } from 'drizzle-orm/pg-core';
 import { changeNumber } from '../database/columns';
 import type { Db } from '../database/database';
-import { ownerId, stillThere } from './users';
+import { ownerId } from './users';
 
 /**
  * A rider's changes, numbered 1, 2, 3… A server restored from a backup gives out the same numbers
@@ -27,16 +27,17 @@ export const latestChange = (userId: string | PgColumn) =>
   sql`(select coalesce(max(change), 0) from ${changes} own where own.user_id = ${userId})`;
 
 /**
- * The number for a record that changes in this transaction. Call it inside `withAccount`: its lock
- * puts the numbers in commit order, so that a cursor can never pass over a change.
+ * The first of `count` numbers for records that change in this transaction. Call it inside
+ * `withAccount`: its lock puts the numbers in commit order, so that a cursor never passes over one.
  */
-export async function nextChange(tx: Db, userId: string): Promise<number> {
+export async function nextChange(tx: Db, userId: string, count = 1): Promise<number> {
   const tag = randomBytes(4).toString('hex');
+  const numbers = sql`${latestChange(userId)} + generate_series(1, ${count}::int)`;
   const added = await tx
     .insert(changes)
-    .values({ userId, change: sql`${latestChange(userId)} + 1`, tag })
+    .select(sql`select ${userId}::uuid, ${numbers}, ${tag}`)
     .returning({ change: changes.change });
-  return stillThere(added).change;
+  return added.reduce((first, { change }) => Math.min(first, change), Infinity);
 }
 
 export async function cursorAt(db: Db, userId: string, change: number) {

@@ -1,5 +1,5 @@
 import type { PlanItem } from '@smart-trainer/core/account/plan';
-import { and, eq, not, or } from 'drizzle-orm';
+import { and, eq, not, or, sql } from 'drizzle-orm';
 import { boolean, pgTable, uuid } from 'drizzle-orm/pg-core';
 import type { Db } from '../database/database';
 import { nextChange } from './changes';
@@ -34,13 +34,30 @@ export async function planItemsOf(db: Db, userId: string, workoutId: string) {
   return rows.map((row) => row.record);
 }
 
-export async function storePlanItem(tx: Db, userId: string, record: PlanItem) {
-  const change = await nextChange(tx, userId);
-  const set = { record, change, workoutId: record.workoutId, deleted: Boolean(record.deletedAt) };
-  await tx
-    .insert(planItems)
-    .values({ userId, id: record.id, ...set })
-    .onConflictDoUpdate({ target: [planItems.userId, planItems.id], set });
+/** Keeps a statement well inside the limit on its number of values. */
+const ROWS_PER_INSERT = 1000;
+
+export async function storePlanItems(tx: Db, userId: string, items: PlanItem[]) {
+  for (let from = 0; from < items.length; from += ROWS_PER_INSERT) {
+    const batch = items.slice(from, from + ROWS_PER_INSERT);
+    const first = await nextChange(tx, userId, batch.length);
+    const rows = batch.map((record, place) => {
+      const { id, workoutId, deletedAt } = record;
+      return { userId, id, record, workoutId, change: first + place, deleted: Boolean(deletedAt) };
+    });
+    await tx
+      .insert(planItems)
+      .values(rows)
+      .onConflictDoUpdate({
+        target: [planItems.userId, planItems.id],
+        set: {
+          record: sql`excluded.record`,
+          workoutId: sql`excluded.workout_id`,
+          change: sql`excluded.change`,
+          deleted: sql`excluded.deleted`,
+        },
+      });
+  }
 }
 
 export const changedPlanItems = changeReader<PlanItem>(

@@ -2,6 +2,7 @@ import { promisify } from 'node:util';
 import { gunzip, gzip } from 'node:zlib';
 import type { Ride, RideOverview, Sample } from '@smart-trainer/core/ride/schema';
 import { summarize } from '@smart-trainer/core/ride/summary';
+import { sql } from 'drizzle-orm';
 import { pgTable } from 'drizzle-orm/pg-core';
 import { bytes } from '../database/columns';
 import type { Db } from '../database/database';
@@ -74,13 +75,16 @@ export const addRide = (db: Db, userId: string, packed: Awaited<ReturnType<typeo
     return { ...packed.record, uploads: [] };
   });
 
-/** Makes devices fetch the ride's overview again. Call it in the `withAccount` that changes an upload. */
-export async function markRideChanged(tx: Db, userId: string, id: string) {
-  const change = await nextChange(tx, userId);
+/** Makes devices fetch these overviews again. Call it in the `withAccount` that changes uploads. */
+export async function markRidesChanged(tx: Db, userId: string, rideIds: string[]) {
+  const ids = [...new Set(rideIds)];
+  if (ids.length === 0) return;
+  const first = await nextChange(tx, userId, ids.length);
   await tx
     .update(rides)
-    .set({ change })
-    .where(ownRecord(rides, userId, id));
+    .set({ change: sql`${first} + marked.place - 1` })
+    .from(sql`unnest(${sql.param(ids)}::uuid[]) with ordinality marked(id, place)`)
+    .where(ownRecord(rides, userId, sql`marked.id`));
 }
 
 const readChanged = changeReader<StoredRide>(rides);

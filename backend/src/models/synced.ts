@@ -22,7 +22,7 @@ export const syncedKeys = (name: string, table: SyncedTable) => [
   index(`${name}_by_change`).on(table.userId, table.change),
 ];
 
-export const ownRecord = (table: SyncedTable, userId: string, id: string) =>
+export const ownRecord = (table: SyncedTable, userId: string, id: string | SQL) =>
   and(eq(table.userId, userId), eq(table.id, id));
 
 /** A stretch of one rider's changes. */

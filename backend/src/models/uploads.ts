@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Provider, Upload } from '@smart-trainer/core/account/uploads';
-import { and, eq, inArray, isNotNull, lte } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, lte, sql } from 'drizzle-orm';
 import { index, integer, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { bytes, moment } from '../database/columns';
 import type { Db } from '../database/database';
@@ -58,10 +58,11 @@ export async function uploadsByRide(db: Db, userId: string, rideIds: string[]) {
   const rows = await db
     .select({ rideId: uploads.rideId, upload: shownColumns })
     .from(uploads)
-    .where(and(eq(uploads.userId, userId), inArray(uploads.rideId, rideIds)))
+    .where(and(eq(uploads.userId, userId), sql`${uploads.rideId} = any(${sql.param(rideIds)})`))
     .orderBy(uploads.target);
-  for (const { rideId, upload } of rows)
+  for (const { rideId, upload } of rows) {
     byRide.set(rideId, [...(byRide.get(rideId) ?? []), upload]);
+  }
   return byRide;
 }
 
@@ -70,22 +71,17 @@ export async function findUpload(db: Db, key: UploadKey): Promise<Upload | undef
   return upload;
 }
 
-/** Queues a new upload, or a failed one with the file that it kept. Any other stays as it is. */
-export async function queueUpload(
-  db: Db,
-  upload: UploadKey & Pick<UploadRow, 'labels' | 'file'>,
-  now: Date,
-) {
-  const queued = { status: 'pending', code: null, error: null, checks: 0, tries: 0 } as const;
-  await db
-    .insert(uploads)
-    .values({ ...upload, ...queued, dueAt: now })
-    .onConflictDoUpdate({
-      target: [uploads.userId, uploads.rideId, uploads.target],
-      set: { ...queued, dueAt: now },
-      setWhere: eq(uploads.status, 'failed'),
-    });
-}
+const queuedAt = (dueAt: Date) =>
+  ({ status: 'pending', code: null, error: null, checks: 0, tries: 0, dueAt }) as const;
+
+export type UploadFile = Pick<UploadRow, 'labels' | 'file'>;
+
+export const addUpload = (db: Db, key: UploadKey, file: UploadFile, now: Date) =>
+  db.insert(uploads).values({ ...key, ...file, ...queuedAt(now) });
+
+/** For a failed upload, which has kept its file. */
+export const queueAgain = (db: Db, key: UploadKey, now: Date) =>
+  db.update(uploads).set(queuedAt(now)).where(own(key));
 
 /** The upload that has been due longest, now this caller's alone until `leaseEnd`. */
 export const claimUpload = (db: Db, targets: Provider[], now: Date, leaseEnd: Date) =>

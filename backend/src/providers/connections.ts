@@ -1,11 +1,6 @@
 // Keeping and ending a rider's connections.
 import { setTimeout as sleep } from 'node:timers/promises';
-import {
-  PROVIDER_NAMES,
-  type Connections,
-  type ConnectionStatus,
-  type Provider,
-} from '@smart-trainer/core/account/uploads';
+import { PROVIDER_NAMES, type Provider } from '@smart-trainer/core/account/uploads';
 import { addSeconds } from 'date-fns/addSeconds';
 import type { Db } from '../database/database';
 import {
@@ -14,7 +9,7 @@ import {
   type Connection,
   type ConnectionKey,
 } from '../models/connections';
-import { markRideChanged } from '../models/rides';
+import { markRidesChanged } from '../models/rides';
 import { failQueuedUploads, forgetRemoteIds } from '../models/uploads';
 import { removeUser, withAccount } from '../models/users';
 import { isTrouble, type Grant, type Tokens } from './client';
@@ -24,19 +19,6 @@ import { openTokens, sealTokens } from './seal';
 const REVOKE_RETRY_MS = [200, 2000];
 /** A slow provider does not hold up the rider's request: after this, revoking goes on behind it. */
 const REVOKE_WAIT_MS = 5000;
-
-export function connectionStatuses(
-  { providers }: ProviderContext,
-  held: Pick<Connection, 'provider' | 'isDead'>[],
-) {
-  function statusOf(provider: Provider): ConnectionStatus {
-    if (!providers[provider]) return 'unavailable';
-    const connection = held.find((row) => row.provider === provider);
-    if (!connection) return 'disconnected';
-    return connection.isDead ? 'reconnect' : 'connected';
-  }
-  return { strava: statusOf('strava'), wahoo: statusOf('wahoo') } satisfies Connections;
-}
 
 export const grantColumns = (context: ProviderContext, key: ConnectionKey, grant: Grant) => ({
   sealedTokens: sealTokens(context.keys.providerTokens, key, grant),
@@ -69,8 +51,8 @@ export async function stopUploads(tx: Db, key: ConnectionKey, reason: string) {
   const stopped = await failQueuedUploads(tx, key, reason);
   // Strava's terms have its data deleted once access ends.
   const forgotten = key.provider === 'strava' ? await forgetRemoteIds(tx, key) : [];
-  for (const { rideId } of [...stopped, ...forgotten])
-    await markRideChanged(tx, key.userId, rideId);
+  const rideIds = [...stopped, ...forgotten].map(({ rideId }) => rideId);
+  await markRidesChanged(tx, key.userId, rideIds);
 }
 
 export async function disconnect(context: ProviderContext, key: ConnectionKey) {

@@ -12,7 +12,7 @@ import { clientFor } from './providers';
 /** Time enough to find a password for the provider. */
 const STATE_LIFE_MIN = 15;
 
-export type Callback = Partial<Record<'state' | 'code' | 'scope' | 'error', string>>;
+type Callback = Partial<Record<'state' | 'code' | 'scope' | 'error', string>>;
 
 const callbackUrl = ({ publicUrl }: Context, provider: Provider) =>
   `${publicUrl}/api/connections/${provider}/callback`;

@@ -17,7 +17,7 @@ import {
   type Reply,
 } from './http';
 
-export interface StravaSettings extends ClientCredentials {
+interface StravaSettings extends ClientCredentials {
   oauthUrl: string;
   apiUrl: string;
 }

@@ -1,7 +1,7 @@
 // One step of one upload: send the file, or ask how its processing is going.
 import { PROVIDER_NAMES } from '@smart-trainer/core/account/uploads';
 import { addSeconds } from 'date-fns/addSeconds';
-import { markRideChanged } from '../models/rides';
+import { markRidesChanged } from '../models/rides';
 import { changeClaimed, failure, type ClaimedUpload, type UploadRow } from '../models/uploads';
 import { withAccount } from '../models/users';
 import { isDeadGrant, TokensChanging, withAccessToken } from './accessToken';
@@ -80,7 +80,7 @@ function callProvider(context: ProviderContext, upload: ClaimedUpload) {
 const record = ({ db }: ProviderContext, upload: ClaimedUpload, change: Change) =>
   withAccount(db, upload.userId, async (tx) => {
     const isHeld = await changeClaimed(tx, upload, change);
-    if (isHeld) await markRideChanged(tx, upload.userId, upload.rideId);
+    if (isHeld) await markRidesChanged(tx, upload.userId, [upload.rideId]);
     return isHeld;
   });
 

@@ -59,16 +59,18 @@ describe.each(PROVIDERS)('an upload to %s', (provider) => {
     expect(await scene.database.db.select().from(uploads)).toMatchObject([{ file: null }]);
   });
 
-  test('runs once, however often it is asked for and however many processes there are', async () => {
+  test('runs once, however often it is asked for and however many workers there are', async () => {
     const { rider } = scene;
     await scene.startServer();
     await scene.startServer();
     const rideIds = await Promise.all([1, 2, 3, 4, 5, 6].map(() => rider.addRide()));
     await Promise.all([...rideIds, ...rideIds].map((id) => rider.upload(provider, id)));
     await scene.wait(5);
+    const { cursor } = (await rider.call('GET', '/sync')).body;
     for (const id of rideIds) {
       expect((await rider.requestUpload(id, provider)).body.status).toBe('done');
     }
+    expect((await rider.call('GET', '/sync')).body.cursor).toBe(cursor);
     await scene.wait(3600);
     expect([fake().callsTo('send'), fake().callsTo('check')]).toEqual([6, 6]);
   });

@@ -19,7 +19,7 @@ import {
   type Reply,
 } from './http';
 
-export interface WahooSettings extends ClientCredentials {
+interface WahooSettings extends ClientCredentials {
   apiUrl: string;
 }
 

@@ -12,7 +12,7 @@ import { getProfile, putProfile } from '../controllers/profile';
 import { exportRide, getRide, postRide } from '../controllers/rides';
 import { postUpload } from '../controllers/uploads';
 import { deleteWorkout, getWorkout, putWorkout } from '../controllers/workouts';
-import { limitByAddress, requireRider } from '../middleware/access';
+import { limitByAddress, requireRider, requireToken } from '../middleware/access';
 import { noSuchRoute } from '../middleware/errors';
 
 const body = json({ limit: '256kb' });
@@ -32,6 +32,8 @@ api.post('/auth/refresh', body, refresh);
 api.post('/auth/signout', body, signOut);
 // The provider sends the rider's browser here, so `state` stands in for a token.
 api.get('/connections/:provider/callback', finishConnection);
+
+api.use(requireToken);
 
 // These find the rider themselves, with `requireAccount`.
 api.get('/sync', getChanges);

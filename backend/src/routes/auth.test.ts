@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { aRide, aWorkout, THRESHOLD_INTERVALS } from '@smart-trainer/core/testing/records';
 import jwt from 'jsonwebtoken';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
+import { hashPassword } from '../auth/passwords';
+import { setPasswordHash } from '../models/users';
 import { apiClient } from '../testing/client';
 import { aPlanItem, tablesHolding } from '../testing/records';
 import { failure, serverForSuite, tally, times } from '../testing/suite';
@@ -17,6 +19,25 @@ const statusWith = async (token: string) =>
 const newEmail = () => `${randomUUID()}@example.com`;
 
 describe('signing up and in', () => {
+  it('refuses a password that was reset while it was being checked', async () => {
+    const { id, email, password } = await server.addRider();
+    const { failuresByEmail } = server.context.limits;
+    vi.spyOn(failuresByEmail, 'take').mockImplementationOnce(async () => {
+      await setPasswordHash(server.db, id, await hashPassword('a new password'));
+    });
+    expect(await attempt('signin', email, password)).toMatchObject(failure(401, 'bad_credentials'));
+  });
+
+  it.each([
+    ['rider@gmail,com', 422],
+    ['rider@gmail..com', 422],
+    ['rider@gmail.com.', 422],
+    ["o'neil+bike@my-club.co.uk", 200],
+    ['jürgen@münchen.example', 200],
+  ])('as %s answers %i', async (email, status) => {
+    expect((await attempt('signup', email, 'long enough')).status).toBe(status);
+  });
+
   it('ignores case and stray spaces in the email', async () => {
     const signUp = await attempt('signup', ' Mixed.Case@Example.COM\r\n', 'long enough');
     expect(signUp.body.user).toEqual({

@@ -2,7 +2,8 @@ import { aRide, aWorkout } from '@smart-trainer/core/testing/records';
 import { eq } from 'drizzle-orm';
 import { beforeEach, expect, it } from 'vitest';
 import { changes } from '../models/changes';
-import { markRideChanged } from '../models/rides';
+import { storePlanItems } from '../models/planItems';
+import { markRidesChanged } from '../models/rides';
 import { withAccount } from '../models/users';
 import { aPlanItem } from '../testing/records';
 import { TEST_PROFILE, type TestRider } from '../testing/server';
@@ -76,11 +77,24 @@ it('pages a list by `since` or by `cursor`, newest ride first', async () => {
   }
 });
 
-it('sends a ride again when it is marked as changed', async () => {
-  const id = await addRecord(2);
-  const { cursor } = await sync();
-  await withAccount(server.db, rider.id, (tx) => markRideChanged(tx, rider.id, id));
-  expect(idsIn(await sync(`since=${cursor}`))).toEqual([id]);
+it('sends each of many records that changed together, however small the pages', async () => {
+  const workout = aWorkout();
+  await rider.put(`/workouts/${workout.id}`, workout);
+  const items = Array.from({ length: 2100 }, () => aPlanItem(workout.id));
+  await withAccount(server.db, rider.id, (tx) => storePlanItems(tx, rider.id, items));
+  const rideIds = await times(3, () => addRecord(2));
+  const { cursor } = (await rider.get('/rides')).body;
+
+  await withAccount(server.db, rider.id, (tx) =>
+    markRidesChanged(tx, rider.id, [...rideIds, ...rideIds]),
+  );
+  await rider.delete(`/workouts/${workout.id}`);
+  const pages = [await sync(`since=${cursor}&limit=2`)];
+  while (pages.at(-1).more) pages.push(await sync(`since=${pages.at(-1).cursor}`));
+  const changed = [...rideIds, workout.id, ...items.map(({ id }) => id)];
+  expect(idsIn(pages[0])).toHaveLength(2);
+  expect(pages.flatMap(idsIn).sort()).toEqual(changed.sort());
+  expect((await rider.get('/plan')).body.items).toEqual([]);
 });
 
 it('refuses a cursor from before a restore, even once the count has passed it', async () => {

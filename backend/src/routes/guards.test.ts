@@ -65,6 +65,10 @@ describe("another rider's records", () => {
     const before = await everything();
     expect(await send(server.api, route)).toMatchObject(failure(401, 'unauthorized'));
 
+    const gone = await server.addRider();
+    await gone.post('/auth/signout', gone);
+    expect(await send(gone, route)).toMatchObject(failure(401, 'unauthorized'));
+
     const other = await server.addRider();
     const reply = await send(other, route, BODIES[route] && { ...BODIES[route], userId: owner.id });
     expect(reply.status).toBeLessThan(500);
@@ -172,6 +176,11 @@ describe('bad input', () => {
     ['PUT /profile', { ftpWatts: 601 }, 'ftpWatts must be at most 600.'],
     ['PUT /profile', { ftpWatts: '250' }, 'ftpWatts must be a number.'],
     ['PUT /profile', { maxHr: 180.5 }, 'maxHr must be a whole number.'],
+    [
+      'PUT /profile',
+      { focus: 'hills' },
+      'focus must be endurance, threshold, vo2max, sprint or recovery.',
+    ],
     ['PUT /profile', { focus: null }, 'focus is required.'],
     ['PUT /workouts/:id', { name: '  ' }, 'name must not be empty.'],
     ['PUT /workouts/:id', { name: 'x'.repeat(101) }, 'name must have at most 100 characters.'],

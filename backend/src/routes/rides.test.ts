@@ -122,3 +122,15 @@ describe.each(RIDE_FORMATS)('exporting as %s', (format) => {
     );
   });
 });
+
+it('takes a ride as other languages write its id, times and nulls', async () => {
+  const id = '11111111-1111-1111-1111-111111111111';
+  const times = { startedAt: '2027-01-06T17:00Z', endedAt: '2027-01-06T18:02:00.000000+0100' };
+  const { body } = await rider.post('/rides', { ...aRide(), id, ...times, laps: [{ atT: 0 }] });
+  expect(body).toMatchObject({
+    id,
+    startedAt: '2027-01-06T17:00:00.000Z',
+    endedAt: '2027-01-06T17:02:00.000Z',
+    laps: [{ atT: 0, intervalIndex: null }],
+  });
+});

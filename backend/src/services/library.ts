@@ -3,7 +3,7 @@ import { nextVersion, supersedes, type Versioned } from '@smart-trainer/core/acc
 import type { PlanItem } from '@smart-trainer/core/account/plan';
 import type { Workout } from '@smart-trainer/core/workout/schema';
 import type { Db } from '../database/database';
-import { findPlanItem, planItemsOf, storePlanItem } from '../models/planItems';
+import { findPlanItem, planItemsOf, storePlanItems } from '../models/planItems';
 import { findWorkout, storeWorkout } from '../models/workouts';
 
 type Deletable = Versioned & { deletedAt?: string | null };
@@ -27,9 +27,9 @@ export async function mergeWorkout(tx: Db, userId: string, sent: Workout, now: D
   const workout = { ...sent, origin: held?.record.origin ?? sent.origin };
   await storeWorkout(tx, userId, workout, !sent.saved && (held?.isDraft ?? true));
   if (workout.deletedAt) {
-    for (const item of await planItemsOf(tx, userId, workout.id)) {
-      await storePlanItem(tx, userId, asDeleted(item, now));
-    }
+    const planned = await planItemsOf(tx, userId, workout.id);
+    const deleted = planned.map((item) => asDeleted(item, now));
+    await storePlanItems(tx, userId, deleted);
   }
   return workout;
 }
@@ -41,6 +41,6 @@ export async function mergePlanItem(tx: Db, userId: string, sent: PlanItem, now:
   // It may have been planned on a device that had not yet heard of the workout's deletion.
   const workout = await findWorkout(tx, userId, sent.workoutId);
   const item = workout?.record.deletedAt ? asDeleted(sent, now) : sent;
-  await storePlanItem(tx, userId, item);
+  await storePlanItems(tx, userId, [item]);
   return item;
 }

@@ -1,4 +1,4 @@
-export interface Reply {
+interface Reply {
   status: number;
   headers: Headers;
   /** Parsed if it is JSON, otherwise the bytes. */
@@ -34,4 +34,3 @@ export function apiClient(url: string, accessToken?: string) {
     delete: (path: string, body?: unknown) => call('DELETE', path, body),
   };
 }
-export type ApiClient = ReturnType<typeof apiClient>;

@@ -1,8 +1,11 @@
 import * as z from 'zod/mini';
 import { PASSWORD_LENGTH } from './limits';
 
-/** Any script, but no control character or half of a surrogate pair, which no database stores. */
-const EMAIL = /^[^\s@"\p{Cc}\p{Cs}]{1,64}@[^\s@\p{Cc}\p{Cs}]+$/u;
+/**
+ * Any script, but no control character or half of a surrogate pair, which no database stores.
+ * The domain is held to its form, because a slip such as `gmail,com` would lock the rider out.
+ */
+const EMAIL = /^[^\s@"\p{Cc}\p{Cs}]{1,64}@[\p{L}\p{M}\p{N}-]+(\.[\p{L}\p{M}\p{N}-]+)*$/u;
 
 export const emailSchema = z.pipe(
   z.string().check(z.trim(), z.toLowerCase(), z.maxLength(254)),

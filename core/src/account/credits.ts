@@ -19,7 +19,7 @@ export const unusedCredits = (now: Date): Credits => ({
 });
 
 /** A ledger from an earlier month counts as unused: nothing carries over. */
-export const creditsUsed = (credits: Credits, counter: CreditCounter, now: Date) =>
+const creditsUsed = (credits: Credits, counter: CreditCounter, now: Date) =>
   credits.monthKey < monthKeyOf(now) ? 0 : credits[counter];
 
 export const creditsLeft = (credits: Credits, counter: CreditCounter, now: Date) =>

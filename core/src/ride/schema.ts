@@ -33,7 +33,7 @@ export type Pause = z.output<typeof pauseSchema>;
 /** Where a lap began. The index is null outside the workout. */
 const lapSchema = z.object({
   atT: secondField,
-  intervalIndex: z.nullable(z.int().check(z.gte(0))),
+  intervalIndex: z._default(z.nullable(z.int().check(z.gte(0))), null),
 });
 export type Lap = z.output<typeof lapSchema>;
 

@@ -5,7 +5,7 @@ import type { AddressInfo } from 'node:net';
 import { Decoder, Stream } from '@garmin/fitsdk';
 import express, { type Request, type Response } from 'express';
 
-export type Endpoint = 'authorize' | 'token' | 'revoke' | 'send' | 'check';
+type Endpoint = 'authorize' | 'token' | 'revoke' | 'send' | 'check';
 
 export interface Answer {
   status: number;
@@ -14,7 +14,7 @@ export interface Answer {
 }
 
 /** `hang up` closes the connection before the request is handled, `lose reply` after. */
-export type Mishap = Answer | 'hang up' | 'lose reply';
+type Mishap = Answer | 'hang up' | 'lose reply';
 
 export const randomToken = () => randomBytes(20).toString('hex');
 
@@ -54,7 +54,7 @@ export function decodeActivity(bytes: Buffer) {
   return { session: messages.sessionMesgs[0], records: messages.recordMesgs as any[] };
 }
 
-export type ReceivedFile = ReturnType<typeof decodeActivity> & {
+type ReceivedFile = ReturnType<typeof decodeActivity> & {
   bytes: Buffer;
   fields: Record<string, string>;
 };
