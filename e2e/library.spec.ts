@@ -21,6 +21,14 @@ test('an empty Library and an empty Plan both lead to Build', async ({ page, acc
   await expect(page).toHaveURL('/build');
 });
 
+test('the Tab key stays out of the tabs that were left', async ({ page, account }) => {
+  await signIn(page, account);
+  await openTab(page, 'Library');
+  await page.getByRole('button', { name: 'Build', exact: true }).focus();
+  await page.keyboard.press('Shift+Tab');
+  await expect(page.locator('main :focus')).toHaveCount(0);
+});
+
 test('a workout is renamed, duplicated and deleted', async ({ page, account }) => {
   const workout = aWorkout();
   await account.api.put(`/api/workouts/${workout.id}`, { data: workout });

@@ -20,6 +20,10 @@
       #root {
         display: flex;
       }
+      /* A tab that has been left stays behind the open one, where the Tab key would still reach it. */
+      [aria-hidden='true'] main {
+        visibility: hidden;
+      }
       /* A text field shows its focus by its own border. */
       :focus-visible:not(textarea, input:not([type='range'])) {
         outline: 2px solid #f8fafc;

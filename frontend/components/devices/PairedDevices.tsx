@@ -1,8 +1,7 @@
-import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import { useTranslation } from 'react-i18next';
 import Banner from '@/components/ui/Banner';
 import Card from '@/components/ui/Card';
-import EmptyState from '@/components/ui/EmptyState';
+import Text from '@/components/ui/Text';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useDevices } from '@/stores/devices';
 import DeviceCard from './DeviceCard';
@@ -21,12 +20,8 @@ export default function PairedDevices() {
         <DeviceCard key={device.id} device={device} title={titleAmong(device, devices)} />
       ))}
       {paired.length === 0 && hasRoom && (
-        <Card>
-          <EmptyState
-            icon={Bluetooth}
-            title={t('devices.empty.title')}
-            message={t('devices.empty.message')}
-          />
+        <Card title={t('devices.empty.title')}>
+          <Text tone="muted">{t('devices.empty.message')}</Text>
         </Card>
       )}
     </>

@@ -38,7 +38,7 @@ export default function PlannedCard({ item, workout }: PlannedWorkout) {
         {isLocked ? (
           <Button variant="pro" icon={Lock} label={t('home.unlock')} onPress={open} />
         ) : (
-          <Row>
+          <Row wrap>
             <Button
               testID="ride-today"
               variant={item.done ? 'secondary' : 'light'}
@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
   half: { flex: 1 },
   stack: { gap: GAP.md },
   words: { gap: GAP.sm },
-  start: { flex: 1, maxWidth: 280 },
+  start: { flexGrow: 1, maxWidth: 280 },
 });
