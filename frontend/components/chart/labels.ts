@@ -1,6 +1,6 @@
 import type { Bar } from './geometry';
 
-export interface LabelledBar extends Bar {
+interface LabelledBar extends Bar {
   watts: number;
   isSelected: boolean;
 }
