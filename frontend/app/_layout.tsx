@@ -2,16 +2,21 @@ import '@/locales/i18n';
 import { DarkTheme, ThemeProvider } from '@react-navigation/native';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import UnfinishedRide from '@/components/ride/UnfinishedRide';
 import QuestionHost from '@/components/ui/QuestionHost';
 import ToastHost from '@/components/ui/ToastHost';
 import { PALETTE } from '@/constants/Theme';
+import { loadScreens } from '@/screens/later';
 import { rememberDevices } from '@/services/bluetooth/rememberedDevices';
+import { clock } from '@/services/clock';
 import { restoreSession } from '@/services/session';
 import { useRecords } from '@/stores/records';
 import { useSession } from '@/stores/session';
 
 export { default as ErrorBoundary } from '@/components/shell/CrashScreen';
+
+const FIRST_PAINT_MS = 100;
 
 const NAVIGATION_THEME = {
   ...DarkTheme,
@@ -31,8 +36,13 @@ void rememberDevices();
 export default function RootLayout() {
   const status = useSession((session) => session.status);
   const hasProfile = useRecords((records) => records.profile !== null);
+  const isStarting = status === 'starting';
+  useEffect(
+    () => (isStarting ? undefined : clock.after(FIRST_PAINT_MS, loadScreens)),
+    [isStarting],
+  );
   // Choosing a screen this early would lose the address that was reloaded.
-  if (status === 'starting') return null;
+  if (isStarting) return null;
 
   const isSignedIn = status === 'signedIn';
   const isReady = isSignedIn && hasProfile;

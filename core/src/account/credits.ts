@@ -1,4 +1,5 @@
-import { utc } from '@date-fns/utc/utc';
+// The full UTCDate builds locale formatters as it loads, which takes a tenth of the launch.
+import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { lightFormat } from 'date-fns/lightFormat';
 
 export const MONTHLY_ALLOWANCE = { createdUsed: 30, editsUsed: 120, freeCreatedUsed: 5 } as const;
@@ -9,7 +10,7 @@ export const FREE_EDITS_PER_WORKOUT = 10;
 
 export type Credits = Record<CreditCounter, number> & { monthKey: string };
 
-export const monthKeyOf = (now: Date) => lightFormat(utc(now), 'yyyy-MM');
+export const monthKeyOf = (now: Date) => lightFormat(new UTCDateMini(now), 'yyyy-MM');
 
 export const unusedCredits = (now: Date): Credits => ({
   monthKey: monthKeyOf(now),

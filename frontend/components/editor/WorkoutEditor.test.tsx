@@ -1,7 +1,7 @@
 import { aWorkout } from '@smart-trainer/core/testing/records';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
-import BuildScreen from '@/app/build';
-import WorkoutScreen from '@/app/workout/[id]';
+import BuildScreen from '@/screens/BuildScreen';
+import WorkoutScreen from '@/screens/WorkoutScreen';
 import { api } from '@/services/api';
 import { currentStore } from '@/services/deviceStore';
 import { saveWorkout } from '@/services/records';

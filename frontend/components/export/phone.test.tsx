@@ -2,7 +2,7 @@ import { writeRide } from '@smart-trainer/core/export/writers';
 import { aRide } from '@smart-trainer/core/testing/records';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { unzipSync } from 'fflate';
-import HistoryScreen from '@/app/(tabs)/history';
+import HistoryScreen from '@/screens/HistoryScreen';
 import RideSummary from '@/components/summary/RideSummary';
 import QuestionHost from '@/components/ui/QuestionHost';
 import { disk } from '@/services/files/testing/phoneFiles';
