@@ -91,13 +91,18 @@ test('intensity answers the buttons, the keys and a drag; control can be switche
   expect(await heldAfter(1)).toBe(220);
   const slider = page.getByRole('slider', { name: 'Intensity' });
   await slider.press('ArrowLeft');
-  await expect(slider).toHaveAttribute('aria-valuenow', '105');
-  // The slider measures itself on a timer, which the stopped clock may still be holding.
-  await expect(async () => {
-    await pass(page, 0.1);
-    await slider.dragTo(button(page, 'Decrease Intensity'));
-    await expect(figure(page, 'target')).toHaveText('100', { timeout: 500 });
-  }).toPass();
+  await expect(slider).toHaveAttribute('aria-valuetext', '105%');
+  expect(await heldAfter(1)).toBe(210);
+  await slider.click();
+  expect(await heldAfter(1)).toBe(200);
+
+  await slider.hover();
+  await page.mouse.down();
+  await button(page, 'Decrease Intensity').hover();
+  await expect(slider).toHaveValue('50');
+  expect(await heldAfter(1), 'before the release').toBe(200);
+  await page.mouse.up();
+  await expect(figure(page, 'target')).toHaveText('100');
   await page.getByTestId('skip').click();
   expect(await heldAfter(1)).toBe(150);
 

@@ -1,11 +1,11 @@
-import Slider from '@react-native-community/slider';
-import { clamp, type Range } from '@smart-trainer/core/range';
-import { useState, type KeyboardEvent } from 'react';
+import type { Range } from '@smart-trainer/core/range';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Stepper from '@/components/ui/Stepper';
 import Text from '@/components/ui/Text';
-import { GAP, PALETTE, SIZE } from '@/constants/Theme';
+import { GAP } from '@/constants/Theme';
 import type { RideLayout } from './layout';
+import StepSlider from './StepSlider';
 
 interface AdjusterProps {
   label: string;
@@ -16,32 +16,10 @@ interface AdjusterProps {
   layout: RideLayout;
 }
 
-const STEPS_BY_KEY: Record<string, number> = {
-  ArrowRight: 1,
-  ArrowUp: 1,
-  ArrowLeft: -1,
-  ArrowDown: -1,
-  Home: -Infinity,
-  End: Infinity,
-};
-
 /** A slider between − and +. A drag takes effect on release, so the load never follows a slip. */
 export default function Adjuster({ label, value, range, format, onChange, layout }: AdjusterProps) {
   const [dragged, setDragged] = useState<number | null>(null);
   const shown = dragged ?? value;
-
-  // On desktop the slider neither takes keys nor tells its value by itself.
-  const desktopAccess = {
-    tabIndex: 0 as const,
-    'aria-valuemin': range.min,
-    'aria-valuemax': range.max,
-    'aria-valuenow': shown,
-    'aria-valuetext': format(shown),
-    onKeyDown(event: KeyboardEvent) {
-      const steps = STEPS_BY_KEY[event.key];
-      if (steps) onChange(clamp(value + steps * range.step, range));
-    },
-  };
 
   return (
     <Stepper
@@ -61,24 +39,21 @@ export default function Adjuster({ label, value, range, format, onChange, layout
             {format(shown)}
           </Text>
         </View>
-        <Slider
-          {...desktopAccess}
-          aria-label={label}
-          value={value}
-          minimumValue={range.min}
-          maximumValue={range.max}
-          step={range.step}
-          onSlidingStart={setDragged}
-          onValueChange={(next) => setDragged((was) => (was === null ? null : next))}
-          onSlidingComplete={(next) => {
-            setDragged(null);
-            onChange(next);
-          }}
-          minimumTrackTintColor={PALETTE.sky}
-          maximumTrackTintColor={PALETTE.raised}
-          thumbTintColor={PALETTE.text}
-          style={styles.slider}
-        />
+        <View style={styles.slider}>
+          <StepSlider
+            label={label}
+            value={value}
+            dragged={dragged}
+            valueText={format(shown)}
+            range={range}
+            // A browser reports no release for a drag that ends where it began.
+            onDrag={(next) => setDragged(next === value ? null : next)}
+            onRelease={(next) => {
+              setDragged(null);
+              onChange(next);
+            }}
+          />
+        </View>
       </View>
     </Stepper>
   );
@@ -87,5 +62,5 @@ export default function Adjuster({ label, value, range, format, onChange, layout
 const styles = StyleSheet.create({
   middle: { marginHorizontal: GAP.xs },
   words: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' },
-  slider: { position: 'absolute', left: 0, right: 0, bottom: -GAP.sm, height: SIZE.touch },
+  slider: { position: 'absolute', left: 0, right: 0, bottom: -GAP.sm },
 });

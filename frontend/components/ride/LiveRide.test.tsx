@@ -70,6 +70,12 @@ it('rides a workout on a phone, marks each interval, and saves it', async () => 
   expect(cueHaptic).toHaveBeenCalledTimes(1);
   fireEvent.press(screen.getByLabelText('Decrease Intensity'));
   expect(screen.getByTestId('ride-target')).toHaveTextContent('238');
+  const slider = screen.getByLabelText('Intensity');
+  fireEvent(slider, 'slidingStart', 95);
+  fireEvent(slider, 'valueChange', 120);
+  expect(screen.getByTestId('ride-target')).toHaveTextContent('238');
+  fireEvent(slider, 'slidingComplete', 120);
+  expect(screen.getByTestId('ride-target')).toHaveTextContent('300');
 
   press('end');
   press('confirm');
