@@ -46,6 +46,8 @@ export const spotLookalike: Rule = (token, near) => {
     return fuse(near, 1, { tag: 'otherUnit' });
   if (is(token, 'time') && areWithin(token, 90 * 3600, 220 * 3600))
     return fuse(near, 1, { tag: 'bpm' });
+  if (is(token, 'percent') && length === 3 && is(noun, 'rep', 'length', 'main'))
+    return fuse(near, 3, { tag: 'ratio', values: [valueOf(token) / 100] });
   if (is(token, 'ratio') && is(near(1), 'to') && valueOf(near(2)) === 0.5) return [[], 2];
   if (!is(token, 'number')) return undefined;
 

@@ -20,7 +20,7 @@ export const TERMS: Entry[] = [
     |recovery workout|rest day|flush|shakeout|shake out|coffee ride|cafe ride|leg loosener`),
   level('endurance', 'endurance|aerobic|base|base miles|lsd|conversational|fatmax|lt1|all day pace'),
   level('tempo', 'tempo|ironman pace|70.3 pace|half ironman pace'),
-  level('sweetSpot', 'sweet spot|sweetspot|sst|ss|subthreshold'),
+  level('sweetSpot', 'sweet spot|sweetspot|sst|ss|subthreshold|sub threshold'),
   level('threshold', `threshold|thresh|thr|lactate threshold|anaerobic threshold|lt|lt2|tt pace
     |time trial pace|race pace|hour power|raise my ftp|increase my ftp|boost my ftp|ftp builder`),
   level('vo2max', 'vo2|vo2 max|v02|v02 max|vo 2 max|max aerobic|map|aerobic power|aerobic capacity'),
@@ -31,7 +31,7 @@ export const TERMS: Entry[] = [
   form('overUnder', `over under|over unders|overunder|overunders|over/under|over/unders|overs/unders
     |under over|under overs|under/over|under/overs|over and under|overs and unders|o/u|ou|ous
     |criss cross|crisscross|criss crosses|lactate clearance|lactate shuttle`),
-  form('onOff', 'on/off|on/offs|on off|on offs|hiit|micro intervals|short shorts|thirty thirties'),
+  form('onOff', 'on/off|on/offs|on off|on offs|hiit|micro intervals|short shorts'),
   form('microbursts', 'microbursts|microburst|micro bursts|micro burst'),
   form('ronnestad', 'ronnestad|ronnestads|roennestad'),
   form('billat', 'billat|billats'),
@@ -39,15 +39,15 @@ export const TERMS: Entry[] = [
   form('seiler', 'seiler|seilers'),
   form('norwegian', 'norwegian|norwegians|helgerud'),
   form('pyramid', 'pyramid|pyramids'),
-  form('openers', 'openers|opener|leg openers|primer|primers|activation|pre race|prerace|taper'),
+  form('openers', 'openers|opener|leg openers|primer|primers|activation|wake up the legs|wake the legs up|open up the legs|open the legs|pre race|prerace|taper'),
   form('rampTest', 'ramp test|ramp ftp test|ftp ramp test|map test|step test'),
   form('ftpTest', `ftp test|threshold test|fitness test|test my ftp|find my ftp|retest|test|power test`),
 
   goal('recovery', `tired|sore|fatigued|exhausted|knackered|wrecked|cooked|fried|toast|shattered|dead
     |heavy legs|legs are heavy|legs feel heavy|trashed|smashed|drained|hungover|hangover|stiff|loosen
-    |slept badly|first ride back|no sleep|no energy|low energy|worn out|unwind|destroyed|shot|run down|sleepy`),
+    |slept badly|not feeling great|not feeling good|not feeling it|first ride back|no sleep|no energy|low energy|worn out|unwind|destroyed|shot|run down|sleepy`),
   goal('steady', `lose weight|weight loss|burn fat|fat burning|fat burn|fat burner|fat loss|film|movie
-    |netflix|tv|podcast|beginner|new to cycling|out of shape|getting back|comeback|fasted|stamina`),
+    |netflix|tv|podcast|beginner|new to cycling|out of shape|unfit|novice|getting back|comeback|fasted|stamina`),
   goal('sweetSpot', 'gran fondo|fondo|sportive|century|gravel|fitness|fitter|muscular endurance'),
   goal('tempo', 'triathlon|ironman|half ironman|70.3|tri'),
   goal('threshold', 'time trial|time trials|tt|time trialling|breakaway'),
@@ -57,10 +57,10 @@ export const TERMS: Entry[] = [
     |race simulation|race sim|group ride|mountain bike`),
   goal('mixed', 'mix|mixed|variety|varied|fun|a bit of everything|kitchen sink|fartlek|interesting'),
 
-  cadence('lowCadence', 55, `low cadence|low rpm|big gear|big ring|sfr|sfrs|torque|high torque|grind
+  cadence('lowCadence', 55, `low cadence|cadence low|low rpm|big gear|big ring|sfr|sfrs|torque|high torque|grind
     |grinding|grinds|grinders|overgear|over gear|overgeared|muscle tension|strength|strength endurance
     |force|slow cadence|heavy gear|bg`),
-  cadence('highCadence', 105, `high cadence|high rpm|fast cadence|fast pedal|fast pedals|fast pedaling
+  cadence('highCadence', 105, `high cadence|cadence high|quick cadence|high rpm|fast cadence|fast pedal|fast pedals|fast pedaling
     |fast pedalling|fast spin|fast spins|spin ups|spinups|cadence drills|cadence work|cadence drill
     |fast legs|cadence builds|hc`),
 ];

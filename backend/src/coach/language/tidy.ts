@@ -13,16 +13,11 @@ const SPELLINGS: [RegExp, string][] = [
   [/^(?:[*•·] |•|\d{1,2}[.)] )/gm, '- '],
   [/(?<=\p{L})'(?=\p{L})/gu, ''],
   [/(?<=^|[\s(/x]):(?=[0-5]\d\b)/g, '0:'],
-  [/\bfull(?= rec| rest)/g, 'long'],
-  [/\bevery other minute/g, 'every 2 minutes'],
-  // Dictation hears "four by eight" as "for by eight".
-  [/\bfor(?= by )/g, 'four'],
-  [/\btoo?(?= by )/g, 'two'],
   // A decimal comma, unless it is one of a list such as 5,4,3 or comes before a rest: 2x20,5 min rest.
   [/(?<=\d\d),(?=\d+ ?(?:min|m|') ?(?:rest|rec|easy|off|between))/g, ', '],
   [/(?<![\d.]|\d,)(\d+),(\d{1,2})(?!,?\d)/g, '$1.$2'],
   [/(?:(\d) )?1(?:⁄2|\/2(?= ?h))/g, '$1.5'],
-  [/(?<![\d ] |\d)w\/(?!kg|[ou]\b)|(?<=\D\d{1,2} |[%'"] )w\/(?!kg|[ou]\b)/g, 'with '],
+  [/(?<![\d ] |\d)w\/(?!kg|[ou]\b)|(?<= )w\/(?= )|(?<=\D\d{1,2} )w\/(?!kg|[ou]\b)/g, 'with '],
 ];
 
 export const tidy = (text: string) =>

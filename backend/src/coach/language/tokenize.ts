@@ -1,4 +1,5 @@
 import type { Notes } from '../answer';
+import { IDIOMS } from './idioms';
 import { respell } from './spelling';
 import { NUMBERS, TERMS, UNITS, type Entry } from './terms';
 import { is, type Meaning, type Tag, type Token } from './token';
@@ -38,7 +39,7 @@ const keysOf = (phrases: string) =>
       .join(' '),
   );
 
-const dictionary = (entries: Entry[]) =>
+const dictionary = <Value>(entries: [phrases: string, value: Value][]) =>
   new Map(entries.flatMap(([phrases, meaning]) => keysOf(phrases).map((key) => [key, meaning])));
 
 const VOCABULARY: Entry[] = [
@@ -48,13 +49,16 @@ const VOCABULARY: Entry[] = [
 ];
 const MEANINGS = dictionary(VOCABULARY);
 const UNIT_MEANINGS = dictionary(UNITS);
+const PLAIN_WORDS = dictionary(Object.entries(IDIOMS));
 const LONGEST_PHRASE = 5;
 
 export const KNOWN_WORDS = new Set(
-  [...MEANINGS.keys(), ...UNIT_MEANINGS.keys()].flatMap((key) => key.split(' ')),
+  [...MEANINGS.keys(), ...UNIT_MEANINGS.keys(), ...PLAIN_WORDS.keys()].flatMap((key) =>
+    key.split(' '),
+  ),
 );
 
-function longestMatch(atoms: Atom[], start: number, meanings: Map<string, Meaning>) {
+function longestMatch<Value>(atoms: Atom[], start: number, meanings: Map<string, Value>) {
   const texts = atoms.slice(start, start + LONGEST_PHRASE).map((atom) => atom.text);
   for (let length = texts.length; length > 0; length--) {
     const meaning = meanings.get(texts.slice(0, length).join(' '));
@@ -93,16 +97,30 @@ function correctSpelling(atoms: Atom[], notes: Notes): Atom[] {
   });
 }
 
+/** The plain words of an idiom each stand where the whole of it stood, so that it is quoted as typed. */
+function spellOutIdioms(atoms: Atom[]): Atom[] {
+  const plain: Atom[] = [];
+  for (let index = 0, atom = atoms[0]; atom; atom = atoms[index]) {
+    const { meaning, length = 1 } = longestMatch(atoms, index, PLAIN_WORDS) ?? {};
+    const span = { from: atom.from, to: atoms[index + length - 1]?.to ?? atom.to };
+    plain.push(...(meaning ? atomsOf(meaning).map(({ text }) => ({ text, ...span })) : [atom]));
+    index += length;
+  }
+  return plain;
+}
+
 /** Tidied text as tokens. Every character belongs to one, so nothing can go missing unseen. */
 export function tokenize(text: string, notes: Notes): Token[] {
-  const atoms = correctSpelling(atomsOf(text), notes);
+  const atoms = spellOutIdioms(correctSpelling(atomsOf(text), notes));
   const tokens: Token[] = [];
   for (let index = 0, atom = atoms[0]; atom; atom = atoms[index]) {
     const previous = tokens.at(-1);
     const followsNumber = is(previous, 'number', 'fraction', 'time');
-    // "An hour" and "every minute" have no number of their own, and "5 more minutes" has it earlier.
+    // "An hour" and "every minute" have no number of their own, and "5 easy minutes" has it earlier.
     const impliesOne = !followsNumber && ['hour', 'minute'].includes(atom.text);
-    const isDelayed = is(previous, 'more', 'another', 'less') && is(tokens.at(-2), 'number');
+    const isDelayed =
+      is(previous, 'more', 'another', 'less', 'easy', 'hard', 'steady') &&
+      is(tokens.at(-2), 'number');
     const mayBeUnit = followsNumber || isDelayed || /^(hour|minute)s?$/.test(atom.text);
     const isLoneDash = atom.text === '-' && atoms[index + 1]?.text !== '>';
     const unit = mayBeUnit ? longestMatch(atoms, index, UNIT_MEANINGS) : undefined;

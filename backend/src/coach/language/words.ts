@@ -12,7 +12,7 @@ export const WORDS = {
   then: 'then|followed by|next|after that|afterwards|->|=>|\u2192|straight into',
   and: 'and|&|also|as well as',
   but: 'but|though|although|however|except',
-  with: 'with|w|including|incl|inc|includes|containing|featuring|separated by|split by|interspersed with',
+  with: 'with|w|including|incl|incl.|inc|includes|containing|featuring|separated by|split by|interspersed with',
   of: 'of',
   at: 'at|@|holding|hold|targeting',
   for: 'for|lasting',
@@ -38,7 +38,7 @@ export const WORDS = {
     |w up|to warm up|as a warm up|as warm up`,
   cooldown: `cooldown|cool down|cooldowns|cool downs|cooling down|cool|cool off|warm down|warmdown
     |cooling off|cd|c/d|wd|wind down|spin down|to cool down|as a cool down|as cool down`,
-  rest: 'r|recup|recuperation|rest|resting|rec|recov|break|breather|pause|pauses|float|rest interval',
+  rest: 'r|recup|recuperation|rest|resting|rec|recov|break|roll down|descend|descent|breather|pause|pauses|float|rest interval',
   rests: `rests|recoveries|breaks|gaps|rbi|ri|rest intervals|recovery intervals|rest periods|valleys
     |recovery periods|easy bits|easy parts|offs|floats`,
   recovery: 'recovery|recover|recovering|recovery interval|recovery period',
@@ -58,9 +58,9 @@ export const WORDS = {
   odd: 'odd|odds|odd numbered',
   even: 'even ones|even reps|even intervals|even efforts|even numbered|evens|every other one|every other rep|every other interval',
   every: 'every|once every',
-  start: `start|starts|starting|begin|beginning|open with|kick off|start off|up front|front|before that|beforehand
+  start: `start|starts|starting|begin|beginning|kick off|start off|up front|front|before that|beforehand
     |opening`,
-  end: 'end|ends|ending|finish|finishes|finishing|finisher|finally|to finish|finish off|close with',
+  end: 'end|ends|ending|finish|finishes|finishing|finisher|finally|to finish|finish off',
   middle: 'middle|mid|halfway|half way|midway|centre|center',
   spread: 'spread|throughout|sprinkled|sprinkle|scattered|evenly|spaced|mixed in|thrown in',
   remainder: `pad it out|pad out|remainder|remaining|remaining time|rest of|rest of the time|rest of the ride|for the rest
@@ -85,7 +85,7 @@ export const WORDS = {
   moderate: 'moderate|moderately|medium|comfortably hard|brisk|moderately hard',
   hard: `sharp|hard|tough|intense|brutal|savage|nasty|killer|strong|fast|high intensity|challenging|spicy
     |difficult|suffer|suffering|sufferfest|hurt me|make it hurt|destroy me|smash|smash me|wreck me
-    |kill me|bring the pain|draining|taxing|strenuous|crazy|heavy|punishing|sweaty|sweat`,
+    |kill me|bring the pain|draining|taxing|strenuous|steep|crazy|scary|heavy|punishing|sweaty|sweat`,
   allOut:
     'all out|allout|flat out|full gas|maximal|max effort|max efforts|as hard as possible|as hard as i can|as hard as you can|full send',
   long: 'long|lengthy|extended|longish',
@@ -94,7 +94,7 @@ export const WORDS = {
   low: 'low|bottom of|low end|lower end of',
   ftp: 'ftp|functional threshold power|cp|critical power',
   zone: 'zone|zones|z|level|l',
-  cadence: 'cadence|rpm|rpms|cad|revs|leg speed',
+  cadence: 'cadence|rpm|rpms|cad|cad.|revs|leg speed',
   power: 'power|watts|wattage|intensity|resistance|target|targets|load|difficulty',
   heart: 'hr|heart rate|heartrate|pulse|lthr|hrmax|max hr|max heart rate|maxhr|maf',
   exertion: 'rpe',
@@ -151,7 +151,7 @@ export const WORDS = {
   them: 'them|those|these|they|theyre|ones',
 
   earlier: `yesterday|yesterdays|last night|last week|last weekend|earlier|days ago`,
-  did: 'did|rode|raced|ran|just finished|just did|just done',
+  did: 'did|slept|rode|raced|ran|just finished|just did|just done',
   warmedUp: 'already warm|warmed up|already warmed up|warm already',
   tomorrow: 'tomorrow|tomorrows|day before|night before|in the morning',
   medical: `chest|faint|fainted|fainting|passed out|pass out|passing out|blacked out|black out|blackout
@@ -177,16 +177,16 @@ export const WORDS = {
     |met|treino|och|minuter|de|et|y|di|en|bei`,
 
   /** Grammar and courtesy. None of these can change a workout, so they alone go without a note. */
-  filler: `a|an|the|i|im|id|ill be|ive|me|my|we|you|your|us|its|is|are|am|be|been|being|was|were|do
+  filler: `a|an|the|i|im|id|ill be|ive|me|my|we|u|you|your|us|its|is|are|am|be|been|being|was|were|do
     |does|doing|done|go|going|get|getting|give|gimme|make|making|create|build|generate|design|plan
     |write|want|wanna|wants|need|needs|like|love|would|could|can|should|will|shall|must|may|might
     |lets|let|have|has|had|having|put|use|using|try|trying|bring|come up with|put together|set up
     |set it|set them|set the|set my|set all|think|guess|reckon|know|prefer|rather|wish|hoping|fancy
-    |planning|aiming|gonna|gotta|keen|looking|help|how about|what about|please|pls|plz|thanks|thank
-    |thx|cheers|hi|hey|hello|yo|mate|ok|okay|yes|yeah|sure|well|um|uh|lol|if possible|if you can
+    |planning|aiming|gonna|gotta|keen|looking|help|whats a good|what is a good|how about|what about|please|pls|plz|thanks|thank
+    |thx|cheers|hi|hiya|ta|hey|hello|yo|mate|ok|okay|yes|yeah|sure|well|um|uh|lol|if possible|if you can
     |which is|which should be|or so|or something|honestly|basically|actually|still|anyway|already|just|only|really|very|super
     |pretty|quite|fairly|kinda|kind of|sort of|some|any|few|several|that|thats|there|here|about
-    |around|roughly|approx|approximately|ish|~|exactly|right|maybe|perhaps|near|towards|toward|as
+    |around|roughly|approx|approx.|approximately|ish|~|exactly|right|maybe|perhaps|near|towards|toward|as
     |than|instead|out|through|followed|while|mostly|mainly|own|bit|bits|thing|things|stuff|part
     |parts|section|portion|period|periods|style|type|based|focus|focused|work|working|pace|paced
     |range|mode|erg|protocol|ratio|number|number of|amount|tone|scale|active|settle|settling|fit|fits
@@ -197,8 +197,8 @@ export const WORDS = {
     |summer|spring|autumn|monday|tuesday|wednesday|thursday|friday|saturday|sunday|lunch|lunchtime
     |lunch break|breakfast|dinner|coffee|bed|before work|after work|from work|meeting|meetings|office
     |job|school|home|house|garage|shed|basement|pain cave|outside|rain|raining|snow|snowing|kid|kids
-    |baby|wife|husband|partner|family|friend|friends|buddy|club|coach|says|said|told|asleep|nap|busy
+    |baby|wife|husband|partner|family|friend|friends|buddy|club|coach|says|said|told|football|wrote|gave|prescribed|suggested|wanted|asleep|nap|busy
     |free|spare|left|mood|motivated|boring|bored|fresh|rested|ready|feel|feeling|feels|legs|leg|body
-    |improve|improving|develop|prepare|prep|preparing|practice|practise|intro|introduction|first time
+    |benefit|gains|raising|improve|improving|develop|prepare|prep|preparing|practice|practise|intro|introduction|first time
     |watch|watching|music|chest strap|sit|sitting|zwift|trainerroad|coming up|soon|upcoming`,
 };

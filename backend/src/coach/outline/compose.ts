@@ -56,6 +56,8 @@ function settleLength({ length }: Outline, fixedSec: number, open: End[], notes:
   if (!length) return withUsualEnds;
   const times = { needed: sayDuration(fixedSec), asked: sayDuration(length.seconds) };
   const hasRoom = open.reduce((total, end) => total + LEAST_SEC[end], fixedSec) <= length.seconds;
+  const isTight = open.includes('warmup') && length.seconds - fixedSec < length.seconds / 8;
+  if (hasRoom && isTight) notes.add('note.squeezed', times);
   if (hasRoom) return length.seconds;
   if (length.isFirm) {
     if (fixedSec > length.seconds + 30) throw new Decline('decline.doesNotFit', times);

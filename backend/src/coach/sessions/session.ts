@@ -1,6 +1,7 @@
+import { clamp } from '@smart-trainer/core/range';
 import { usualBookendSec, type End } from '../outline/bookends';
-import { secondsOf, type Part } from '../outline/outline';
-import { targetFor } from './levels';
+import { secondsOf, work, type Part } from '../outline/outline';
+import { LEVELS, targetFor, type Level } from './levels';
 import { MAIN_SETS, type Style } from './mainSets';
 
 /** The time left for the main part, after the given ends or else the usual ones. */
@@ -20,6 +21,13 @@ export function mainSetFor(style: Style, roomSec: number, suits = (_: Part[]) =>
   const takesTurns = ROTATING.includes(style) && fitting.length === MAIN_SETS[style].length;
   const turn = takesTurns ? Math.round(roomSec / 900) % LARGEST_FEW : 0;
   return fitting.at(-1 - turn) ?? all[0] ?? [];
+}
+
+/** A level ridden without a break, for as long as fits and is sensible. */
+export function oneEffortFor(level: Level, roomSec: number): Part[] {
+  const { doseSec, effortSec } = LEVELS[level];
+  const seconds = clamp(roomSec, { min: effortSec.min, max: Math.min(doseSec, effortSec.max) });
+  return [work(seconds, targetFor(level, seconds))];
 }
 
 const FILLER_PCT: Partial<Record<Style, number>> = {

@@ -3,7 +3,17 @@ import { is, middleOf, valueOf, type Tag, type Token } from '../../language/toke
 import { ENDURANCE_TOP_PCT } from '../../outline/anatomy';
 import { levelOf, LEVELS } from '../../sessions/levels';
 import { ON_OFF } from '../../sessions/patterns';
-import { isCounted, isEnd, isRest, isRidden, isRise, isWork, says } from '../piece';
+import {
+  hasIntensity,
+  isCounted,
+  isEnd,
+  isRest,
+  isRidden,
+  isRise,
+  isWork,
+  says,
+  secondsIn,
+} from '../piece';
 import type { Claim } from './figures';
 import type { Ridden } from './ridden';
 
@@ -89,8 +99,15 @@ const isMidway: Check = ({ phrase, stretches, ridden }) => {
   const [first, last] = [own[0], own.at(-1)];
   if (!first || !last) return false;
   const centre = (ridden.secondsBefore(first) + ridden.secondsBefore(last) + last.durationSec) / 2;
-  return Math.abs(centre / ridden.totalSec - 0.5) < 0.15;
+  return isRest(phrase) || Math.abs(centre / ridden.totalSec - 0.5) < 0.15;
 };
+
+function isSpread({ phrase, ridden }: Scene) {
+  const [first, last] = [0, -1].map((edge) =>
+    ridden.secondsBefore(ridden.anatomy.efforts.at(edge)),
+  );
+  return !!phrase.cadence || (last ?? 0) - (first ?? 0) >= 0.4 * ridden.totalSec;
+}
 
 /** Something said of each effort is ridden more than once, unless two efforts have one gap between them. */
 const isOfEach: Check = ({ phrase, stretches, ridden, claims }) => {
@@ -102,22 +119,19 @@ const isOfEach: Check = ({ phrase, stretches, ridden, claims }) => {
   return isOfTwo || ridden.anatomy.efforts.length <= 2 || ridden.anatomy.sets.length === 2;
 };
 
-/** A rest comes between efforts. Anything else that is "between" must be a range. */
-const isBetween: Check = (scene, word) => {
-  const { time, power, cadence, role } = scene.phrase;
-  if (role === 'rest') return isOfEach(scene, word) && repeats(scene, word);
-  return (
-    [time, power, cadence].some((figure) => figure?.values.length === 2) ||
-    says(scene.phrase, 'alternate') ||
-    scene.isTotal ||
-    (!isRidden(scene.phrase) && !role)
-  );
-};
+/** Only a rest comes between efforts, unless two steps take turns. */
+const isBetween: Check = (scene, word) =>
+  isRest(scene.phrase)
+    ? isOfEach(scene, word) && repeats(scene, word)
+    : says(scene.phrase, 'alternate');
 
 /** The steps come round with the period, or each lasts that long. */
-const comesRound: Check = ({ phrase, ridden }) => {
+const comesRound: Check = ({ phrase, stretches, ridden }) => {
   if (!phrase.every) return isRest(phrase) || !isRidden(phrase);
   const periodSec = middleOf(phrase.every);
+  const [first, second] = stretches.map(([step]) => ridden.secondsBefore(step));
+  if (secondsIn(phrase) < periodSec && phrase.time && first && second)
+    return second - first === periodSec;
   return ridden.steps.some((_, index) =>
     [1, 2].some((length) => totalSeconds(ridden.steps.slice(index, index + length)) === periodSec),
   );
@@ -142,6 +156,13 @@ const isOfSize =
     );
   };
 
+/** "All at 95%" holds of every effort, and "all with 3 min rest" of every rest. */
+const isOfAll: Check = ({ phrase, stretches, isTotal, ridden }) =>
+  isTotal ||
+  (isRest(phrase) ? ridden.anatomy.rests : ridden.anatomy.efforts.filter(isHardStep)).every(
+    (step) => stretches.flat().includes(step),
+  );
+
 const hasForm: Check = (scene, word) => {
   const { efforts, reps } = scene.ridden.anatomy;
   if (word.style === 'overUnder') return reps.some((rep) => changes(rep, 1) || changes(rep, -1));
@@ -159,8 +180,14 @@ const isShareOfEffort: Check = ({ ridden }, ratio) =>
     );
   });
 
-const hasRests: Check = ({ phrase, ridden }) =>
-  !isRest(phrase) || isRidden(phrase) || ridden.anatomy.rests.length > 0;
+/** A rest is easier than what it follows. */
+const hasRests: Check = ({ phrase, stretches, ridden }) => {
+  if (!isRest(phrase)) return true;
+  const rests = phrase.time ? stretches.flat() : ridden.anatomy.rests;
+  return rests.some(
+    (rest) => rest.targetPct <= (ridden.steps[ridden.indexOf(rest) - 1]?.targetPct ?? 0),
+  );
+};
 
 /** When each word that shapes a workout has been honoured. */
 const CHECKS: Partial<Record<Tag, Check>> = {
@@ -170,10 +197,12 @@ const CHECKS: Partial<Record<Tag, Check>> = {
     Math.abs(valueOf(word)) === 1 && isAt(valueOf(word) > 0 ? 0 : -1)(scene, word),
   middle: isMidway,
   before: ({ phrase }) => isEnd(phrase),
-  spread: repeats,
+  spread: isSpread,
   reps: repeats,
   sets: repeats,
   repeat: repeats,
+  times: repeats,
+  everything: isOfAll,
   each: isOfEach,
   between: isBetween,
   every: comesRound,
@@ -205,6 +234,7 @@ const CHECKS: Partial<Record<Tag, Check>> = {
   surge: ({ ridden }) =>
     ridden.anatomy.efforts.some((step) => isHardStep(step) && step.durationSec <= 120),
   cadence: ({ ridden }) => ridden.steps.some((step) => step.cadenceRpm),
+  power: ({ claims }) => claims.some(({ phrase }) => hasIntensity(phrase)),
   form: hasForm,
   ratio: isShareOfEffort,
   rest: hasRests,

@@ -30,10 +30,9 @@ const isList = (figure?: Token) =>
 
 /** Whether each value of a list is ridden: all three of "1-2-3 min", both of "40/20s". */
 function listsHold(phrase: Piece, ridden: Ridden) {
-  const isRange = says(phrase, 'between') && !says(phrase, 'alternate');
   return (['time', 'power', 'cadence'] as const).every((slot) => {
     const figure = phrase[slot];
-    if (!figure || !isList(figure) || isRange) return true;
+    if (!figure || !isList(figure)) return true;
     const one = (value: number) => emptyPiece({ [slot]: { ...figure, values: [value] } });
     return figure.values.every((value) => ridden.stepsFor(one(value)).length > 0);
   });

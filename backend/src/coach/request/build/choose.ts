@@ -4,11 +4,12 @@ import { ENDURANCE_TOP_PCT } from '../../outline/anatomy';
 import { mapSteps, stepsIn, type OutlineStep, type Part } from '../../outline/outline';
 import { levelOf, LEVEL_ORDER, LEVELS, targetFor } from '../../sessions/levels';
 import { MAIN_SETS, type Style } from '../../sessions/mainSets';
-import { mainSetFor } from '../../sessions/session';
+import { mainSetFor, oneEffortFor } from '../../sessions/session';
 import { says, type Piece } from '../piece';
 import type { Setting, Wishes } from './setting';
 import { rpmOf } from './steps';
 
+const HOLDABLE = ['tempo', 'sweetSpot', 'threshold'] as const;
 const HARD_FOCUSES: Style[] = ['threshold', 'vo2max', 'sprint'];
 
 /** The kind of session that a phrase names, from its surest word to its vaguest. */
@@ -23,6 +24,7 @@ function namedStyle(piece: Piece, { focus, unwanted }: Wishes, roomSec: number):
   if (level ?? power) return 'steady';
   if (is(feel, 'easy')) return roomSec > 3000 && goal !== 'recovery' ? 'steady' : 'recovery';
   if (says(piece, 'surge')) return 'sprint';
+  if (goal === 'climb' && says(piece, 'short')) return 'vo2max';
   if (goal && !(feel && goal === 'recovery')) return goal;
   if (is(feel, 'moderate')) return 'tempo';
   if (unwanted.has('easy') && (unwanted.has('hard') || !HARD_FOCUSES.includes(focus)))
@@ -88,9 +90,16 @@ function givenPct(step: OutlineStep, style: Style, { power, level }: Piece, { de
 
 /** The main set of a style, with whatever power and cadence the rider gave for it. */
 export function toSession(style: Style, piece: Piece, setting: Setting, roomSec: number): Part[] {
+  const isUnbroken =
+    says(piece, 'unbroken', 'steady', 'remainder') ||
+    setting.unwanted.has('rests') ||
+    setting.unwanted.has('intervals');
+  const held = HOLDABLE.find((level) => isUnbroken && level === style);
   const suits = (parts: Part[]) =>
     effortsOf(parts).every((step) => hasWishedLength(step, piece, setting));
-  const parts = mainSetFor(style, roomSec, MAIN_SETS[style].some(suits) ? suits : undefined);
+  const parts = held
+    ? oneEffortFor(held, roomSec)
+    : mainSetFor(style, roomSec, MAIN_SETS[style].some(suits) ? suits : undefined);
   return mapSteps(parts, (step) => {
     if (step.kind !== 'work') return step;
     const cadenceRpm =

@@ -23,6 +23,7 @@ import {
   isLedBy,
   isRest,
   isRidden,
+  roundsOf,
   says,
   saysFirst,
   saysLast,
@@ -114,8 +115,10 @@ const givenSec = (bookend: Bookend) =>
 
 /** "4x5 from 90 to 105%" could as well step up from one effort to the next. */
 function ownUpToRamps(blocks: Piece[], reading: Reading) {
-  for (const effort of blocks.filter(isCounted).map(firstLeaf))
-    if (effort.power && isRamp(effort) && effort.power.link !== 'slash' && !says(effort, 'each'))
+  for (const effort of blocks
+    .filter((set) => isCounted(set) && !set.risePct && roundsOf(set) > 1)
+    .map(firstLeaf))
+    if (effort.power && isRamp(effort) && effort.power.link !== 'slash')
       reading.notes.add('note.readAsRamp', { words: reading.quote([effort.power]) });
 }
 

@@ -56,6 +56,9 @@ export function restAfter(ridden: Part[], piece: Piece, setting: Setting): Outli
   const seconds = secondsOf(ridden);
   const { rest = emptyPiece() } = setting.defaults;
   if (piece.between || isRidden(rest)) return toRest(piece.between ?? rest, seconds, setting);
+  const { every } = firstLeaf(piece);
+  if (every && valueOf(every) > seconds && countOf(ridden) === 1)
+    return toRest({ ...rest, time: timeOf(valueOf(every) - seconds) }, seconds, setting);
   if (setting.unwanted.has('rests')) return undefined;
   const style = styleIn(piece) ?? 'steady';
   const usual =
@@ -133,7 +136,14 @@ function toVariedRound(set: Piece, index: number, setting: Setting): Part[] {
     index * (set.risePct ?? 0) + (rise ? valueOf(rise.power) * directionOf(rise) : 0);
   return mapSteps(
     toRound(exceptions.reduce(excepted, set.parts ?? []), setting, set.between),
-    (step) => (step.kind === 'work' ? { ...step, targetPct: step.targetPct + extraPct } : step),
+    (step) =>
+      step.kind === 'work'
+        ? {
+            ...step,
+            targetPct: step.targetPct + extraPct,
+            endPct: set.risePct ? undefined : step.endPct,
+          }
+        : step,
   );
 }
 

@@ -17,6 +17,9 @@ import {
 } from '../piece';
 import type { Setting } from './setting';
 
+/** Outside this range, the cadence is the point of an effort, and not the power. */
+const USUAL_RPM = { min: 70, max: 100 };
+
 export const styleOf = ({ form, cadence, goal }: Piece) =>
   form?.style ?? cadence?.style ?? goal?.style;
 export const rpmOf = ({ cadence }: Piece) => cadence && Math.round(middleOf(cadence));
@@ -48,12 +51,14 @@ function askedPct(piece: Piece, seconds: number, { defaults }: Setting) {
 
 /** `restSec` is the rest that follows, where it is known: 30 s is no sprint with 30 s to recover. */
 function chosenPct(
-  { feel }: Piece,
+  { feel, cadence }: Piece,
   seconds: number,
   { focus, notes }: Setting,
   restSec = Infinity,
 ) {
   if (!feel) notes.add('note.choseTarget');
+  if (cadence && !feel && !isWithin(middleOf(cadence), USUAL_RPM))
+    return middleOf(cadence) < USUAL_RPM.min ? targetFor('tempo') : targetFor('endurance');
   if (seconds <= 60 && restSec <= 1.5 * seconds) return seconds <= 20 ? 150 : 120;
   const level = focus === 'endurance' && seconds >= 600 ? 'tempo' : focus;
   const suitsFocus =
@@ -74,7 +79,7 @@ export function toRest(piece: Piece, effortSec: number, { defaults }: Setting): 
 /** Two powers are a ramp where the words say so, or where they are no sensible range to hold. */
 export function isRamp(piece: Piece) {
   const [from = 0, to = 0, ...more] = piece.power?.values ?? [];
-  if (to === 0 || more.length > 0 || says(piece, 'between', 'alternate')) return false;
+  if (to === 0 || more.length > 0 || says(piece, 'alternate')) return false;
   const isWide = isEnd(piece) ? to - from > 10 : to - from >= 20 && piece.power?.link === 'to';
   return says(piece, 'ramp', 'from') || isWide || from > to;
 }

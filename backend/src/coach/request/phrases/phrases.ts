@@ -16,12 +16,12 @@ const SEPARATORS: Tag[] = [
 // prettier-ignore
 const LEADING: Tag[] = [
   'of', 'at', 'for', 'from', 'to', 'in', 'by', 'every', 'ramp', 'alternate', 'start', 'ordinal',
-  'main', 'add', 'another', 'repeat', 'long', 'short',
+  'main', 'add', 'another', 'repeat', 'everything', 'long', 'short',
 ];
 /** These add nothing to a request. */
 // prettier-ignore
 const IDLE: Tag[] = [
-  'x', 'times', 'it', 'them', 'keep', 'length', 'power', 'slightly', 'greatly', 'everything', 'on',
+  'x', 'it', 'them', 'keep', 'length', 'slightly', 'greatly', 'on',
 ];
 
 function startsWithCount(count: Token, piece: Piece) {

@@ -1,8 +1,10 @@
 import type { Reading } from '../../language/reading';
 import {
+  hasIntensity,
   isCounted,
   isCountOnly,
   isEnd,
+  isGentle,
   isHard,
   isLedBy,
   isLone,
@@ -23,10 +25,17 @@ const LONGEST_REST_SEC = 600;
 /** Easy riding between or after efforts is a rest, though the rider does not call it that. */
 export function nameRests(phrases: Piece[]) {
   for (const phrase of phrases) {
+    const isBreak =
+      says(phrase, 'middle') &&
+      secondsIn(phrase) <= 900 &&
+      phrases.some((other) => other.counts.includes(2));
     const isPlaced =
-      says(phrase, 'between') || (says(phrase, 'after') && says(phrase, 'each', 'every'));
+      isBreak ||
+      says(phrase, 'between') ||
+      (says(phrase, 'after') && says(phrase, 'each', 'every'));
     const isRestful = !isCounted(phrase) && !isHard(phrase) && !phrase.time?.link;
-    if (isRestful && (phrase.ratio || (isPlaced && phrase.time))) phrase.role ??= 'rest';
+    if (isRestful && (phrase.ratio || (isPlaced && (phrase.time || isGentle(phrase)))))
+      phrase.role ??= 'rest';
   }
 }
 
@@ -36,9 +45,14 @@ function guessRest(phrase: Piece, effort: Piece | undefined, reading: Reading) {
     isLone(phrase) &&
     !(phrase.role ?? phrase.every ?? phrase.pick) &&
     !isPair(phrase) &&
-    !namesSession(phrase);
+    !hasIntensity(phrase) &&
+    !phrase.form;
   const followsEffort =
-    !!effort?.time && isCounted(effort) && isHard(effort) && !isLedBy(phrase, 'then', 'colon');
+    !!effort?.time &&
+    isCounted(effort) &&
+    !isGentle(effort) &&
+    namesSession(effort) &&
+    !isLedBy(phrase, 'then', 'colon');
   if (!isPlain || !followsEffort || secondsIn(phrase) > LONGEST_REST_SEC) return;
   if (says(phrase, 'for', 'total', 'of', 'ordinal')) return;
   phrase.role = 'rest';
@@ -59,15 +73,38 @@ function readRecoveryRide(phrase: Piece, index: number, phrases: Piece[]) {
   phrase.level ??= { ...word, tag: 'level', level: 'recovery' };
 }
 
-/** "The rest" is what is left of the ride in "the rest in zone 2" and "the rest sweet spot". */
+/** "The rest in zone 2" and "endurance to finish" are about what is left of the ride. */
 function readRemainder(phrase: Piece) {
-  const word = phrase.tokens.find(({ tag }) => tag === 'rest');
-  const isRide = phrase.level && phrase.level.level !== 'recovery' && !says(phrase, 'at');
+  const word = phrase.tokens.find(
+    ({ tag }) => tag === 'rest' || (tag === 'end' && isGentle(phrase)),
+  );
+  const isRide =
+    phrase.level && phrase.level.level !== 'recovery' && (isHard(phrase) || !says(phrase, 'at'));
   if (!word || !isRide || isRidden(phrase)) return;
   phrase.role = undefined;
   phrase.tokens = phrase.tokens.map((token) =>
     token === word ? { ...word, tag: 'remainder' } : token,
   );
+}
+
+/** "A 20 min warm-up for a race" is the whole ride. */
+function readRaceWarmup(phrases: Piece[]) {
+  const warmup = phrases.find(({ role }) => role === 'warmup');
+  const event = phrases.find(({ goal }) => goal && goal.style !== 'recovery')?.goal;
+  const hasMain = phrases.some(
+    (other) =>
+      other !== warmup && (hasIntensity(other) || other.form || other.role || isCounted(other)),
+  );
+  if (!warmup || !event || hasMain || phrases.filter(isRidden).length > 1) return;
+  warmup.role = undefined;
+  warmup.form = { ...event, tag: 'form', style: 'openers' };
+}
+
+/** After a set, "repeat" is twice. After loose steps it is as often as fits. */
+function readRepeat(phrase: Piece, index: number, phrases: Piece[]) {
+  const isAlone =
+    says(phrase, 'repeat') && !isRidden(phrase) && !phrases.slice(index).some(isCounted);
+  if (isAlone && phrases.slice(0, index).some(isCounted)) phrase.counts = [2];
 }
 
 /** A hard figure at the end of "30 s on, 30 s off at 120%" is the effort's, not the rest's. */
@@ -136,9 +173,13 @@ export function settleRoles(phrases: Piece[], reading: Reading): Piece[] {
   phrases.forEach((phrase, index) => {
     readRecoveryRide(phrase, index, phrases);
     readRemainder(phrase);
+    readRepeat(phrase, index, phrases);
   });
+  readRaceWarmup(phrases);
   const named = applyHeadings(phrases);
   named.forEach(handBack);
-  named.forEach((phrase, index) => guessRest(phrase, named[index - 1], reading));
+  named.forEach((phrase, index) =>
+    guessRest(phrase, named.slice(0, index).findLast(isRidden), reading),
+  );
   return named;
 }

@@ -106,7 +106,9 @@ export function settleUnits(pieces: Piece[], reading: Reading) {
       });
   });
   timed.forEach((piece, index) => {
-    const [pattern, rest] = timed.slice(index + 1);
+    const [next, rest] = timed.slice(index + 1);
+    const pattern =
+      says(piece, 'sets') && timed[index - 1]?.time?.link === 'slash' ? timed[index - 1] : next;
     if (!pattern || !countsPattern(piece, pattern, rest)) return;
     piece.counts.push(Math.round(secondsIn(piece) / 60));
     pattern.form ??= piece.form;

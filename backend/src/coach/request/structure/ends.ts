@@ -32,7 +32,9 @@ export function nameEnds(pieces: Piece[]) {
       !hasIntensity(other) || statedPct(other) > Math.min(...powers);
     const hasMainPart = ridden.some((other) => other !== piece && isWork(other) && isHarder(other));
     const rampsFromEasy =
-      powers.length > 1 && (powers.at(end === 'warmup' ? 0 : -1) ?? 0) <= RESTFUL_PCT;
+      powers.length > 1 &&
+      statedPct(piece) <= 90 &&
+      (powers.at(end === 'warmup' ? 0 : -1) ?? 0) <= RESTFUL_PCT;
     const isEasy = hasIntensity(piece)
       ? statedPct(piece) <= topPct
       : isRest(piece) || says(piece, 'spin', 'ramp');

@@ -9,6 +9,7 @@ import {
   isLedBy,
   isOverUnder,
   isPair,
+  isRest,
   isRidden,
   isRiddenWork,
   isWork,
@@ -73,14 +74,28 @@ function countsBack(count: Piece, last?: Piece, next?: Piece) {
 
 function repeatRun(count: Piece, done: Piece[], reading: Reading) {
   const [before, last] = [done.at(-2), done.at(-1)];
+  // In "4 sets of 2 min under, 1 min over, 3 times each" the later count is the inner one.
+  if (last?.parts && isCounted(last) && says(count, 'each')) {
+    last.parts = [{ ...nest(count, last.parts), between: last.between }];
+    last.between = undefined;
+    return;
+  }
   const isAfterSet = !!last && isRestOf(last) && isCounted(before);
   const rest = last && before && (isSpacer(last) || isAfterSet) ? done.pop() : undefined;
   const run = takeRun(done, count.lead.length === 0);
   describeAll(run.filter(isEffort), count);
   ownUpToRound(run, reading);
-  done.push({ ...nest(count, run), lead: run[0]?.lead ?? [] });
-  if (rest && !attachRest(rest, done)) done.push(rest);
+  done.push({ ...nest(count, run), lead: run[0]?.lead ?? [], between: rest });
 }
+
+/** In "4 x (2 min, 1 min), rest 5 min, repeat" the rest comes between the two sets, not the four rounds. */
+const endsRepeatedSet = (rest: Piece, set?: Piece, next?: Piece) =>
+  isRest(rest) &&
+  isCounted(set) &&
+  (set?.parts?.length ?? 0) > 1 &&
+  !!next &&
+  isCountOnly(next) &&
+  says(next, 'repeat');
 
 /** Whether a time, as in "for 20 min", is how long the steps before it go on. */
 function spansRun(span: Piece, done: Piece[]) {
@@ -116,7 +131,7 @@ function takeSet(head: Piece, queue: Piece[], reading: Reading): Piece {
   const members: Piece[] = inner ? [takeSet(inner, queue, reading)] : isHeading ? [] : [own];
   while (joinsRound(head, members, queue)) members.push(...queue.splice(0, 1));
   if (isCountOnly(head)) describeAll(members.filter(isEffort), head);
-  else ownUpToRound(members, reading);
+  else if (!says(head, 'sets')) ownUpToRound(members, reading);
   return nest(head, members.length > 0 ? members : [own]);
 }
 
@@ -155,7 +170,7 @@ export function gather(phrases: Piece[], reading: Reading): Piece[] {
       done.push({ ...piece, parts: run.length === 1 ? (run[0]?.parts ?? run) : run });
     } else if (host && mayBeSurge && isSurgeIn(firstLeaf(host), piece))
       firstLeaf(host).surge = piece;
-    else if (!isRidden(piece)) done.push(piece);
+    else if (!isRidden(piece) || endsRepeatedSet(piece, host, queue[0])) done.push(piece);
     else if (!attachRest(piece, done))
       done.push(isWork(piece) ? takeSet(piece, queue, reading) : piece);
   }

@@ -1,4 +1,4 @@
-import { isWithin } from '@smart-trainer/core/range';
+import { clamp, isWithin } from '@smart-trainer/core/range';
 import type { Reading } from '../../language/reading';
 import type { Token } from '../../language/token';
 import { ENDS } from '../../outline/bookends';
@@ -7,12 +7,16 @@ import {
   emptyPiece,
   hasIntensity,
   implied,
+  isCounted,
+  lengthOf,
+  roundsOf,
   isEnd,
   isGentle,
   isHard,
   isLedBy,
   isLone,
   isOverUnder,
+  isRest,
   isRidden,
   isWork,
   namesSession,
@@ -28,7 +32,7 @@ import {
 import type { Unwanted } from '../wording/refusals';
 import { foldIntoWarmup, isWrittenOut, nameEnds } from './ends';
 import { gather } from './gather';
-import { isSpacer } from './rests';
+import { hasOwnRest, isSpacer } from './rests';
 import { findRide } from './ride';
 import { unfoldStaircase } from './staircase';
 import { isRideLength, mergeWishes, openRound } from './unspecified';
@@ -50,13 +54,16 @@ const withoutTime = (piece: Piece): Piece => ({ ...piece, time: undefined });
 const isDefault = (piece: Piece) =>
   !!piece.role && !isEnd(piece) && (!isRidden(piece) || isSpacer(piece));
 
+const isRestForAll = (piece: Piece) =>
+  isRest(piece) && !!piece.time && says(piece, 'everything', 'rests', 'spread');
+
 /** Whether the ride's own phrase says what to ride around the efforts: "2 h Z2 with 3x15". */
 const isBackground = (ride: Piece, phrases: Piece[]) =>
   isGentle(ride) ||
   (ride.level?.level === 'tempo' && phrases.some((piece) => statedPct(piece) > 90));
 
 /** The length that was asked for, or else the prefilled one, which "quick" and "long" change. */
-function lengthOf(ride: Piece | undefined, phrases: Piece[], prefilledSec: number) {
+function rideSeconds(ride: Piece | undefined, phrases: Piece[], prefilledSec: number) {
   if (ride?.time) {
     const [min = 0, max = min] = ride.time.values;
     return isWithin(prefilledSec, { min, max }) ? prefilledSec : Math.round(secondsIn(ride));
@@ -85,6 +92,25 @@ function spreadSurges(blocks: Piece[], background: Piece | undefined, rideSec: n
   });
 }
 
+/** Efforts "spread through" a steady ride have that riding between them, in equal shares. */
+function spreadEfforts(blocks: Piece[], steady: Piece | undefined, rideSec: number) {
+  return blocks.map((piece) => {
+    const isBrief = piece.level?.level === 'sprint' || says(piece, 'surge');
+    const isOpen = isCounted(piece) ? !hasOwnRest(piece) : isBrief && !isRidden(piece);
+    if (!steady || !says(piece, 'spread') || !isOpen) return piece;
+    const set = piece.parts
+      ? piece
+      : {
+          ...piece,
+          counts: [clamp(Math.round(rideSec / 900), { min: 4, max: 8 })],
+          parts: [piece],
+        };
+    const gapSec = usualRoomSec(rideSec) / roundsOf(set) - lengthOf(...(set.parts ?? []));
+    const between = { ...steady, time: timeOf(Math.max(60, Math.floor(gapSec / 60) * 60)) };
+    return { ...set, between };
+  });
+}
+
 /** The order written, but for "B after A", "start with A" and "finish with B". */
 function inOrder(blocks: Piece[]) {
   const ordered: Piece[] = [];
@@ -96,9 +122,10 @@ function inOrder(blocks: Piece[]) {
 }
 
 /** Beside steps that are spelled out, "then some VO2" is a block, where a title such as "VO2:" is not. */
-function isAddedBlock(remark: Piece, next?: Piece) {
+function isAddedBlock(remark: Piece, later: Piece[]) {
+  const [next] = later;
   const isJoined =
-    !isLedBy(next, 'colon') &&
+    !isLedBy(later.find(isRidden), 'colon') &&
     [remark, next].some((piece) => isLedBy(piece, 'with', 'then', 'and', 'plus', 'precededBy'));
   return (
     (isJoined || saysFirst(remark) || saysLast(remark)) &&
@@ -119,7 +146,7 @@ function sortMain(pieces: Piece[], background: Piece | undefined, tooShortSec: n
     spelled.length > 1 || spelled[0]?.parts ? tooShortSec : Math.min(tooShortSec, 300),
   );
   const blocks = pieces.flatMap((piece, index) => {
-    if (!isRidden(piece)) return isAddedBlock(piece, pieces[index + 1]) ? piece : [];
+    if (!isRidden(piece)) return isAddedBlock(piece, pieces.slice(index + 1)) ? piece : [];
     return !open ? piece : piece === spelled[0] ? open : [];
   });
   const named = pieces.find(
@@ -169,19 +196,26 @@ export function layOut(
     main = main.map((piece) => (piece === only ? withoutTime(piece) : piece));
   }
 
-  const seconds = lengthOf(ride, phrases, prefilledSec);
+  const seconds = rideSeconds(ride, phrases, prefilledSec);
   const around = remainder ?? background;
   const surgeHost = around ?? main.find((piece) => !isRidden(piece) && hasIntensity(piece));
   const hasBothEnds = ENDS.every(
     (end) => unwanted.has(end) || ends.some((piece) => piece.role === end && isRidden(piece)),
   );
   const tooShortSec = hasBothEnds ? 0 : ride ? 901 : 300;
-  const { blocks, steady } = sortMain(spreadSurges(main, surgeHost, seconds), around, tooShortSec);
+  const { blocks: sorted, steady } = sortMain(
+    spreadSurges(main, surgeHost, seconds),
+    around,
+    tooShortSec,
+  );
+  const blocks = inOrder(spreadEfforts(sorted, steady, seconds));
 
   for (const piece of blocks.filter(
-    (block) => isLone(block) && !block.role && !namesSession(block),
+    (block) => isLone(block) && !block.role && !hasIntensity(block) && !block.form,
   ))
     reading.notes.add('note.readAsEffort', { words: reading.quote(piece.tokens) });
+  for (const piece of blocks.filter((block) => !isRidden(block) && blocks.some(isRidden)))
+    reading.notes.add('note.choseBlock', { words: reading.quote(piece.tokens) });
   const isList = phrases.filter((piece) => isLedBy(piece, 'bullet') && isRidden(piece)).length > 1;
   const isWhole =
     (hasBothEnds || isList) && blocks.every((piece) => isRidden(piece) && !piece.isOpen);
@@ -189,8 +223,13 @@ export function layOut(
   return {
     length: isWritten ? undefined : { seconds, isFirm: !!ride },
     ends,
-    blocks: inOrder(blocks),
+    blocks,
     steady,
-    defaults: Object.fromEntries(pieces.filter(isDefault).map((piece) => [piece.role, piece])),
+    defaults: Object.fromEntries(
+      [...phrases.filter(isRestForAll), ...pieces.filter(isDefault)].map((piece) => [
+        piece.role,
+        piece,
+      ]),
+    ),
   };
 }

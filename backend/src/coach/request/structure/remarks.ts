@@ -8,6 +8,7 @@ import {
   isLedBy,
   isRidden,
   isWork,
+  leavesOf,
   says,
   saysFirst,
   statedPct,
@@ -52,6 +53,12 @@ function isOwnBlock(remark: Piece, effort?: Piece) {
   return isNamed && isLedBy(remark, 'with', 'and', 'plus') && !!effort && hasIntensity(effort);
 }
 
+/** "Rests at 55%" is about every rest, and "hard = 300 W" about everything called hard. */
+const isNamedBy = (remark: Piece, piece: Piece) =>
+  remark.role
+    ? piece.role === remark.role
+    : !!remark.power && !!remark.feel && remark.feel.tag === piece.feel?.tag;
+
 /** The piece that a remark is about, among those ridden before and after it. */
 function subjectOf(remark: Piece, earlier: Piece[], later: Piece[], next?: Piece) {
   const [host, last] = [earlier.at(-2), earlier.at(-1)];
@@ -61,7 +68,7 @@ function subjectOf(remark: Piece, earlier: Piece[], later: Piece[], next?: Piece
   if (last && saysFirst(last) && isCounted(host) && !host?.power && remark.power) return host;
   if (isOwnBlock(remark, effort)) return undefined;
   const isHeading = isLedBy(next, 'colon') || isLedBy(remark, 'line', 'blank', 'stop');
-  if (!last || (isHeading && later.length > 0)) return later.find(isWork);
+  if (!last || (isHeading && later.some(isWork))) return later.find(isWork);
   const suitsRest = isGentle(remark) ? !last.power : !hasIntensity(remark) && !!effort?.cadence;
   const isOfRest = !isWork(last) && !isLedBy(remark, 'stop') && suitsRest;
   const isOfEnd = isEnd(last) && !(effort ?? remark.level ?? remark.form);
@@ -80,12 +87,13 @@ export function attachRemarks(pieces: Piece[]): Piece[] {
     const earlier = pieces.slice(0, index).filter(isRidden);
     const later = ridden.slice(earlier.length);
     const subject = subjectOf(remark, earlier, later, pieces[index + 1]);
-    const subjects = ridden
-      .filter((piece) => (remark.role ? piece.role === remark.role : piece === subject))
-      .filter((piece) => canAbsorb(piece, remark));
+    const named = ridden.flatMap(leavesOf).filter((piece) => isNamedBy(remark, piece));
+    const subjects = (named.length > 0 || remark.role ? named : subject ? [subject] : []).filter(
+      (piece) => canAbsorb(piece, remark),
+    );
     for (const piece of subjects) absorb(piece, remark);
     const isOutside = later.length === 0 || earlier.length === 0;
-    if (!remark.role && isOutside && subjects.some(isWork)) general.push(remark);
+    if (named.length === 0 && isOutside && subjects.some(isWork)) general.push(remark);
     return subjects.length === 0;
   });
   // "3x10, then 2x5, all at 95%" describes every effort that has no figure of its own.

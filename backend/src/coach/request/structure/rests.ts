@@ -19,7 +19,8 @@ const LONG_REST_SEC = 300;
 
 /** A rest that is said to come between things, and so is no step of a round. */
 export const isSpacer = (piece: Piece) =>
-  isRest(piece) && (says(piece, 'between', 'rests', 'sets', 'set', 'each') || !!piece.ratio);
+  isRest(piece) &&
+  (says(piece, 'between', 'rests', 'sets', 'set', 'each', 'middle') || !!piece.ratio);
 
 /** Whether a step reads as the recovery from an effort, whatever it is called. */
 export function isRestOf(piece: Piece, effort?: Piece) {

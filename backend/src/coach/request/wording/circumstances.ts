@@ -2,6 +2,7 @@ import type { Reading } from '../../language/reading';
 import {
   CLAUSE_ENDS,
   flatten,
+  fuse,
   has,
   is,
   rewrite,
@@ -15,7 +16,17 @@ import {
 import type { Style } from '../../sessions/mainSets';
 
 const BREAKS: Tag[] = [...CLAUSE_ENDS, 'dash'];
-const FIGURES: Tag[] = ['time', 'count', 'number', 'percent', 'watts'];
+const EFFORTS: Tag[] = [
+  'level',
+  'easy',
+  'hard',
+  'form',
+  'recovery',
+  'spin',
+  'count',
+  'percent',
+  'watts',
+];
 
 const asGoal = (token: Token, style: Style): Token => ({
   ...token,
@@ -23,8 +34,7 @@ const asGoal = (token: Token, style: Style): Token => ({
   style,
   values: [],
 });
-const saysEffort = (tokens: Token[]) =>
-  has(tokens, 'level', 'easy', 'hard', 'form', 'recovery', 'spin', 'time');
+const saysEffort = (tokens: Token[]) => has(tokens, ...EFFORTS, 'time');
 
 /** "Did VO2 yesterday" and "race tomorrow" are reasons for today's ride, not parts of it. */
 function setOtherDayAside(clause: Token[], others: Token[], reading: Reading): Token[] {
@@ -34,7 +44,11 @@ function setOtherDayAside(clause: Token[], others: Token[], reading: Reading): T
   const at = clause.indexOf(marker);
   const and = clause.findIndex((token, index) => index > at && is(token, 'and'));
   const looksAhead = is(marker, 'did') || at === start;
-  const end = looksAhead ? (and < 0 ? clause.length : and) : at + 1;
+  const end = looksAhead
+    ? and < 0
+      ? clause.length
+      : and
+    : at + (is(clause[at + 1], 'goal') ? 2 : 1);
   const [aside, after] = [clause.slice(start, end), clause.slice(end)];
   const asReason = (style: Style) => [...clause.slice(0, start), asGoal(marker, style), ...after];
 
@@ -48,12 +62,18 @@ function setOtherDayAside(clause: Token[], others: Token[], reading: Reading): T
     ? has(aside, 'count', 'for') || !saysEffort([...others, ...after])
     : has(aside, 'count') && !saysEffort(others);
   if (isTheRequest) return clause.filter((token) => token !== marker);
-  if (has(aside, ...FIGURES)) reading.leaveOut(...aside);
+  const hasOwnTime = has([...others, ...after], 'time');
+  if (has(aside, 'count', 'number', 'percent', 'watts') || (has(aside, 'time') && !hasOwnTime))
+    reading.leaveOut(...aside);
+  if (!has([...others, ...after], ...EFFORTS))
+    reading.notes.add('note.readAsReason', { words: reading.quote(aside) });
   return asReason('recovery');
 }
 
 /** "Recover from a hard week" and "after a long day" describe no effort. */
 const cause: Rule = (token, near) => {
+  if (is(token, 'before') && is(near(1), 'goal', 'tomorrow'))
+    return fuse(near, 1, { tag: 'comma' });
   const isCause = is(token, 'after', 'from') && is(near(1), 'hard', 'long', 'goal', 'sport');
   if (!isCause || is(near(2), 'rep', 'reps', 'warmup', 'to')) return undefined;
   return [[asGoal(token, 'recovery')], is(near(2), 'goal', 'bike', 'workout', 'sport') ? 3 : 2];

@@ -39,6 +39,16 @@ const share: Rule = (token, near) => {
   return fuse(near, is(near(1), 'rep', 'reps') ? 2 : 1, { tag: 'ratio', values: [value] });
 };
 
+/** "Between 65 and 75%" is a range. "Hard = 300 W" and "all with 3 min rest" are one phrase each. */
+const glue: Rule = (token, near) => {
+  const next = near(1);
+  if (next && is(token, 'between') && next.values.length === 2)
+    return [[{ ...next, link: 'dash' }], 2];
+  if (is(token, 'everything') && is(next, 'with')) return fuse(near, 2, {});
+  const defines = is(near(-1), 'hard', 'easy') && is(next, 'percent', 'watts');
+  return is(token, 'colon') && defines ? [[], 1] : undefined;
+};
+
 /** "The same again" repeats what came before it. */
 const again: Rule = (token, near) => {
   const isAgain = is(token, 'ratio') && valueOf(token) === 1 && is(near(-1), 'then', 'and');
@@ -151,6 +161,6 @@ export function plainly(tokens: Token[], reading: Reading): Token[] {
     ];
   };
 
-  const rules = [synonym, share, again, effortLength, pick, when, order, label];
+  const rules = [synonym, glue, share, again, effortLength, pick, when, order, label];
   return rewrite(tokens, ...rules, exertion, posture, alternative, brackets);
 }

@@ -54,6 +54,11 @@ export function takeRefusals(tokens: Token[], reading: Reading) {
     if (is(first, 'much') && is(near(at + 1), 'length'))
       return fuse(near, at + 2, { tag: 'short' });
     if (is(first, 'goal') && first?.style === 'recovery') return [[], at + 1];
+    // "88%, not 95%" has already said what is wanted.
+    const isContrast =
+      is(first, 'percent', 'watts', 'time') &&
+      [near(-1), near(-2)].some((said) => said?.tag === first?.tag);
+    if (isContrast) return [[], at + 1];
     if (!unwantedBy(first)) {
       const refused = first && !is(first, ...CLAUSE_ENDS) ? [first] : [];
       reading.leaveOut(token, ...refused);
