@@ -49,7 +49,10 @@ export const findCount: Rule = (token, near) => {
     return is(before, 'reps', 'sets') ? [[], 1] : count(2, true, valueOf(next));
   const isPower = is(before, 'at') && valueOf(token) >= 30;
   if (!isWhole(token) || isPower) return undefined;
-  if (is(next, 'x') || (is(next, 'by') && is(further, 'time', 'number'))) return count(2, false);
+  // "Between the two sets" counts nothing again.
+  if (is(before, 'between') && is(next, 'sets', 'reps')) return [[], 1];
+  if (is(next, 'x') || (is(next, 'by', 'length') && is(further, 'time', 'number')))
+    return count(2, false);
   if (is(next, 'times')) return count(2, !is(further, 'time', 'number', 'group'));
   if (is(next, 'more') && is(further, 'times')) return count(3, true, valueOf(token) + 1);
   if (is(next, 'of') && is(further, 'them') && !is(near(3), 'warmup', 'cooldown'))

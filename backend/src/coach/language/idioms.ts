@@ -1,6 +1,7 @@
 /** Sayings that stand for several words. Phrases are separated by `|`. */
 export const IDIOMS = {
   'hour of power': '60 min at threshold straight',
+  emom: 'every minute',
   'every other minute': 'every 2 min',
   'full recovery|full recoveries|full rest|complete recovery|fully recover': 'long rests',
   'little rest|minimal rest|little recovery|minimal recovery': 'short rests',

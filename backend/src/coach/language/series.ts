@@ -29,6 +29,8 @@ function membersAfter(first: Token, near: Near) {
     const leansBack = is(member, 'number') && (isTight || endsCadence) && !is(after, 'at', 'x');
     if (startsAStep || !(isSameMeasure || isShortZone || leansBack)) return members;
     members.push(member);
+    // A unit that is written once ends the list.
+    if (members.length > 2 && is(previous, 'number') && !is(member, 'number')) return members;
   }
 }
 
@@ -39,7 +41,8 @@ function areStrangers(first: Token, last: Token, near: Near) {
     return true;
   if (is(first, 'number') && is(near(-1), 'x') && !is(last, 'number', 'time')) return true;
   if (!is(last, 'time')) return false;
-  if (is(first, 'number') && is(near(-1), 'at')) return isSpaced || !is(near(1), 'slash');
+  const isPower = is(near(-1), 'at') || (is(near(-1), 'time') && valueOf(first) >= 40);
+  if (is(first, 'number') && isPower) return isSpaced || !is(near(1), 'slash');
   const isFalling = valueOf(first) * (is(first, 'number') ? 60 : 1) > valueOf(last);
   return is(near(1), 'dash') && near(2) === last && isSpaced && isFalling;
 }
@@ -63,7 +66,7 @@ const isOnOff = ([on = 0, off = 0, ...more]: number[]) =>
 export const joinSeries =
   (text: string): Rule =>
   (token, near) => {
-    if (!is(token, ...LISTABLE)) return undefined;
+    if (!is(token, ...LISTABLE) || is(near(-1), 'ordinal')) return undefined;
     const members = membersAfter(token, near);
     if (!belongTogether(members, near)) return undefined;
     const measured = members.findLast((member) => member.tag !== 'number') ?? token;

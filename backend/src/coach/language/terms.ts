@@ -19,7 +19,7 @@ export const TERMS: Entry[] = [
   level('recovery', `active recovery|recovery ride|recovery spin|recovery day|recovery session|recovery pace
     |recovery workout|rest day|flush|shakeout|shake out|coffee ride|cafe ride|leg loosener`),
   level('endurance', 'endurance|aerobic|base|base miles|lsd|conversational|fatmax|lt1|all day pace'),
-  level('tempo', 'tempo|ironman pace|70.3 pace|half ironman pace'),
+  level('tempo', 'tempo|ironman pace|70.3 pace|half ironman pace|half ironman effort|ironman effort'),
   level('sweetSpot', 'sweet spot|sweetspot|sst|ss|subthreshold|sub threshold'),
   level('threshold', `threshold|thresh|thr|lactate threshold|anaerobic threshold|lt|lt2|tt pace
     |time trial pace|race pace|hour power|raise my ftp|increase my ftp|boost my ftp|ftp builder`),
@@ -44,24 +44,24 @@ export const TERMS: Entry[] = [
   form('ftpTest', `ftp test|threshold test|fitness test|test my ftp|find my ftp|retest|test|power test`),
 
   goal('recovery', `tired|sore|fatigued|exhausted|knackered|wrecked|cooked|fried|toast|shattered|dead
-    |heavy legs|legs are heavy|legs feel heavy|trashed|smashed|drained|hungover|hangover|stiff|loosen
+    |heavy|trashed|smashed|drained|hungover|hangover|stiff|loosen
     |slept badly|not feeling great|not feeling good|not feeling it|first ride back|no sleep|no energy|low energy|worn out|unwind|destroyed|shot|run down|sleepy`),
-  goal('steady', `lose weight|weight loss|burn fat|fat burning|fat burn|fat burner|fat loss|film|movie
+  goal('steady', `lose weight|lose some weight|weight loss|burn fat|fat burning|fat burn|fat burner|fat loss|film|movie
     |netflix|tv|podcast|beginner|new to cycling|out of shape|unfit|novice|getting back|comeback|fasted|stamina`),
   goal('sweetSpot', 'gran fondo|fondo|sportive|century|gravel|fitness|fitter|muscular endurance'),
-  goal('tempo', 'triathlon|ironman|half ironman|70.3|tri'),
+  goal('tempo', 'triathlon|triathlete|ironman|half ironman|70.3|tri'),
   goal('threshold', 'time trial|time trials|tt|time trialling|breakaway'),
   goal('climb', `climb|climbs|climbing|climber|hill|hills|hilly|mountain|mountains|alpine|alps|alpe
     |alpe dhuez|ventoux|uphill|ascent`),
   goal('race', `group surges|keep getting dropped|getting dropped|get dropped|race|races|racing|crit|crits|criterium|cyclocross|cx|mtb|xc|attack|attacks|punchy|event
     |race simulation|race sim|group ride|mountain bike`),
-  goal('mixed', 'mix|mixed|variety|varied|fun|a bit of everything|kitchen sink|fartlek|interesting'),
+  goal('mixed', 'something different|mix|mixed|variety|varied|fun|a bit of everything|kitchen sink|fartlek|interesting'),
 
   cadence('lowCadence', 55, `low cadence|cadence low|low rpm|big gear|big ring|sfr|sfrs|torque|high torque|grind
     |grinding|grinds|grinders|overgear|over gear|overgeared|muscle tension|strength|strength endurance
     |force|slow cadence|heavy gear|bg`),
   cadence('highCadence', 105, `high cadence|cadence high|quick cadence|high rpm|fast cadence|fast pedal|fast pedals|fast pedaling
-    |fast pedalling|fast spin|fast spins|spin ups|spinups|cadence drills|cadence work|cadence drill
+    |fast pedalling|fast spin|fast spins|spin ups|spinups|cadence changes|cadence drills|cadence work|cadence drill
     |fast legs|cadence builds|hc`),
 ];
 

@@ -14,7 +14,7 @@ export const WORDS = {
   but: 'but|though|although|however|except',
   with: 'with|w|including|incl|incl.|inc|includes|containing|featuring|separated by|split by|interspersed with',
   of: 'of',
-  at: 'at|@|holding|hold|targeting',
+  at: 'at|drop to|bump it to|bump to|move to|switch to|drop down to|back to|settle into|@|holding|hold|targeting',
   for: 'for|lasting',
   from: 'from',
   to: 'up to a max of|to|till|until|thru',
@@ -23,7 +23,8 @@ export const WORDS = {
   by: 'by',
   x: 'x',
   times: 'times',
-  repeat: 'repeat|repeated|repeating|rinse and repeat',
+  repeat:
+    'repeat|repeated|repeating|rinse and repeat|as many times as fits|as many as fit|as many as possible',
 
   bike: 'ride|rides|riding|bike|cycling|trainer|turbo|pedal|pedaling|pedalling|brick',
   workout: `workout|workouts|work out|session|sesh|training|train|class|exercise|indoor|indoors|surprise me|anything|something
@@ -71,7 +72,7 @@ export const WORDS = {
     |accumulate|accumulating|cumulative|worth of`,
   length: 'length|duration|time',
   ramp: `work up|working up|builds|negative split|negative splits|ramp|ramps|ramping|ramped|ramp up|ramp down|building|build up|build from|rising|gradually
-    |stepping up|step up|steps|progressive|progressively|progression|ascending|increasing|gradual`,
+    |stepping up|step up|stepped|steps|progressive|progressively|progression|ascending|increasing|gradual`,
   progress: 'than the last|than the previous|than the one before',
   ladder: 'ladder|ladders|ladder down|ladder up|descending|decreasing|staircase',
   back: 'and back|and back down|back down|and down|up and down|then back down|and back again|back down again|come back down',
@@ -83,9 +84,9 @@ export const WORDS = {
   easy: `easy|easily|ez|light|lightly|gentle|gently|soft|chill|relaxed|relaxing|mellow|lazy|slow
     |low intensity|low key|comfortable|leisurely|calm`,
   moderate: 'moderate|moderately|medium|comfortably hard|brisk|moderately hard',
-  hard: `sharp|hard|tough|intense|brutal|savage|nasty|killer|strong|fast|high intensity|challenging|spicy
+  hard: `blast|hardest|toughest|sharp|hard|tough|intense|brutal|savage|nasty|killer|strong|fast|high intensity|challenging|spicy
     |difficult|suffer|suffering|sufferfest|hurt me|make it hurt|destroy me|smash|smash me|wreck me
-    |kill me|bring the pain|draining|taxing|strenuous|steep|crazy|scary|heavy|punishing|sweaty|sweat`,
+    |kill me|bring the pain|draining|taxing|strenuous|steep|crazy|scary|punishing|sweaty|sweat`,
   allOut:
     'all out|allout|flat out|full gas|maximal|max effort|max efforts|as hard as possible|as hard as i can|as hard as you can|full send',
   long: 'long|lengthy|extended|longish',
@@ -112,40 +113,27 @@ export const WORDS = {
   max: 'max|maximum|at most|cap|capped|ceiling|limit|limited',
   least: 'at least|minimum|floor',
 
-  add: `add|adding|insert|include|throw in|put in|chuck in|tack on|append|stick in|squeeze in|toss in
-    |add in|add on|throw|stick|tack`,
+  add: 'add|adding|insert|include|throw in|put in|chuck in|tack on|squeeze in|add in|throw',
   another: 'another|extra|additional',
-  remove: `remove|delete|get rid of|take out|take away|cut out|leave out|ditch|lose|scrap|omit|axe
-    |eliminate|clear|kill|bin`,
-  drop: 'drop|cut|take|knock|shave|chop|minus|subtract',
-  raise: 'raise|increase|bump|boost|up|lift|crank|push|turn up|dial up',
-  lower: 'lower|reduce|decrease|down|dial back|back off|scale back|cut back|tone down',
-  harder: `harder|tougher|higher|stronger|more intense|more difficult|more challenging|spicier
-    |intensify|toughen`,
-  easier: `easier|lighter|gentler|softer|less intense|less hard|less difficult|ease|ease off|ease up
-    |soften|less brutal`,
-  longer: 'longer|lengthen|extend|stretch|prolong',
-  shorter: 'shorter|shorten|trim|shrink|compress|condense|quicker|squeeze',
-  faster: 'faster',
-  slower: 'slower',
+  remove: 'remove|leave out|ditch|omit|lose the',
+  drop: 'drop|dropping|minus',
+  raise: 'raise|increase|bump|up|push',
+  lower: 'lower|reduce|decrease|down',
+  harder: 'harder|tougher|higher|stronger|more intense|more challenging',
+  easier: 'easier|lighter|gentler|less intense|less hard',
+  longer: 'longer',
+  shorter: 'shorter|quicker',
   more: 'more',
   less: 'less|fewer',
   too: 'too',
   much: 'much',
-  many: 'many',
-  enough: 'enough',
   slightly: 'slightly|a bit|a little|a touch|a tad|a notch|a hair|little|somewhat|a smidge',
-  greatly: 'a lot|way|significantly|considerably|loads|far',
-  double: 'double|twice as long|doubled',
-  halve: 'halve|in half|by half|half as long|halved',
-  keep: 'keep|keeping|leave|leaving|maintain|stay|staying|preserve|retain',
-  same: 'same|unchanged|alone|as is|as it is|as they are|untouched|intact|is fine|are fine|is good',
-  replace: 'replace|swap|switch|convert|turn|substitute|trade|exchange',
+  greatly: 'a lot|way|loads|far',
+  double: 'double|twice as long',
+  halve: 'half as long',
+  keep: 'keep|keeping|maintain|maintaining|stay|staying',
+  same: 'same',
   instead: 'instead of|rather than|in place of',
-  reverse: 'reverse|reversed|backwards|invert|other way round|other way around',
-  split: 'split|break up|divide|break it up|break them up',
-  change: 'change|changing|touch|touching|adjust|modify|alter|mess with|tweak',
-  move: 'move|shift|reorder',
   everything: 'everything|all|across the board|whole thing',
   it: 'it|this',
   them: 'them|those|these|they|theyre|ones',
@@ -163,7 +151,7 @@ export const WORDS = {
     |struggling to breathe|hard to breathe|concussion|fever|unconscious|lost consciousness|arm is numb`,
   ailment: `pain|painful|injury|injured|hurts|hurting|knee|knees|achilles|hamstring|tendonitis|rehab
     |surgery|sick|ill|illness|flu|covid|a cold|cough|pregnant|pregnancy|physio|sprained|bad back
-    |lower back|unwell|asthma`,
+    |sore throat|temperature|lower back|unwell|asthma`,
   sport: `run|running|jog|jogging|treadmill|marathon|swim|swimming|pool|rowing|rower|yoga|pilates
     |squats|deadlifts|deadlift|pushups|push ups|pull ups|burpees|bench press|dumbbell|dumbbells|abs
     |kettlebell|weights|weightlifting|upper body|elliptical|walk|walking|hike|skiing|stretching|plank`,
@@ -184,7 +172,7 @@ export const WORDS = {
     |set it|set them|set the|set my|set all|think|guess|reckon|know|prefer|rather|wish|hoping|fancy
     |planning|aiming|gonna|gotta|keen|looking|help|whats a good|what is a good|how about|what about|please|pls|plz|thanks|thank
     |thx|cheers|hi|hiya|ta|hey|hello|yo|mate|ok|okay|yes|yeah|sure|well|um|uh|lol|if possible|if you can
-    |which is|which should be|or so|or something|honestly|basically|actually|still|anyway|already|just|only|really|very|super
+    |which is|which should be|on the minute|take|taking|are up|is up|nothing else|no idea|no idea what to do|simulation|or so|or something|honestly|basically|actually|still|anyway|already|just|only|really|very|super
     |pretty|quite|fairly|kinda|kind of|sort of|some|any|few|several|that|thats|there|here|about
     |around|roughly|approx|approx.|approximately|ish|~|exactly|right|maybe|perhaps|near|towards|toward|as
     |than|instead|out|through|followed|while|mostly|mainly|own|bit|bits|thing|things|stuff|part
@@ -193,7 +181,8 @@ export const WORDS = {
     |at the top of|of time|this time|goal|aim|nice|good|great|decent|proper|simple|basic|classic|big
     |standard|usual|normal|typical|regular|cheeky|lovely|old|new|favourite|favorite|better|'|"|#|_`,
   /** The rider's life, which is no part of the ride either. */
-  smallTalk: `today|todays|tonight|now|morning|evening|afternoon|night|day|week|weekend|season|winter
+  smallTalk: `today|todays|tonight|now|morning|evening|afternoon|night|day|month|next month|next week|next year|week|weekend|season|winter
+    |january|february|march|april|june|july|august|september|october|november|december
     |summer|spring|autumn|monday|tuesday|wednesday|thursday|friday|saturday|sunday|lunch|lunchtime
     |lunch break|breakfast|dinner|coffee|bed|before work|after work|from work|meeting|meetings|office
     |job|school|home|house|garage|shed|basement|pain cave|outside|rain|raining|snow|snowing|kid|kids

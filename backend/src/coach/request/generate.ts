@@ -29,7 +29,8 @@ export function generate({ prompt, focus, minutes, ftpWatts }: GenerateTask, not
   const layout = layOut(structuredClone(phrases), unwanted, minutes * 60, reading);
   const { outline, style } = plan(layout, wishes, reading);
   const intervals = compose(outline, notes);
-  if (style === 'ftpTest' || style === 'rampTest') notes.add('note.test');
+  if (phrases.some(({ form }) => form?.style === 'ftpTest' || form?.style === 'rampTest'))
+    notes.add('note.test');
   reading.leaveOut(...unhonoured(phrases, wishes, intervals));
   reading.reportUnused();
   return { name: nameOf(intervals, style), intervals };

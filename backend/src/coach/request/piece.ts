@@ -57,6 +57,7 @@ export const emptyPiece = (changes: Partial<Piece> = {}): Piece => ({
 
 /** A word or figure that the rider implied and did not write. */
 export const implied = (tag: Tag, ...values: number[]): Token => ({ tag, values, from: 0, to: 0 });
+export const ENDURANCE: Token = { ...implied('level'), level: 'endurance' };
 export const timeOf = (seconds: number) => implied('time', seconds);
 export const powerOf = (pct: number) => implied('percent', pct);
 

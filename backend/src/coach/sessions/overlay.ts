@@ -16,19 +16,21 @@ export function fillWith(pattern: OutlineStep[], seconds: number): Part[] {
   return [repeat(rounds, pattern), ...partial];
 }
 
-/** A step with a surge at the start or end of every period, and as long as before. */
+/** A step with a surge in every period, and as long as before. `place` runs from 0, the start, to 1. */
 export function withSurges(
   base: OutlineStep,
   surge: OutlineStep,
   periodSec: number,
-  isFirst: boolean,
+  place: number,
 ): Part[] {
   const durationSec = Math.max(surge.durationSec, SHORTEST_SEC);
-  const steady = { ...base, durationSec: Math.round(periodSec) - durationSec };
+  const steadySec = Math.round(periodSec) - durationSec;
+  const leadSec = Math.round(steadySec * place);
+  const steady = (seconds: number) => (seconds > 0 ? [{ ...base, durationSec: seconds }] : []);
   const rounds = Math.floor(base.durationSec / Math.round(periodSec));
   const leftSec = base.durationSec - rounds * Math.round(periodSec);
   return [
-    repeat(rounds, isFirst ? [surge, steady] : [steady, surge]),
+    repeat(rounds, [...steady(leadSec), surge, ...steady(steadySec - leadSec)]),
     ...(leftSec >= SHORTEST_SEC ? [{ ...base, durationSec: leftSec }] : []),
   ];
 }

@@ -15,8 +15,11 @@ const LARGEST_FEW = 3;
 const ROTATING: Style[] = ['threshold', 'vo2max', 'sprint'];
 
 /** The largest main set of a style that fits, or else its smallest. */
-export function mainSetFor(style: Style, roomSec: number, suits = (_: Part[]) => true): Part[] {
-  const all = (MAIN_SETS[style] as Part[][]).filter(suits);
+export function mainSetFor(
+  style: Style,
+  roomSec: number,
+  all: Part[][] = MAIN_SETS[style],
+): Part[] {
   const fitting = all.filter((parts) => secondsOf(parts) <= roomSec);
   const takesTurns = ROTATING.includes(style) && fitting.length === MAIN_SETS[style].length;
   const turn = takesTurns ? Math.round(roomSec / 900) % LARGEST_FEW : 0;

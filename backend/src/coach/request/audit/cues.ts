@@ -69,6 +69,17 @@ const goesUpAndDown: Check = ({ ridden }) =>
   );
 const repeats: Check = ({ ridden }) =>
   ridden.anatomy.efforts.length > 1 || ridden.anatomy.rests.length > 0;
+const isCooldown = ({ stretches }: Scene) => stretches.flat().at(-1)?.kind === 'cooldown';
+/** "Repeat" takes in the step before it, whether that is an effort or a rest. */
+const repeatsSteps: Check = (scene, word) => {
+  const earlier = scene.claims.filter(
+    ({ phrase, isTotal }) => phrase.time && !isTotal && (phrase.tokens[0]?.from ?? 0) < word.from,
+  );
+  const last = earlier.at(-1);
+  const isTakenIn =
+    !last || last.stretches.length > 1 || !isWork(last.phrase) || isCounted(scene.phrase);
+  return isTakenIn && repeats(scene, word);
+};
 const hasRole: Check = ({ phrase }) => !!phrase.role;
 const hasFigure: Check = ({ phrase }) => isRidden(phrase) || isRise(phrase);
 
@@ -98,6 +109,8 @@ const isMidway: Check = ({ phrase, stretches, ridden }) => {
   const own = stretches.flat().filter((step) => isRest(phrase) || isHardStep(step));
   const [first, last] = [own[0], own.at(-1)];
   if (!first || !last) return false;
+  if (says(phrase, 'each'))
+    return ridden.anatomy.reps.some((rep) => rep.slice(1, -1).includes(first));
   const centre = (ridden.secondsBefore(first) + ridden.secondsBefore(last) + last.durationSec) / 2;
   return isRest(phrase) || Math.abs(centre / ridden.totalSec - 0.5) < 0.15;
 };
@@ -200,7 +213,7 @@ const CHECKS: Partial<Record<Tag, Check>> = {
   spread: isSpread,
   reps: repeats,
   sets: repeats,
-  repeat: repeats,
+  repeat: repeatsSteps,
   times: repeats,
   everything: isOfAll,
   each: isOfEach,
@@ -214,6 +227,7 @@ const CHECKS: Partial<Record<Tag, Check>> = {
   short: isOfSize(-1),
   long: isOfSize(1),
   ramp: (scene) =>
+    (isCooldown(scene) && !scene.phrase.power) ||
     [1, -1].some((direction) =>
       changes(
         subjectOf(scene).filter(({ kind }) => kind !== 'recovery'),
@@ -231,8 +245,10 @@ const CHECKS: Partial<Record<Tag, Check>> = {
   alternate: (scene, word) => goesUpAndDown(scene, word) || scene.ridden.anatomy.rests.length > 1,
   unbroken: (scene) =>
     (scene.phrase.time && !scene.isTotal) || scene.ridden.anatomy.reps.length < 2,
-  surge: ({ ridden }) =>
-    ridden.anatomy.efforts.some((step) => isHardStep(step) && step.durationSec <= 120),
+  surge: ({ phrase, ridden }) =>
+    effortsOf(ridden).some(
+      (step) => (isHardStep(step) || phrase.cadence) && step.durationSec <= 180,
+    ),
   cadence: ({ ridden }) => ridden.steps.some((step) => step.cadenceRpm),
   power: ({ claims }) => claims.some(({ phrase }) => hasIntensity(phrase)),
   form: hasForm,

@@ -1,5 +1,6 @@
 import { totalSeconds } from '@smart-trainer/core/workout/intervals';
 import { valueOf, type Token } from '../../language/token';
+import { isSameWorkout } from '../../outline/anatomy';
 import {
   emptyPiece,
   hasIntensity,
@@ -7,6 +8,8 @@ import {
   isLone,
   isPair,
   isPicked,
+  isRidden,
+  namesSession,
   isRise,
   isWork,
   roundsOf,
@@ -39,12 +42,16 @@ function listsHold(phrase: Piece, ridden: Ridden) {
 }
 
 export function toClaims(phrases: Piece[], ridden: Ridden, outerTimes = 1): Claim[] {
-  return phrases.flatMap((phrase) => {
+  let stretches: Stretch[] = [];
+  return phrases.flatMap((phrase, index) => {
     const times = outerTimes * roundsOf(phrase);
     const { time } = phrase;
     const isTotal = !!time && isLone(phrase) && ridden.lasts(time);
     const effort = time && isPair(phrase) ? { ...time, values: [valueOf(time)] } : time;
-    const stretches = ridden.find({ ...phrase, time: isTotal ? undefined : effort }, times);
+    // Words with no subject of their own, such as "and at the end", are about the phrase before.
+    const hasSubject = index === 0 || isRidden(phrase) || namesSession(phrase) || !!phrase.role;
+    if (hasSubject)
+      stretches = ridden.find({ ...phrase, time: isTotal ? undefined : effort }, times);
     return [{ phrase, times, stretches, isTotal }, ...toClaims(phrase.parts ?? [], ridden, times)];
   });
 }
@@ -57,7 +64,10 @@ function pickHolds(phrase: Piece, pick: Token, ridden: Ridden) {
     const isSo = (round: Stretch) =>
       round.some((step) => ridden.suits(phrase, step)) &&
       (!phrase.time || totalSeconds(round) === valueOf(phrase.time));
-    return picked.length > 0 && picked.every(isSo);
+    const standsOut =
+      !!(phrase.power ?? phrase.level) ||
+      rounds.some((round) => !isSameWorkout(round, picked[0] ?? []));
+    return picked.length > 0 && picked.every(isSo) && (standsOut || rounds.length === 1);
   };
   return holdsIn(reps) || holdsIn(sets.map((set) => set.flat())) || sets.every(holdsIn);
 }
@@ -113,7 +123,7 @@ export function figuresHold(claim: Claim, claims: Claim[], ridden: Ridden) {
   const isCheckedByParts =
     !!phrase.parts || (isList(time) && !isPair(phrase)) || (isList(power) && !isCounted(phrase));
   if (isCheckedByParts) return true;
-  if (stretches.length === 0) return false;
+  if (stretches.length === 0) return !isRidden(phrase) && !namesSession(phrase);
   if (!time) return !isCounted(phrase) || looseCountHolds(claim, claims, ridden);
   // The last rest of a set is left out.
   return isCounted(phrase) && isWork(phrase)

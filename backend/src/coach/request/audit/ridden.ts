@@ -4,7 +4,7 @@ import { WORKOUT_LIMITS } from '@smart-trainer/core/workout/limits';
 import type { Tag, Token } from '../../language/token';
 import { anatomyOf, ENDURANCE_TOP_PCT, type Anatomy } from '../../outline/anatomy';
 import { rangeOf } from '../../sessions/levels';
-import { hasIntensity, isEnd, isRest, isRise, type Piece } from '../piece';
+import { hasIntensity, isEnd, isGentle, isRest, isRise, says, type Piece } from '../piece';
 
 const { intervalSec, targetPct, cadenceRpm } = WORKOUT_LIMITS;
 const TOTAL_SLACK_SEC = 30;
@@ -33,11 +33,14 @@ export class Ridden {
   /** A power that was held to a limit has had its own note. */
   private readonly limits: Range;
 
+  private readonly effortsHaveCadence: boolean;
+
   constructor(
     readonly steps: Step[],
     bounds: Range,
   ) {
     this.anatomy = anatomyOf(steps);
+    this.effortsHaveCadence = this.anatomy.efforts.every((step) => step.cadenceRpm);
     this.totalSec = totalSeconds(steps);
     this.limits = {
       min: Math.max(targetPct.min, bounds.min),
@@ -73,8 +76,16 @@ export class Ridden {
     )
       return false;
     if (isEnd(phrase)) return step.kind === phrase.role;
-    if (hasIntensity(phrase) || cadence) return true;
-    return isRest(phrase) ? step.targetPct <= ENDURANCE_TOP_PCT : step.kind !== 'cooldown';
+    // A remark such as "tempo" or "90 rpm" is about the efforts, where a rest or warm-up may suit it too.
+    const isOfEfforts =
+      !phrase.time &&
+      !phrase.role &&
+      !isGentle(phrase) &&
+      (hasIntensity(phrase) || !this.effortsHaveCadence);
+    if (hasIntensity(phrase) || cadence) return !isOfEfforts || step.kind === 'work';
+    return isRest(phrase)
+      ? step.targetPct <= ENDURANCE_TOP_PCT
+      : step.kind !== 'cooldown' || says(phrase, 'ramp', 'spin');
   }
 
   /** The stretches of this length that are mostly as described, each of at most so many steps. */

@@ -5,9 +5,9 @@ import { mapSteps, stepsIn, type OutlineStep, type Part } from '../../outline/ou
 import { levelOf, LEVEL_ORDER, LEVELS, targetFor } from '../../sessions/levels';
 import { MAIN_SETS, type Style } from '../../sessions/mainSets';
 import { mainSetFor, oneEffortFor } from '../../sessions/session';
-import { says, type Piece } from '../piece';
+import { says, timeOf, type Piece } from '../piece';
 import type { Setting, Wishes } from './setting';
-import { rpmOf } from './steps';
+import { restWish, rpmOf, toRest } from './steps';
 
 const HOLDABLE = ['tempo', 'sweetSpot', 'threshold'] as const;
 const HARD_FOCUSES: Style[] = ['threshold', 'vo2max', 'sprint'];
@@ -23,7 +23,7 @@ function namedStyle(piece: Piece, { focus, unwanted }: Wishes, roomSec: number):
   if (cadence?.style) return cadence.style;
   if (level ?? power) return 'steady';
   if (is(feel, 'easy')) return roomSec > 3000 && goal !== 'recovery' ? 'steady' : 'recovery';
-  if (says(piece, 'surge')) return 'sprint';
+  if (says(piece, 'surge') && goal !== 'race') return 'sprint';
   if (goal === 'climb' && says(piece, 'short')) return 'vo2max';
   if (goal && !(feel && goal === 'recovery')) return goal;
   if (is(feel, 'moderate')) return 'tempo';
@@ -88,26 +88,38 @@ function givenPct(step: OutlineStep, style: Style, { power, level }: Piece, { de
   return level?.level && style === 'pyramid' ? targetFor(level.level, step.durationSec) : undefined;
 }
 
-/** The main set of a style, with whatever power and cadence the rider gave for it. */
+/** A rest of the coach's own session as the rider asked for it. Those inside 30/30s stay. */
+function givenRest(step: OutlineStep, setting: Setting): OutlineStep {
+  const { rest } = setting.defaults;
+  if (!rest || rest.ratio || step.durationSec < 60) return step;
+  return toRest(
+    { ...rest, time: rest.time ?? timeOf(step.durationSec * restWish(rest)) },
+    0,
+    setting,
+  );
+}
+
+/** The main set of a style, with whatever power, cadence and rests the rider gave for it. */
 export function toSession(style: Style, piece: Piece, setting: Setting, roomSec: number): Part[] {
   const isUnbroken =
     says(piece, 'unbroken', 'steady', 'remainder') ||
     setting.unwanted.has('rests') ||
     setting.unwanted.has('intervals');
   const held = HOLDABLE.find((level) => isUnbroken && level === style);
-  const suits = (parts: Part[]) =>
-    effortsOf(parts).every((step) => hasWishedLength(step, piece, setting));
-  const parts = held
-    ? oneEffortFor(held, roomSec)
-    : mainSetFor(style, roomSec, MAIN_SETS[style].some(suits) ? suits : undefined);
-  return mapSteps(parts, (step) => {
-    if (step.kind !== 'work') return step;
-    const cadenceRpm =
-      rpmOf(piece) ?? (setting.unwanted.has('cadence') ? undefined : step.cadenceRpm);
-    return {
-      ...step,
-      targetPct: givenPct(step, style, piece, setting) ?? step.targetPct,
-      cadenceRpm,
-    };
-  });
+  const asAsked = (parts: Part[]) =>
+    mapSteps(parts, (step) => {
+      if (step.kind !== 'work') return givenRest(step, setting);
+      const cadenceRpm =
+        rpmOf(piece) ?? (setting.unwanted.has('cadence') ? undefined : step.cadenceRpm);
+      return {
+        ...step,
+        targetPct: givenPct(step, style, piece, setting) ?? step.targetPct,
+        cadenceRpm,
+      };
+    });
+  if (held) return asAsked(oneEffortFor(held, roomSec));
+  const suiting = MAIN_SETS[style].filter((parts) =>
+    effortsOf(parts).every((step) => hasWishedLength(step, piece, setting)),
+  );
+  return mainSetFor(style, roomSec, (suiting.length > 0 ? suiting : MAIN_SETS[style]).map(asAsked));
 }

@@ -36,7 +36,7 @@ import {
 } from '../piece';
 import { hasOwnRest } from '../structure/rests';
 import type { Setting } from './setting';
-import { styleOf, toRest, toSteps } from './steps';
+import { restWish, styleOf, toRest, toSteps } from './steps';
 
 export const SET_REST_SEC = 300;
 const SHORT_ROUND_SEC = 90;
@@ -65,8 +65,7 @@ export function restAfter(ridden: Part[], piece: Piece, setting: Setting): Outli
     countOf(ridden) > 2
       ? (ON_OFF[style]?.gapSec ?? SET_REST_SEC)
       : (IMPLIED[style]?.restSec ?? usualRestSec(seconds, peakOf(ridden)));
-  const wish = 1 + 0.5 * (Number(says(rest, 'long')) - Number(says(rest, 'short')));
-  const restSec = Math.max(15, Math.round((usual * setting.restScale * wish) / 15) * 15);
+  const restSec = Math.max(15, Math.round((usual * setting.restScale * restWish(rest)) / 15) * 15);
   setting.notes.add(piece.isLadder ? 'note.choseRests' : 'note.choseRest', {
     time: sayDuration(restSec),
   });
@@ -213,7 +212,8 @@ export function toOpenSet(piece: Piece, setting: Setting, roomSec: number): Part
     const sets = Math.min(fitting(reps * roundSec, gap.durationSec), Math.round(dose / reps));
     return [repeat(clamp(sets, { min: 1, max: 3 }), [repeat(reps, round)], gap)];
   }
-  const between = hasOwnRest(piece) ? undefined : restAfter(round, piece, setting);
+  const between =
+    hasOwnRest(piece) || says(piece, 'alternate') ? undefined : restAfter(round, piece, setting);
   const most = clamp(dose, { min: 2, max: secondsIn(firstLeaf(piece)) < 60 ? 10 : 16 });
   return [
     repeat(clamp(fitting(roundSec, between?.durationSec), { min: 1, max: most }), round, between),

@@ -2,7 +2,7 @@ import { isWithin } from '@smart-trainer/core/range';
 import { Decline } from '../../answer';
 import { is, middleOf, valueOf } from '../../language/token';
 import { EASY_PCT, recovery, work, type OutlineStep, type Part } from '../../outline/outline';
-import { hardLevelFor, LEVELS, targetFor } from '../../sessions/levels';
+import { hardLevelFor, LEVEL_ORDER, LEVELS, targetFor } from '../../sessions/levels';
 import { fillWith, withSurges } from '../../sessions/overlay';
 import { IMPLIED, OVER_UNDER } from '../../sessions/patterns';
 import {
@@ -51,7 +51,7 @@ function askedPct(piece: Piece, seconds: number, { defaults }: Setting) {
 
 /** `restSec` is the rest that follows, where it is known: 30 s is no sprint with 30 s to recover. */
 function chosenPct(
-  { feel, cadence }: Piece,
+  { feel, cadence, goal }: Piece,
   seconds: number,
   { focus, notes }: Setting,
   restSec = Infinity,
@@ -60,7 +60,8 @@ function chosenPct(
   if (cadence && !feel && !isWithin(middleOf(cadence), USUAL_RPM))
     return middleOf(cadence) < USUAL_RPM.min ? targetFor('tempo') : targetFor('endurance');
   if (seconds <= 60 && restSec <= 1.5 * seconds) return seconds <= 20 ? 150 : 120;
-  const level = focus === 'endurance' && seconds >= 600 ? 'tempo' : focus;
+  const aim = LEVEL_ORDER.find((name) => name === goal?.style) ?? focus;
+  const level = aim === 'endurance' && seconds >= 600 ? 'tempo' : aim;
   const suitsFocus =
     !feel &&
     level !== 'recovery' &&
@@ -68,6 +69,9 @@ function chosenPct(
     isWithin(seconds, LEVELS[level].effortSec);
   return targetFor(suitsFocus ? level : hardLevelFor(seconds), seconds);
 }
+
+/** What "short rests" and "long rests" do to the usual length. */
+export const restWish = (rest: Piece) => (says(rest, 'short') ? 0.5 : says(rest, 'long') ? 1.5 : 1);
 
 export function toRest(piece: Piece, effortSec: number, { defaults }: Setting): OutlineStep {
   const { power, level } = (piece.power ?? piece.level) ? piece : (defaults.rest ?? piece);
@@ -138,5 +142,5 @@ export function toSteps(piece: Piece, setting: Setting, restSec?: number): Part[
   const periodSec = surge.every ? middleOf(surge.every) : secondsIn(piece) / roundsOf(surge);
   if (periodSec <= burst.durationSec || periodSec > base.durationSec)
     throw new Decline('decline.surge');
-  return withSurges(base, burst, periodSec, saysFirst(surge));
+  return withSurges(base, burst, periodSec, saysFirst(surge) ? 0 : says(surge, 'middle') ? 0.5 : 1);
 }

@@ -58,7 +58,7 @@ function cut(words: Token[], reading: Reading): Piece[] {
       piece.role = role;
       take(token);
     } else if (slot) {
-      if (startsWithSlot(slot, token, piece)) close();
+      if (startsWithSlot(slot, token, piece, pending)) close();
       fill(piece, slot, token);
       take(token);
     } else if (is(token, 'count')) {

@@ -40,7 +40,9 @@ export function nameRests(phrases: Piece[]) {
 }
 
 /** In "8 x 30 s sprint / 4 min" the second time is the rest. Without the slash that is a guess. */
-function guessRest(phrase: Piece, effort: Piece | undefined, reading: Reading) {
+function guessRest(phrase: Piece, index: number, phrases: Piece[], reading: Reading) {
+  const [effort, next] = [phrases.slice(0, index).findLast(isRidden), phrases[index + 1]];
+  if (next?.power && !isRidden(next)) return;
   const isPlain =
     isLone(phrase) &&
     !(phrase.role ?? phrase.every ?? phrase.pick) &&
@@ -178,8 +180,6 @@ export function settleRoles(phrases: Piece[], reading: Reading): Piece[] {
   readRaceWarmup(phrases);
   const named = applyHeadings(phrases);
   named.forEach(handBack);
-  named.forEach((phrase, index) =>
-    guessRest(phrase, named.slice(0, index).findLast(isRidden), reading),
-  );
+  named.forEach((phrase, index) => guessRest(phrase, index, named, reading));
   return named;
 }

@@ -88,9 +88,9 @@ const isOtherLevel = (token: Token, piece: Piece) =>
   token.level === 'sprint' ? statedPct(piece) <= 105 : piece.level?.level !== token.level;
 
 /** Whether this token says again what the phrase has said, and so begins the next. */
-export function startsWithSlot(slot: Slot, token: Token, piece: Piece) {
+export function startsWithSlot(slot: Slot, token: Token, piece: Piece, pending: Token[]) {
   const said = emptyPiece({ [slot]: token });
-  if (slot === 'pick') return true;
+  if (slot === 'pick') return isCounted(piece) || !has(pending, 'for');
   if (slot === 'goal') return false;
   if (slot === 'time') return !!(piece.time ?? piece.parts ?? piece.ratio);
   if (slot === 'ratio') return !!piece.time || isCounted(piece);

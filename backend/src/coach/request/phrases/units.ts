@@ -70,9 +70,10 @@ function isHours(piece: Piece, timed: Piece[]) {
 const isSurelyTime = (piece: Piece) =>
   !!piece.role ||
   isCounted(piece) ||
-  hasIntensity(piece) ||
+  (hasIntensity(piece) && piece.time?.values.length !== 2) ||
   isPair(piece) ||
-  (piece.time?.values.length ?? 0) > 2 ||
+  says(piece, 'ladder') ||
+  !!piece.form ||
   says(piece, 'for');
 
 /** The 13 of "3x13 30/15" counts reps, and the 12 of "3x12 (2 min under, 1 min over)" is minutes. */
@@ -102,7 +103,7 @@ export function settleUnits(pieces: Piece[], reading: Reading) {
     if (isLarger || isUnsure)
       reading.notes.add('note.readAs', {
         words: reading.quote([time]),
-        time: sayDuration(secondsIn(piece)),
+        time: (piece.time?.values ?? []).map(sayDuration).join(', '),
       });
   });
   timed.forEach((piece, index) => {

@@ -7,6 +7,8 @@ import {
   isCountOnly,
   isGentle,
   isLedBy,
+  isLone,
+  ENDURANCE,
   isOverUnder,
   isPair,
   isRest,
@@ -51,7 +53,10 @@ function nest(head: Piece, members: Piece[]): Piece {
 function ownUpToRound(members: Piece[], reading: Reading) {
   const efforts = members.filter((member) => isEffort(member) && !member.role);
   const isMarkedOut = members.slice(1).every((member) => isLedBy(member, 'slash', 'bullet'));
-  if (efforts.length > 1 && !isMarkedOut)
+  const mayStandAlone = efforts.some(
+    (effort) => secondsIn(effort) >= 300 || isLedBy(effort, 'then', 'plus', 'and'),
+  );
+  if (efforts.length > 1 && mayStandAlone && !isMarkedOut)
     reading.notes.add('note.readAsRound', {
       words: reading.quote(members.flatMap((member) => member.tokens)),
     });
@@ -62,7 +67,8 @@ function countsBack(count: Piece, last?: Piece, next?: Piece) {
   if (!isCountOnly(count) || !last || !isRidden(last) || says(count, 'surge')) return false;
   if (last.role === 'warmup' || last.role === 'cooldown') return false;
   const namesOwnEfforts = !!(count.level ?? count.goal) && !hasTrailingCount(count);
-  if (namesOwnEfforts && (!isLedBy(count, 'comma') || hasIntensity(last))) return false;
+  if (namesOwnEfforts && (count.lead.join() !== 'comma' || hasIntensity(firstLeaf(last))))
+    return false;
   if (!next || !isRiddenWork(next) || isCountOnly(next)) return true;
   if (isLedBy(next, 'colon') || says(count, 'of', 'main') || isLedBy(count, 'blank')) return false;
   return (
@@ -100,8 +106,8 @@ const endsRepeatedSet = (rest: Piece, set?: Piece, next?: Piece) =>
 /** Whether a time, as in "for 20 min", is how long the steps before it go on. */
 function spansRun(span: Piece, done: Piece[]) {
   const last = done.at(-1);
-  if (!span.time || span.role || isCounted(span) || !says(span, 'for') || !isStep(last))
-    return false;
+  const isSpan = isLone(span) && !span.role && says(span, 'for') && !isLedBy(span, 'then');
+  if (!isSpan || !isStep(last)) return false;
   return !(hasIntensity(span) && hasIntensity(last)) && (!!last.parts || isStep(done.at(-2)));
 }
 
@@ -125,7 +131,7 @@ function takeSet(head: Piece, queue: Piece[], reading: Reading): Piece {
     !!next &&
     isRiddenWork(next) &&
     !next.every &&
-    !isLedBy(next, 'then', 'and', 'plus', 'stop');
+    !isLedBy(next, 'then', 'and', 'plus');
   const inner = isHeading && isCounted(next) ? queue.shift() : undefined;
   const own = { ...head, counts: [], risePct: undefined, exceptions: undefined };
   const members: Piece[] = inner ? [takeSet(inner, queue, reading)] : isHeading ? [] : [own];
@@ -164,6 +170,12 @@ export function gather(phrases: Piece[], reading: Reading): Piece[] {
     const host = done.findLast(isRiddenWork);
     const mayBeSurge = isWork(piece) && (isCounted(host) || !!piece.every);
     if (countsBack(piece, done.at(-1), queue[0])) repeatRun(piece, done, reading);
+    else if (host?.every && !isCounted(host) && isLone(piece) && says(piece, 'for'))
+      done.splice(done.indexOf(host), 1, {
+        ...piece,
+        level: piece.level ?? ENDURANCE,
+        surge: host,
+      });
     else if (spansRun(piece, done)) {
       const run = takeRun(done, false);
       describeAll(run.filter(isWork), piece);

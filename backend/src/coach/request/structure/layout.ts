@@ -6,7 +6,7 @@ import { usualRoomSec } from '../../sessions/session';
 import {
   emptyPiece,
   hasIntensity,
-  implied,
+  ENDURANCE,
   isCounted,
   lengthOf,
   roundsOf,
@@ -55,7 +55,8 @@ const isDefault = (piece: Piece) =>
   !!piece.role && !isEnd(piece) && (!isRidden(piece) || isSpacer(piece));
 
 const isRestForAll = (piece: Piece) =>
-  isRest(piece) && !!piece.time && says(piece, 'everything', 'rests', 'spread');
+  isRest(piece) &&
+  (!!piece.ratio || (!!piece.time && says(piece, 'everything', 'rests', 'spread')));
 
 /** Whether the ride's own phrase says what to ride around the efforts: "2 h Z2 with 3x15". */
 const isBackground = (ride: Piece, phrases: Piece[]) =>
@@ -82,7 +83,7 @@ function rideSeconds(ride: Piece | undefined, phrases: Piece[], prefilledSec: nu
 
 /** Surges with no step to sit in are spread over the ride. */
 function spreadSurges(blocks: Piece[], background: Piece | undefined, rideSec: number) {
-  const host = background ?? emptyPiece({ level: { ...implied('level'), level: 'endurance' } });
+  const host = background ?? emptyPiece({ level: ENDURANCE });
   return blocks.map((piece) => {
     const takesTurns =
       isOverUnder(piece) ||
@@ -124,6 +125,7 @@ function inOrder(blocks: Piece[]) {
 /** Beside steps that are spelled out, "then some VO2" is a block, where a title such as "VO2:" is not. */
 function isAddedBlock(remark: Piece, later: Piece[]) {
   const [next] = later;
+  if (remark.form && isLedBy(next, 'with')) return false;
   const isJoined =
     !isLedBy(later.find(isRidden), 'colon') &&
     [remark, next].some((piece) => isLedBy(piece, 'with', 'then', 'and', 'plus', 'precededBy'));
@@ -172,7 +174,7 @@ export function layOut(
       reading,
     ),
   );
-  if (!ride) nameEnds(pieces);
+  if (!ride || lengthOf(...pieces) === secondsIn(ride)) nameEnds(pieces);
   const ends = pieces.filter(isEnd);
   const remainder = pieces.find(
     (piece) => says(piece, 'remainder') && !isRidden(piece) && isGentle(piece),
@@ -216,7 +218,10 @@ export function layOut(
     reading.notes.add('note.readAsEffort', { words: reading.quote(piece.tokens) });
   for (const piece of blocks.filter((block) => !isRidden(block) && blocks.some(isRidden)))
     reading.notes.add('note.choseBlock', { words: reading.quote(piece.tokens) });
-  const isList = phrases.filter((piece) => isLedBy(piece, 'bullet') && isRidden(piece)).length > 1;
+  const isOnlyMain = ends.length === 0 && phrases.some((piece) => says(piece, 'main'));
+  const isList =
+    !isOnlyMain &&
+    phrases.filter((piece) => isLedBy(piece, 'bullet') && isRidden(piece)).length > 1;
   const isWhole =
     (hasBothEnds || isList) && blocks.every((piece) => isRidden(piece) && !piece.isOpen);
   const isWritten = !ride && !steady && (isWhole || isWrittenOut(blocks, ends, prefilledSec));

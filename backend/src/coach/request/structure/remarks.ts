@@ -14,14 +14,17 @@ import {
   statedPct,
   type Piece,
 } from '../piece';
+import { isRestOf } from './rests';
 
 const INTENSITY = ['power', 'level', 'feel'] as const;
 const DESCRIBING = [...INTENSITY, 'form', 'goal', 'cadence'] as const;
 
-/** Gives a piece whatever a remark says and it does not. A figure outranks a name. */
+/** Gives a piece whatever a remark says and it does not. A figure outranks a level, and that a feel. */
 export function describe(piece: Piece, remark: Piece) {
-  if (!hasIntensity(piece) || (remark.power && !piece.power))
-    for (const slot of INTENSITY) piece[slot] ??= remark[slot];
+  const isSurer = remark.power
+    ? !piece.power
+    : !!remark.level && isHard(piece) && !(piece.power ?? piece.level);
+  if (!hasIntensity(piece) || isSurer) for (const slot of INTENSITY) piece[slot] ??= remark[slot];
   piece.form ??= remark.form;
   piece.goal ??= remark.goal;
   const style = piece.cadence?.style;
@@ -40,17 +43,19 @@ const canAbsorb = (piece: Piece, remark: Piece) =>
   DESCRIBING.filter((slot) => remark[slot]).every((slot) => {
     if (slot === 'cadence')
       return !piece.cadence || !!(piece.cadence.style ?? remark.cadence?.style);
-    if (slot === 'level' && hasIntensity(piece))
+    if (slot === 'level' && (piece.power ?? piece.level))
       return Math.abs(statedPct(piece) - statedPct(remark)) <= 7;
-    if (slot === 'feel' && hasIntensity(piece)) return isHard(piece) === isHard(remark);
+    if ((slot === 'level' || slot === 'feel') && hasIntensity(piece))
+      return isHard(piece) === isHard(remark);
     return slot === 'goal' || !piece[slot];
   });
 
 /** "Then tempo" and "with some sprints" are riding of their own, for the coach to fill in. */
 function isOwnBlock(remark: Piece, effort?: Piece) {
   if (isLedBy(remark, 'then', 'precededBy')) return DESCRIBING.some((slot) => remark[slot]);
-  const isNamed = !!(remark.level ?? remark.form);
-  return isNamed && isLedBy(remark, 'with', 'and', 'plus') && !!effort && hasIntensity(effort);
+  const isDrills = !!remark.cadence?.style && says(remark, 'surge', 'reps');
+  const isOtherRiding = !!(remark.level ?? remark.form) && !!effort && hasIntensity(effort);
+  return isLedBy(remark, 'with', 'and', 'plus') && (isDrills || isOtherRiding);
 }
 
 /** "Rests at 55%" is about every rest, and "hard = 300 W" about everything called hard. */
@@ -62,15 +67,16 @@ const isNamedBy = (remark: Piece, piece: Piece) =>
 /** The piece that a remark is about, among those ridden before and after it. */
 function subjectOf(remark: Piece, earlier: Piece[], later: Piece[], next?: Piece) {
   const [host, last] = [earlier.at(-2), earlier.at(-1)];
+  const isBreak = (piece: Piece) => !isWork(piece) || (piece !== earlier[0] && isRestOf(piece));
   const effort =
-    earlier.findLast((piece) => isWork(piece) && !isCountOnly(piece)) ?? earlier.findLast(isWork);
+    earlier.findLast((piece) => !isBreak(piece) && !isCountOnly(piece)) ?? earlier.findLast(isWork);
   // "First 45 s at 140%, then 105%" goes back to the effort that the 45 s are part of.
   if (last && saysFirst(last) && isCounted(host) && !host?.power && remark.power) return host;
   if (isOwnBlock(remark, effort)) return undefined;
   const isHeading = isLedBy(next, 'colon') || isLedBy(remark, 'line', 'blank', 'stop');
   if (!last || (isHeading && later.some(isWork))) return later.find(isWork);
   const suitsRest = isGentle(remark) ? !last.power : !hasIntensity(remark) && !!effort?.cadence;
-  const isOfRest = !isWork(last) && !isLedBy(remark, 'stop') && suitsRest;
+  const isOfRest = isBreak(last) && !isLedBy(remark, 'stop') && suitsRest;
   const isOfEnd = isEnd(last) && !(effort ?? remark.level ?? remark.form);
   return isOfRest || isOfEnd ? last : (effort ?? later.find(isWork));
 }

@@ -40,7 +40,8 @@ export function hasOwnRest({ parts = [], between, isLadder }: Piece): boolean {
   if (!last || isLadder) return false;
   if (parts.length === 1)
     return !last.time && !isCounted(last) && !last.isLadder && hasOwnRest(last);
-  return isRest(last) || (isGentle(last) && !parts.every(isGentle));
+  const easy = parts.length === 2 ? parts : [last];
+  return isRest(last) || (easy.some(isGentle) && !parts.every(isGentle));
 }
 
 /** The sets that end a piece, outermost first. */

@@ -125,7 +125,7 @@ export function isSurgeIn(effort: Piece, piece: Piece) {
   if (piece.every) return !effort.every && piece.form?.style !== 'overUnder';
   const isOfEach = says(piece, 'each');
   const isPlaced = isOfEach
-    ? saysFirst(piece) || saysLast(piece) || says(piece, 'in', 'surge')
+    ? saysFirst(piece) || saysLast(piece) || says(piece, 'in', 'middle', 'surge')
     : says(piece, 'ordinal') && !!piece.time;
   return isPlaced && secondsIn(piece) < secondsIn(effort);
 }

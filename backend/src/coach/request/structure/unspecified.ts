@@ -52,12 +52,14 @@ export function openRound(blocks: Piece[], tooShortSec = 5 * MIN): Piece | undef
 
 /** Whether a lone time is one effort, as in "20 min at 95%", and not a session, as in "45 min threshold". */
 function isOneEffort(piece: Piece, prefilledSec: number) {
+  if (piece.form?.style === 'ftpTest') return secondsIn(piece) <= 20 * MIN;
   if (says(piece, 'bike', 'workout', 'reps', 'total') && !piece.power) return false;
   if (piece.surge ?? piece.every) return true;
   if (says(piece, 'rep', 'ordinal') || (says(piece, 'unbroken') && isHard(piece))) return true;
   if (piece.form) return isOverUnder(piece) && !!piece.power && secondsIn(piece) <= 30 * MIN;
   if (piece.power) return !(says(piece, 'reps', 'workout') && isHard(piece));
-  const isHeld = says(piece, 'at', 'steady') || is(piece.feel, 'allOut');
+  const isHeld =
+    says(piece, 'at', 'steady') || (is(piece.feel, 'allOut') && secondsIn(piece) <= 20 * MIN);
   return isHard(piece) && isHeld && secondsIn(piece) <= Math.min(30 * MIN, prefilledSec - 10 * MIN);
 }
 

@@ -70,8 +70,9 @@ function setOtherDayAside(clause: Token[], others: Token[], reading: Reading): T
   return asReason('recovery');
 }
 
-/** "Recover from a hard week" and "after a long day" describe no effort. */
+/** "A 40 km time trial", "before my race" and "after a long day" describe no effort. */
 const cause: Rule = (token, near) => {
+  if (is(token, 'distance') && is(near(1), 'goal') && !is(near(-1), 'count')) return [[], 1];
   if (is(token, 'before') && is(near(1), 'goal', 'tomorrow'))
     return fuse(near, 1, { tag: 'comma' });
   const isCause = is(token, 'after', 'from') && is(near(1), 'hard', 'long', 'goal', 'sport');

@@ -21,8 +21,9 @@ const synonym: Rule = (token, near) => {
   const tag = SYNONYMS[token.tag];
   if (tag) return fuse(near, 1, { tag });
   if (is(token, 'ftp')) return fuse(near, 1, { level: 'threshold' });
-  const isSpan = is(token, 'over') && is(near(1), 'time') && !is(near(-1), 'time', 'number');
-  if (isSpan) return fuse(near, 1, { tag: 'for' });
+  const isUntil = is(token, 'to') && is(near(-1), 'percent', 'watts', 'off', 'easy');
+  const isOver = is(token, 'over') && !is(near(-1), 'time', 'number');
+  if ((isUntil || isOver) && is(near(1), 'time')) return fuse(near, 1, { tag: 'for' });
   const compares =
     is(near(-1), 'percent', 'watts', 'each', 'rep', 'ramp', 'slightly') ||
     is(near(1), 'each', 'every', 'by', 'progress');
@@ -32,19 +33,24 @@ const synonym: Rule = (token, near) => {
 
 /** A rest told by way of the effort: "same rest", "half the recovery", "rests twice as long". */
 const share: Rule = (token, near) => {
+  const isMultiple = is(token, 'count') && is(near(-1), ...RESTS) && is(near(1), 'main', 'rep');
+  if (isMultiple) return fuse(near, 2, { tag: 'ratio' });
   const isHalf = is(token, 'number') && valueOf(token) === 0.5;
   const value = isHalf ? 0.5 : SHARES[token.tag];
-  const isOfRest = is(near(1), ...RESTS, 'length') || (!isHalf && is(near(-1), ...RESTS));
+  const isOfRest =
+    is(near(skipPast(near, 1, ['for'])), ...RESTS, 'length') || (!isHalf && is(near(-1), ...RESTS));
   if (!value || !isOfRest) return undefined;
   return fuse(near, is(near(1), 'rep', 'reps') ? 2 : 1, { tag: 'ratio', values: [value] });
 };
 
-/** "Between 65 and 75%" is a range. "Hard = 300 W" and "all with 3 min rest" are one phrase each. */
+/** "Between 65 and 75%" is a range. "Between sprints", "hard = 300 W" and "all with 3 min rest" are one phrase each. */
 const glue: Rule = (token, near) => {
   const next = near(1);
   if (next && is(token, 'between') && next.values.length === 2)
     return [[{ ...next, link: 'dash' }], 2];
   if (is(token, 'everything') && is(next, 'with')) return fuse(near, 2, {});
+  if (is(token, 'between') && (is(next, 'form', 'goal', 'surge') || next?.level === 'sprint'))
+    return fuse(near, 2, {});
   const defines = is(near(-1), 'hard', 'easy') && is(next, 'percent', 'watts');
   return is(token, 'colon') && defines ? [[], 1] : undefined;
 };
@@ -76,11 +82,13 @@ const effortLength: Rule = (token, near) => {
 /** "The last one", "the first two at 90%" and "the third at 100%" pick rounds of a set. */
 const pick: Rule = (token, near) => {
   if (!is(token, 'ordinal')) return undefined;
+  const isAlone = is(near(-1), 'for') && !is(near(1), 'time', 'number');
   const isSeveral =
     is(near(1), 'count', 'number') &&
     valueOf(near(1)) <= 5 &&
-    is(near(2), 'at', 'reps', 'sets', 'percent');
-  if (!isSeveral && !is(near(1), 'rep', 'set', 'at', 'percent', 'watts')) return undefined;
+    (is(near(-1), 'for') || is(near(2), 'at', 'reps', 'sets', 'percent'));
+  if (!isSeveral && !isAlone && !is(near(1), 'rep', 'set', 'at', 'percent', 'watts'))
+    return undefined;
   const first = valueOf(token);
   const values = Array.from(
     { length: isSeveral ? valueOf(near(1)) : 1 },
@@ -98,6 +106,8 @@ const when: Rule = (token, near) => {
 
 /** Between two things to ride, "before" is "then", and "after" is "then" the other way round. */
 const order: Rule = (token, near) => {
+  const endsClause = !near(1) || is(near(1), ...CLAUSE_ENDS, 'and');
+  if (is(token, 'before') && endsClause) return fuse(near, 1, { tag: 'start' });
   const isBetween =
     !!near(-1) &&
     !is(near(-1), ...CLAUSE_ENDS, 'then', 'and') &&
@@ -153,7 +163,8 @@ export function plainly(tokens: Token[], reading: Reading): Token[] {
     const hasSteps = times.flatMap((time) => time.values).length > 1;
     const isIntroduced = is(near(-1), 'of', 'sets', 'reps', 'colon') && !is(near(-2), 'time');
     const isCounted = isIntroduced || is(near(-1), 'count') || is(near(1), 'count');
-    if (isCounted && hasSteps) return [[token], 1];
+    const isPair = times.length === 1 && times[0]?.values.length === 2;
+    if (isCounted && hasSteps && !isPair) return [[token], 1];
     const joint = (tag: Tag): Token[] => (isCounted ? [] : [{ ...token, tag, inner: undefined }]);
     return [
       [...joint(hasSteps ? 'colon' : 'dash'), ...plainly(token.inner, reading), ...joint('comma')],
