@@ -15,12 +15,13 @@ export class Decline extends Error {
 export class Notes {
   readonly lines = new Set<string>();
 
-  add(...message: Message) {
-    this.lines.add(say(...message));
-  }
+  /** Wording is slow, and a long request gives the same note many times. */
+  private readonly worded = new Set<string>();
 
-  retract(...message: Message) {
-    this.lines.delete(say(...message));
+  add(...message: Message) {
+    const key = JSON.stringify(message);
+    if (!this.worded.has(key)) this.lines.add(say(...message));
+    this.worded.add(key);
   }
 }
 

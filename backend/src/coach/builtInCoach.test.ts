@@ -23,6 +23,31 @@ test.each(CASES.filter(({ text }) => unmet.includes(text)))(
   },
 );
 
+const REQUESTS = CASES.filter(({ ask }) => ask === request);
+
+test('leaves nine right answers in ten without a note of doubt', async () => {
+  const right = REQUESTS.filter(({ label }) => !/declined|doubted|!/.test(label));
+  const answers = await Promise.all(right.map(({ text }) => request(text)));
+  const doubted = answers.filter((answer) => failedClaims('doubted', answer).length === 0);
+  expect(doubted.length / right.length).toBeLessThan(0.1);
+});
+
+test.each(['zorblax', 'unless', 'backwards', '±'])(
+  'never passes over %s in silence',
+  async (word) => {
+    await fc.assert(
+      fc.asyncProperty(fc.constantFrom(...REQUESTS), fc.nat(), async ({ text }, place) => {
+        const words = text.split(' ');
+        const answer = await request(
+          words.toSpliced(place % (words.length + 1), 0, word).join(' '),
+        );
+        expect(failedClaims('doubted', answer)).toEqual([]);
+      }),
+      { numRuns: 400 },
+    );
+  },
+);
+
 const SPELLINGS = {
   capitals: (text) => text.toUpperCase(),
   '×': (text) => text.replace(/(?<=\d ?)x(?= ?[\d(])/g, '×'),

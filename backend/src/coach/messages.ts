@@ -11,7 +11,7 @@ void i18n.init({
 });
 
 type Messages = typeof messages;
-export type MessageKey = {
+type MessageKey = {
   [Group in keyof Messages]: `${Group}.${keyof Messages[Group] & string}`;
 }[keyof Messages];
 type Values = Record<string, string | number>;

@@ -51,10 +51,6 @@ export class Reading {
     return words.length > LONGEST_QUOTE ? `${[...words].slice(0, LONGEST_QUOTE).join('')}…` : words;
   }
 
-  get isAllUsed() {
-    return this.unused.length === 0;
-  }
-
   leaveOut(...tokens: Token[]) {
     this.unused.push(...tokens);
   }

@@ -1,6 +1,7 @@
 import { fuse, is, valueOf, type Near, type Rule, type Token } from './token';
 
 const LISTABLE = ['number', 'time', 'percent', 'watts', 'rpm', 'zoneNumber'] as const;
+const LINKS = ['dash', 'to', 'slash', 'comma', 'and'] as const;
 const ENDING = ['bpm', 'distance', 'rpe', 'otherUnit'] as const;
 
 /** The number as typed, for a unit that is written only once: the 3 of "3-5 min". */
@@ -53,7 +54,7 @@ function belongTogether(members: Token[], near: Near) {
   const after = near(members.length * 2 - 1);
   if (is(near(1), 'comma'))
     return members.length >= 3 && !is(after, 'rest', 'rests', 'recovery', 'cooldown', 'between');
-  if (!is(near(1), 'and')) return is(near(1), 'dash', 'to', 'slash');
+  if (!is(near(1), 'and')) return true;
   if (is(last, 'number')) return is(first, 'rpm') || is(near(-1), 'between', 'reps', 'rep');
   return !is(last, 'time') || (is(first, 'number') && is(near(-1), 'between'));
 }
@@ -66,7 +67,8 @@ const isOnOff = ([on = 0, off = 0, ...more]: number[]) =>
 export const joinSeries =
   (text: string): Rule =>
   (token, near) => {
-    if (!is(token, ...LISTABLE) || is(near(-1), 'ordinal')) return undefined;
+    if (!is(token, ...LISTABLE) || !is(near(1), ...LINKS) || is(near(-1), 'ordinal'))
+      return undefined;
     const members = membersAfter(token, near);
     if (!belongTogether(members, near)) return undefined;
     const measured = members.findLast((member) => member.tag !== 'number') ?? token;

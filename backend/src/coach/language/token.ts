@@ -106,11 +106,12 @@ export function skipPast(near: Near, offset: number, tags: Tag[]) {
 /** Goes through the tokens once, and applies the first rule that fits at each place. */
 export function rewrite(tokens: readonly Token[], ...rules: Rule[]): Token[] {
   const done: Token[] = [];
-  for (let index = 0, token = tokens[0]; token; token = tokens[index]) {
-    const near: Near = (offset) => (offset < 0 ? done.at(offset) : tokens[index + offset]);
+  let index = 0;
+  const near: Near = (offset) => (offset < 0 ? done.at(offset) : tokens[index + offset]);
+  for (let token = near(0); token; token = near(0)) {
     let result: ReturnType<Rule>;
     for (const rule of rules) result ??= rule(token, near);
-    const inner = token.inner && rewrite(token.inner, ...rules);
+    const inner = !result && token.inner && rewrite(token.inner, ...rules);
     const [replacement, length] = result ?? [[inner ? { ...token, inner } : token], 1];
     done.push(...replacement);
     index += length;

@@ -59,12 +59,15 @@ export const KNOWN_WORDS = new Set(
 );
 
 function longestMatch<Value>(atoms: Atom[], start: number, meanings: Map<string, Value>) {
-  const texts = atoms.slice(start, start + LONGEST_PHRASE).map((atom) => atom.text);
-  for (let length = texts.length; length > 0; length--) {
-    const meaning = meanings.get(texts.slice(0, length).join(' '));
-    if (meaning) return { meaning, length };
+  let key = '';
+  let match: { meaning: Value; length: number } | undefined;
+  for (const [index, { text }] of atoms.slice(start, start + LONGEST_PHRASE).entries()) {
+    if (!KNOWN_WORDS.has(text)) break;
+    key = index === 0 ? text : `${key} ${text}`;
+    const meaning = meanings.get(key);
+    if (meaning) match = { meaning, length: index + 1 };
   }
-  return undefined;
+  return match;
 }
 
 function readNumeral(text: string): Partial<Token> & Meaning {

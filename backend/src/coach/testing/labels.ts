@@ -67,6 +67,9 @@ const CLAIMS = [
 ];
 
 function holds(claim, answer) {
+  // doubted: the coach gets this one wrong, and must own up to it
+  if (claim === 'doubted')
+    return answer.declined || /did not understand|I read “/.test(answer.notes);
   // !word: the notes, or the reason for a decline, say this
   if (claim.startsWith('!')) return (answer.reason ?? answer.notes.join()).includes(claim.slice(1));
   if (claim === 'declined' || answer.declined) return claim === 'declined' && answer.declined;

@@ -156,7 +156,7 @@ export function overlay({ subject, slice, changes, words }: Ask<'overlay'>, draf
         if (change.field === 'power') surge.targetPct = newPct(surge, change, draft);
         else surge.cadenceRpm = newRpm(surge, change);
       }
-      draft.rebuild([step], withSurges(step, surge, periodSec, side === 'start'));
+      draft.rebuild([step], withSurges(step, surge, periodSec, side === 'start' ? 0 : 1));
     }
   }
 }

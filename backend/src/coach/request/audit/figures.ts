@@ -67,9 +67,10 @@ function pickHolds(phrase: Piece, pick: Token, ridden: Ridden) {
     const standsOut =
       !!(phrase.power ?? phrase.level) ||
       rounds.some((round) => !isSameWorkout(round, picked[0] ?? []));
-    return picked.length > 0 && picked.every(isSo) && (standsOut || rounds.length === 1);
+    return picked.length > 0 && picked.every(isSo) && (standsOut || reps.length === 1);
   };
-  return holdsIn(reps) || holdsIn(sets.map((set) => set.flat())) || sets.every(holdsIn);
+  const isOfSets = says(phrase, 'set', 'sets') && holdsIn(sets.map((set) => set.flat()));
+  return isOfSets || holdsIn(reps) || sets.every(holdsIn);
 }
 
 /** "3% more each time": some effort differs by that from the one before. */

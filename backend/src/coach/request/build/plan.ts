@@ -138,9 +138,9 @@ export function plan(layout: Layout, wishes: Wishes, reading: Reading) {
 
   // The coach's own rests give way before the ride runs over.
   const mostSec = roomSec + (seconds - roomSec) / 3;
+  const unheard = new Notes();
   const fits = (restScale: number) =>
-    secondsOf(toMain(blocks, { ...setting, restScale, notes: new Notes() }, roomSec).main) <=
-    mostSec;
+    secondsOf(toMain(blocks, { ...setting, restScale, notes: unheard }, roomSec).main) <= mostSec;
   const restScale = (length && REST_SCALES.find(fits)) ?? (length?.isFirm ? 0.5 : 1);
   const { main, styles } = toMain(blocks, { ...setting, restScale }, roomSec);
   const filler = toFiller(layout, styles, setting);

@@ -37,9 +37,10 @@ const asGoal = (token: Token, style: Style): Token => ({
 const saysEffort = (tokens: Token[]) => has(tokens, ...EFFORTS, 'time');
 
 /** "Did VO2 yesterday" and "race tomorrow" are reasons for today's ride, not parts of it. */
-function setOtherDayAside(clause: Token[], others: Token[], reading: Reading): Token[] {
+function setOtherDayAside(clause: Token[], all: Token[], reading: Reading): Token[] {
   const marker = clause.findLast((token) => is(token, 'earlier', 'did', 'tomorrow'));
   if (!marker) return clause;
+  const others = all.filter((token) => !clause.includes(token));
   const start = is(clause[0], ...BREAKS) ? 1 : 0;
   const at = clause.indexOf(marker);
   const and = clause.findIndex((token, index) => index > at && is(token, 'and'));
@@ -116,11 +117,6 @@ export function readCircumstances(
   };
   const times = flatten(tokens).filter((token) => is(token, 'time') && valueOf(token) >= 1800);
   const rideSec = Math.max(0, ...times.map(valueOf)) || prefilledSec;
-  const clauses = splitBefore(
-    rewrite(tokens, statedFtp, ailment, cause, halfOf(rideSec)),
-    ...BREAKS,
-  );
-  return clauses.flatMap((clause) =>
-    setOtherDayAside(clause, clauses.filter((other) => other !== clause).flat(), reading),
-  );
+  const all = rewrite(tokens, statedFtp, ailment, cause, halfOf(rideSec));
+  return splitBefore(all, ...BREAKS).flatMap((clause) => setOtherDayAside(clause, all, reading));
 }
