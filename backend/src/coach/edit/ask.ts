@@ -1,4 +1,4 @@
-import type { Level } from '../sessions/levels';
+import { LEVEL_ORDER, type Level } from '../sessions/levels';
 import type { Style } from '../sessions/mainSets';
 
 export type Field = 'time' | 'power' | 'cadence' | 'count';
@@ -22,6 +22,7 @@ export type Part =
   | 'blocks'
   | 'main'
   | 'rests'
+  | 'setRests'
   | 'overs'
   | 'unders'
   | 'steps'
@@ -34,7 +35,16 @@ export type Part =
   | 'others';
 
 export type Trait =
-  'middle' | 'odd' | 'even' | 'longer' | 'shorter' | 'longest' | 'shortest' | 'hardest' | 'easiest';
+  | 'middle'
+  | 'odd'
+  | 'even'
+  | 'longer'
+  | 'shorter'
+  | 'longest'
+  | 'shortest'
+  | 'peak'
+  | 'hardest'
+  | 'easiest';
 
 /** Which intervals: "the last two sprints of each set". */
 export interface Selection {
@@ -47,6 +57,8 @@ export interface Selection {
   level?: Level;
   /** Counted from 1, or back from -1. */
   places?: number[];
+  /** How many the rider says there are: "the three efforts". */
+  total?: number;
   trait?: Trait;
   /** What they are now: "the 10 min efforts". */
   like?: Figure;
@@ -74,6 +86,8 @@ export interface Change {
   spread?: 'ramp' | 'stepwise' | 'alternate' | 'total';
   /** A bare number, whose field was guessed from its size. */
   isGuess?: boolean;
+  /** It stands before the noun, so it may say which are meant: "1 min efforts at 125%". */
+  isLabel?: boolean;
 }
 
 /** New riding: "3 x 1 min at 120% with 2 min rest". */
@@ -86,6 +100,8 @@ export interface Riding {
   restTime?: Figure;
   restPower?: Figure;
   style?: Style;
+  /** Called an interval, so that it takes after those of the workout. */
+  isRep?: boolean;
   /** Called "efforts" or "sprints", so that several may be meant. */
   isPlural?: boolean;
   words: string;
@@ -113,6 +129,7 @@ export type Action =
   | { action: 'repeat'; times: number }
   | { action: 'split'; pieces: number; time?: Figure; restTime?: Figure }
   | { action: 'merge'; time?: Figure }
+  | { action: 'ditto' }
   | { action: 'remark' };
 
 /** One thing that an instruction asks for: an action, and the intervals that it is about. */
@@ -124,18 +141,41 @@ export type Ask<Name extends Action['action'] = Action['action']> = Extract<
   words: string;
   /** Says why, and gives way to an ask that says how: "too hard", "to make it shorter". */
   isReason?: boolean;
+  /** It names no intervals and follows an ask that does, so the rider is told which were taken. */
+  isAssumed?: boolean;
 };
 
 export const firstValue = ({ values }: Figure) => values[0] ?? 0;
 
-export const isEasyPart = ({ part }: Selection) =>
-  part === 'warmup' || part === 'cooldown' || part === 'rests';
+export const plainNumber = (value: number): Figure => ({ unit: 'number', values: [value] });
+
+export const effortFigure = (effort: Effort): Figure => ({ unit: 'effort', values: [], effort });
+
+export const levelIn = (figure?: Figure) => LEVEL_ORDER.find((level) => level === figure?.effort);
+
+/** Several values, each for intervals of its own. A range is one value, loosely given. */
+export const isSeries = ({ series }: Figure) => series === 'list' || series === 'pair';
+
+export const changesOf = (ask?: Ask): Change[] => (ask && 'changes' in ask ? ask.changes : []);
+
+export const fieldOf = (ask?: Ask) => changesOf(ask).at(-1)?.field;
+
+/** It gives a direction and no figure. */
+export const isVague = (ask: Ask) =>
+  ask.action === 'adjust' && ask.changes.every(({ how, spread }) => how === 'nudge' && !spread);
+
+export const isSide = ({ part }: Selection) => part === 'overs' || part === 'unders';
+
+export const isEnd = ({ part }: Selection) => part === 'warmup' || part === 'cooldown';
+
+export const isEasyPart = (selection: Selection) =>
+  isEnd(selection) || selection.part === 'rests' || selection.part === 'setRests';
 
 export const isPicked = (selection: Selection) =>
   !!(selection.places ?? selection.trait ?? selection.like ?? selection.except);
 
-export const isWholeRide = ({ part }: Selection) =>
-  part === 'ride' || part === 'everything' || part === 'it';
+export const isWholeRide = ({ part, except }: Selection) =>
+  (part === 'ride' || part === 'everything' || part === 'it') && !except;
 
 export const isEasyEffort = (effort?: Effort) =>
   effort === 'easy' || effort === 'recovery' || effort === 'endurance';

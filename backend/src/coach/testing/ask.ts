@@ -18,6 +18,9 @@ export const BASES = {
   bare: '2x(20@90 r5@55)-',
   steadyByHand: '8@50 60@70 6@50',
   mixedByHand: '5@50 5@65 15@85 5@55 3x(2@118 2@55) 10@50',
+  sprints: 'w10@55 4x(8@68 20s@170) 8@68 c5@45',
+  ladder: 'w12@55 8@95 r3@50 6@100 r3@50 4@108 r3@50 2@120 c8@45',
+  padded: 'w4@50 w4@62 w4@74 4x(4@112 r4@50)- 14@65 c6@45',
   // As a rider might build it, with every interval left as work.
   byHand: '10@55 4x(5@104/90 2@50)- 8@50',
 };

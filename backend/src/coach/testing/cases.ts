@@ -15,14 +15,16 @@ export const rewritten = (base, label) =>
     return line.replaceAll(before, after);
   }, base);
 
+export const EDITS = load('edits').flatMap(([base, edits]) =>
+  Object.entries(edits).map(([text, label]) => ({
+    text,
+    label: label.includes('→') ? `\`${rewritten(BASES[base], label)}\`` : label,
+    ask: (words) => change(base, words),
+  })),
+);
+
 /** Every model-labelled request and edit. `labels.ts` explains the labels. */
 export const CASES = [
   ...load('requests').map(([text, label]) => ({ text, label, ask: request })),
-  ...load('edits').flatMap(([base, edits]) =>
-    Object.entries(edits).map(([text, label]) => ({
-      text,
-      label: label.includes('→') ? `\`${rewritten(BASES[base], label)}\`` : label,
-      ask: (words) => change(base, words),
-    })),
-  ),
+  ...EDITS,
 ];

@@ -1,10 +1,14 @@
+import type { Range } from '@smart-trainer/core/range';
 import { totalSeconds, type Step } from '@smart-trainer/core/workout/intervals';
 import type { Notes } from '../../answer';
 import { commonest, ENDURANCE_TOP_PCT, type Anatomy } from '../../outline/anatomy';
 import { expand, refuseTooMany } from '../../outline/expand';
 import { recovery, type Part } from '../../outline/outline';
 import { usualRestSec } from '../../sessions/levels';
+import type { Selection } from '../ask';
 import { partsOf, withRoles } from './roles';
+
+const SET_REST_SEC = 300;
 
 export const copyOf = (steps: readonly Step[]): Step[] => steps.map((step) => ({ ...step }));
 
@@ -18,12 +22,14 @@ export class Draft {
   /** The parts as they first stood, and what each step then was. */
   readonly first: { anatomy: Anatomy; values: Map<Step, Step>; seconds: number };
   /** The steps that the rider said to leave alone. */
-  readonly kept = new Set<Step>();
+  kept = new Set<Step>();
   /** The length to end at, once everything else is done. */
-  wantedSec?: { min: number; max: number };
+  wantedSec?: Range;
+  /** What "the third one" meant before any interval was moved or removed. */
+  readonly pinned = new Map<Selection, Step[][]>();
 
   constructor(
-    written: readonly Step[],
+    private readonly written: readonly Step[],
     readonly ftpWatts: number,
     readonly notes: Notes,
   ) {
@@ -56,6 +62,23 @@ export class Draft {
       0,
       this.steps.findIndex((step) => step.kind !== 'warmup'),
     );
+  }
+
+  get setRest() {
+    return this.anatomy.setRests[0] ?? recovery(SET_REST_SEC);
+  }
+
+  keepLength() {
+    this.wantedSec ??= { min: this.first.seconds, max: this.first.seconds };
+  }
+
+  isEffort(group: readonly Step[]) {
+    return group.some((step) => this.anatomy.efforts.includes(step));
+  }
+
+  /** Whether other efforts lie between some steps. */
+  hasEffortsAmong(steps: readonly Step[]) {
+    return this.isEffort(this.spanOf(steps).filter((step) => !steps.includes(step)));
   }
 
   indexAfter(group: readonly Step[]) {
@@ -112,5 +135,17 @@ export class Draft {
       .filter((step): step is Step => step?.kind === 'recovery')
       .toSorted((a, b) => a.durationSec - b.durationSec)
       .slice(0, 1);
+  }
+
+  /** Brings the steps inside the limits, and returns them under the kinds that the rider gave such steps. */
+  finish(): Step[] {
+    const originals = [...this.first.values.keys()];
+    return expand(this.steps, this.notes).map((fitted, index) => {
+      const step = Object.assign(this.steps[index] ?? fitted, fitted);
+      const model = originals.includes(step)
+        ? step
+        : originals.find(({ kind }) => kind === step.kind);
+      return { ...step, kind: this.written[originals.indexOf(model ?? step)]?.kind ?? step.kind };
+    });
   }
 }

@@ -1,30 +1,49 @@
+import { isSameStep, type Step } from '@smart-trainer/core/workout/intervals';
 import { Decline } from '../../answer';
-import { isWholeRide, type Ask } from '../ask';
+import { isEasyPart, isPicked, isWholeRide, type Ask } from '../ask';
 import type { Draft } from './draft';
 import { EFFORTS, find, select } from './select';
 
 const PROPERTIES = { time: 'durationSec', power: 'targetPct', cadence: 'cadenceRpm' } as const;
 
-/** Spares what the rider said to keep, and returns a check that it still stands once all is done. */
-export function keep({ subject, field, words }: Ask<'keep'>, draft: Draft): () => void {
+/** "Keep the intervals" may only mean to go on having them. "Keep the first" and "not the rests" mean as they are. */
+function isStrict({ subject, isException }: Ask<'keep'>, others: Ask[]) {
+  const named = others.flatMap((other) => other.subject);
+  const isNamedAgain = subject.some(({ part }) =>
+    named.some((one) => one.part === part && !isPicked(one) && isEasyPart(one)),
+  );
+  const isPronounAgain = subject.some((one) => named.includes(one));
+  return (
+    !!isException ||
+    (subject.some((one) => isPicked(one) || isEasyPart(one)) && !isNamedAgain && !isPronounAgain)
+  );
+}
+
+/** Spares what the rider said to keep from the other asks, and returns a check that they did spare it. */
+export function keep(ask: Ask<'keep'>, others: Ask[], draft: Draft) {
+  const { subject, field, words } = ask;
   const named = subject.filter((one) => !isWholeRide(one) && one.part !== 'others');
-  if (field === 'time' && named.length === 0) {
-    draft.wantedSec ??= { min: draft.first.seconds, max: draft.first.seconds };
-    return () => undefined;
-  }
   const steps = named.flatMap((one) => select(one, draft).flat());
+  if (field === 'time' && named.length === 0) draft.keepLength();
   if (!field || field === 'time') for (const step of steps) draft.kept.add(step);
-  const count = find(named[0] ?? EFFORTS, draft).length;
-  const watched = (named.length > 0 ? steps : draft.anatomy.efforts).map((step) => ({
-    step,
-    was: { ...step },
-  }));
+
+  const watched = (named.length === 0 && field !== 'time' ? draft.anatomy.efforts : steps).map(
+    (step) => ({ step, was: { ...step } }),
+  );
+  const countOf = () => find(named[0] ?? EFFORTS, draft).length;
+  const count = field === 'count' && countOf();
+  const stands = () => {
+    if (field === 'count') return countOf() === count;
+    if (field)
+      return watched.every(({ step, was }) => step[PROPERTIES[field]] === was[PROPERTIES[field]]);
+    // A rest may go with its effort.
+    const isLost = (step: Step) => !draft.steps.includes(step) && step.kind !== 'recovery';
+    return (
+      !isStrict(ask, others) ||
+      watched.every(({ step, was }) => isSameStep(step, was) && !isLost(step))
+    );
+  };
   return () => {
-    const isBroken =
-      field === 'count'
-        ? find(named[0] ?? EFFORTS, draft).length !== count
-        : field &&
-          watched.some(({ step, was }) => step[PROPERTIES[field]] !== was[PROPERTIES[field]]);
-    if (isBroken) throw new Decline('edit.cannotKeep', { words });
+    if (!stands()) throw new Decline('edit.cannotKeep', { words });
   };
 }

@@ -1,9 +1,10 @@
 import { totalSeconds, type Step } from '@smart-trainer/core/workout/intervals';
 import { Decline } from '../../answer';
 import { staircase } from '../../outline/expand';
-import type { Change, Figure } from '../ask';
+import { LEVELS } from '../../sessions/levels';
+import { isSeries, levelIn, type Change, type Figure } from '../ask';
 import type { Draft } from './draft';
-import type { Group } from './select';
+import { isUneven, type Group } from './groups';
 import { newPct, pctIn } from './values';
 
 const RAMP = { stairs: 5, halfRise: 10, stride: 3 };
@@ -44,16 +45,14 @@ function seriesFor(groups: Group[], first: Step, change: Change, draft: Draft): 
   if (listed.length === groups.length && figure.series === 'list') return listed;
   if (!spread || spread === 'alternate' || listed.length > 2)
     throw new Decline('edit.listLength', { count: groups.length });
-  const [start = first.targetPct, end] = endsOf(change, first, draft) ?? [];
+  const [start, end] = endsOf(change, first, draft) ?? [];
+  if (start && end)
+    return groups.map((_, index) =>
+      Math.round(start + (index * (end - start)) / (groups.length - 1)),
+    );
   const stride =
-    end === undefined
-      ? how === 'nudge'
-        ? sign * RAMP.stride
-        : newPct(first, change, draft) - start
-      : (end - start) / (groups.length - 1);
-  return groups.map((_, index) =>
-    end === undefined ? start + index * stride : Math.round(start + index * stride),
-  );
+    how === 'nudge' ? sign * RAMP.stride : newPct(first, change, draft) - first.targetPct;
+  return groups.map((_, index) => first.targetPct + index * stride);
 }
 
 /** Two figures for an over-under are its unders and its overs. */
@@ -65,25 +64,24 @@ function setBothSides(groups: Group[], pcts: number[]) {
   }
 }
 
-export const isUneven = (group: Group) =>
-  group.some((step) => step.targetPct !== group[0]?.targetPct);
-
 export function changePower(groups: Group[], change: Change, draft: Draft) {
   const { figure, spread } = change;
   const [first] = groups.flat();
   if (!first) return;
-  const isSeries = figure.series === 'list' || figure.series === 'pair';
-  if (isSeries && figure.values.length === 2 && groups.every(isUneven))
+  if (isSeries(figure) && figure.values.length === 2 && groups.every(isUneven))
     return setBothSides(groups, pctsIn(figure, first, draft));
   if (spread === 'ramp' && groups.length === 1)
     return rampWithin(groups.flat(), first, change, draft);
-  if (spread ?? isSeries) {
+  if (spread ?? isSeries(figure)) {
     const pcts = seriesFor(groups, first, change, draft);
     return groups.forEach((group, index) => {
       const shift = (pcts[index] ?? 0) - (group[0]?.targetPct ?? 0);
       for (const step of group) step.targetPct += shift;
     });
   }
+  const level = levelIn(figure);
+  if (level && groups.some((group) => totalSeconds(group) > 2 * LEVELS[level].effortSec.max))
+    throw new Decline('edit.tooLongFor');
   const steps = groups.flat().map((step) => ({ step, pct: newPct(step, change, draft) }));
   if (steps.every(({ step, pct }) => (pct - step.targetPct) * change.sign < 0))
     throw new Decline('edit.wrongWay');

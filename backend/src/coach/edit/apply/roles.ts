@@ -1,23 +1,20 @@
-import { totalSeconds, type Step } from '@smart-trainer/core/workout/intervals';
+import { isSameStep, totalSeconds, type Step } from '@smart-trainer/core/workout/intervals';
 import { anatomyOf, ENDURANCE_TOP_PCT, RESTFUL_PCT, type Anatomy } from '../../outline/anatomy';
-
-/** A step whose `kind` is the part that it plays. A hand-made workout may have called it otherwise. */
-export interface RoleStep extends Step {
-  writtenKind?: Step['kind'];
-}
 
 const LONGEST_END_SEC = 20 * 60;
 const EASIEST_FILLER_PCT = 65;
 
 /** Four or more equal steps that only rise, as in a ramp test. The easy ones are part of it. */
 function findStaircase(steps: readonly Step[]) {
-  const work = steps.filter((step) => step.kind === 'work');
-  const isStair = (step: Step, below?: Step) =>
-    !!below && step.durationSec === below.durationSec && step.targetPct > below.targetPct;
-  const peak = steps.indexOf(work.toSorted((a, b) => b.targetPct - a.targetPct)[0] as Step);
-  let foot = peak;
-  while (steps[foot - 1]?.kind === 'work' && isStair(steps[foot] as Step, steps[foot - 1])) foot--;
-  return peak - foot >= 3 ? steps.slice(foot, peak + 1) : [];
+  const peakPct = Math.max(...steps.map((step) => step.targetPct));
+  const top = steps.findIndex((step) => step.targetPct === peakPct);
+  const leadsUp = (step: Step, above?: Step) =>
+    step.kind === 'work' &&
+    step.durationSec === above?.durationSec &&
+    step.targetPct < above.targetPct;
+  const foot =
+    steps.findLastIndex((step, index) => index < top && !leadsUp(step, steps[index + 1])) + 1;
+  return top - foot >= 3 ? steps.slice(foot, top + 1) : [];
 }
 
 /** The easy steps at one end, from the outside in, for as long as they rise. */
@@ -25,15 +22,20 @@ function easyRun(steps: readonly Step[], topPct: number, mostSec: number) {
   const run: Step[] = [];
   for (const step of steps) {
     const isRising = step.targetPct > (run.at(-1)?.targetPct ?? 0);
-    if (step.targetPct > topPct || !isRising || totalSeconds([...run, step]) > mostSec) break;
+    // One that comes again among the efforts is their rest.
+    const isRest =
+      run.length > 0 &&
+      steps.slice(run.length + 1, -run.length - 1).some((other) => isSameStep(step, other));
+    if (step.targetPct > topPct || !isRising || isRest || totalSeconds([...run, step]) > mostSec)
+      break;
     run.push(step);
   }
   return run;
 }
 
 /** Copies of the steps, with the warm-up, rests and cool-down of a hand-made workout named as such. */
-export function withRoles(written: readonly Step[]): RoleStep[] {
-  const steps: RoleStep[] = written.map((step) => ({ ...step, writtenKind: step.kind }));
+export function withRoles(written: readonly Step[]): Step[] {
+  const steps = written.map((step) => ({ ...step }));
   const peakPct = Math.max(...steps.map((step) => step.targetPct));
   const stairs = findStaircase(steps);
   const mostSec = Math.min(LONGEST_END_SEC, totalSeconds(steps) * 0.4);
@@ -50,15 +52,22 @@ export function withRoles(written: readonly Step[]): RoleStep[] {
   return steps;
 }
 
-export const asWritten = ({ writtenKind, ...step }: RoleStep): Step => ({
-  ...step,
-  kind: writtenKind ?? step.kind,
-});
+/** The longest rest of a pyramid parts no sets, since the rests on either side of it differ too. */
+function withTrueSets(anatomy: Anatomy): Anatomy {
+  const { reps, sets, rests, setRests } = anatomy;
+  const lengths = new Set(
+    rests.filter((rest) => !setRests.includes(rest)).map((rest) => rest.durationSec),
+  );
+  const areSets =
+    lengths.size <= sets.length - 1 ||
+    sets.every((set) => new Set(set.map(totalSeconds)).size === 1);
+  return areSets ? anatomy : { ...anatomy, sets: [reps], setRests: [] };
+}
 
 export function partsOf(steps: readonly Step[]): Anatomy {
   const anatomy = anatomyOf(steps);
   const stairs = anatomy.reps.length === 1 ? findStaircase(steps) : [];
-  if (!anatomy.filler.some((step) => stairs.includes(step))) return anatomy;
+  if (!anatomy.filler.some((step) => stairs.includes(step))) return withTrueSets(anatomy);
   const efforts = steps.filter((step) => stairs.includes(step) || anatomy.efforts.includes(step));
   const filler = anatomy.filler.filter((step) => !stairs.includes(step));
   return { ...anatomy, efforts, filler, reps: [efforts], sets: [[efforts]] };

@@ -1,7 +1,8 @@
-import { totalSeconds, type Step } from '@smart-trainer/core/workout/intervals';
+import type { Step } from '@smart-trainer/core/workout/intervals';
 import { findBlocks } from '@smart-trainer/core/workout/sets';
 import { say, sayDuration } from '../../messages';
 import type { Draft } from './draft';
+import { sideOf } from './groups';
 
 const MOST_LISTED = 6;
 const LIST = new Intl.ListFormat('en-GB');
@@ -9,7 +10,11 @@ const LIST = new Intl.ListFormat('en-GB');
 const sayPct = ({ targetPct }: Step) => `${Number(targetPct.toFixed(1))}%`;
 const sayRpm = ({ cadenceRpm }: Step) =>
   cadenceRpm ? `${cadenceRpm} rpm` : say('change.noCadence');
-const FIELDS = [(step: Step) => sayDuration(step.durationSec), sayPct, sayRpm];
+const FIELDS = [
+  ['durationSec', (step: Step) => sayDuration(step.durationSec)],
+  ['targetPct', sayPct],
+  ['cadenceRpm', sayRpm],
+] as const;
 
 const sayStep = (step: Step) =>
   say('change.step', { time: sayDuration(step.durationSec), power: sayPct(step) }) +
@@ -23,46 +28,56 @@ function sayRiding(steps: Step[]) {
   return blocks.slice(0, MOST_LISTED).join(', ') + (blocks.length > MOST_LISTED ? ', …' : '');
 }
 
-/** Names steps as they first stood: "the warm-up", "the efforts", "rests 1 and 2". */
+const areSame = (a: Step[], b: Step[]) =>
+  a.length === b.length && a.every((step, index) => step === b[index]);
+
+/** Names steps as they first stood: "the warm-up", "every effort", "rests 1 and 2". */
 function nameOf(steps: Step[], { first: { anatomy } }: Draft) {
-  const isAmong = (group: Step[]) => group.some((step) => steps.includes(step));
-  const wholes = (['warmup', 'filler', 'cooldown'] as const)
-    .filter((part) => isAmong(anatomy[part]))
-    .map((part) => say(`change.${part}`));
-  const numbered = (part: 'effort' | 'rest', groups: Step[][]) => {
-    const places = groups.flatMap((group, index) => (isAmong(group) ? [String(index + 1)] : []));
-    if (places.length === 0) return [];
-    if (places.length === groups.length)
-      return [say(places.length > 1 ? `change.${part}sAll` : `change.${part}Only`)];
-    return [
-      say(places.length > 1 ? `change.${part}s` : `change.${part}`, {
-        places: LIST.format(places),
-      }),
-    ];
+  const isAmong = (step: Step) => steps.includes(step);
+  const isSide = (side: 1 | -1) => areSame(sideOf(anatomy.reps, side).flat(), steps);
+  const isOverUnder = anatomy.reps.every(
+    (rep) => rep.length > 2 && rep[0]?.targetPct === rep[2]?.targetPct,
+  );
+  if (isOverUnder && (isSide(1) || isSide(-1)))
+    return say(isSide(1) ? 'change.overs' : 'change.unders');
+  const named = (name: string, groups: Step[][]) => {
+    const touched = groups.filter((group) => group.some(isAmong));
+    if (touched.length === 0) return [];
+    return [touched.flat().every(isAmong) ? name : say('change.partOf', { name })];
   };
-  return LIST.format([
-    ...numbered('effort', anatomy.reps),
-    ...numbered(
-      'rest',
-      anatomy.rests.map((rest) => [rest]),
-    ),
-    ...wholes,
-  ]);
+  const numbered = (part: 'effort' | 'rest', groups: Step[][]) => {
+    const places = groups.flatMap((group, index) => (group.some(isAmong) ? [`${index + 1}`] : []));
+    const key =
+      `change.${part}${places.length > 1 ? 's' : ''}${places.length === groups.length ? 'All' : ''}` as const;
+    if (places.length > MOST_LISTED && places.length < groups.length)
+      return named(say(`change.${part}sSome`, { count: places.length }), groups);
+    return named(say(key, { places: LIST.format(places) }), groups);
+  };
+  const rests = anatomy.rests.map((rest) => [rest]);
+  const wholes = (['warmup', 'filler', 'cooldown'] as const).flatMap((part) =>
+    named(say(`change.${part}`), [anatomy[part]]),
+  );
+  return LIST.format([...numbered('effort', anatomy.reps), ...numbered('rest', rests), ...wholes]);
 }
 
 /** Steps whose fields changed alike are told together. */
 function sayChanged(survivors: Step[], draft: Draft) {
-  const alike = new Map<string, Step[]>();
+  const alike = new Map<string, { steps: Step[]; changes: { from: string; to: string }[] }>();
   for (const step of survivors) {
     const old = draft.first.values.get(step) ?? step;
-    const changes = FIELDS.filter((field) => field(old) !== field(step)).map((field) =>
-      say('change.fromTo', { from: field(old), to: field(step) }),
-    );
-    if (changes.length > 0)
-      alike.set(LIST.format(changes), [...(alike.get(LIST.format(changes)) ?? []), step]);
+    const fields = FIELDS.filter(([key]) => (old[key] ?? null) !== (step[key] ?? null));
+    const key = fields.map(([field]) => [field, old[field], step[field]]).join();
+    const group = alike.get(key) ?? {
+      steps: [],
+      changes: fields.map(([, tell]) => ({ from: tell(old), to: tell(step) })),
+    };
+    if (key) alike.set(key, { ...group, steps: [...group.steps, step] });
   }
-  return [...alike].map(([changes, steps]) =>
-    say('change.changed', { part: nameOf(steps, draft), changes }),
+  return [...alike.values()].map(({ steps, changes }) =>
+    say('change.changed', {
+      part: nameOf(steps, draft),
+      changes: LIST.format(changes.map((values) => say('change.fromTo', values))),
+    }),
   );
 }
 
@@ -72,15 +87,13 @@ export function summarise(draft: Draft) {
   const survivors = draft.steps.filter((step) => draft.first.values.has(step));
   const removed = before.filter((step) => !survivors.includes(step));
   const added = draft.steps.filter((step) => !survivors.includes(step));
-  const isReordered = before
-    .filter((step) => survivors.includes(step))
-    .some((step, index) => step !== survivors[index]);
+  const isReordered = !areSame(
+    before.filter((step) => survivors.includes(step)),
+    survivors,
+  );
   const changed = sayChanged(survivors, draft);
   const swapKey = removed.length > 0 ? (added.length > 0 ? 'replaced' : 'removed') : 'added';
-  const [from, to] = [draft.first.seconds, totalSeconds(draft.steps)].map(sayDuration) as [
-    string,
-    string,
-  ];
+  const [from, to] = [sayDuration(draft.first.seconds), sayDuration(draft.seconds)];
   return [
     ...changed.slice(0, MOST_LISTED),
     changed.length > MOST_LISTED && say('change.more'),

@@ -5,8 +5,8 @@ import { recovery, work } from '../../outline/outline';
 import { fillWith } from '../../sessions/overlay';
 import { firstValue, type Change, type Figure } from '../ask';
 import type { Draft } from './draft';
-import type { Group } from './select';
-import { newSeconds, secondsIn } from './values';
+import type { Group } from './groups';
+import { newSeconds, pairSeconds, secondsIn } from './values';
 
 const ON_OFF_PCT = 120;
 
@@ -42,9 +42,6 @@ function resizeGroup(group: Group, seconds: number, draft: Draft): Group {
   scaleTo(group, seconds);
   return group;
 }
-
-export const pairSeconds = (pair: Figure) =>
-  pair.values.map((value) => (pair.unit === 'number' && value < 10 ? value * 60 : value));
 
 /** "40/20s": new times for short reps and their rests, or a pattern to fill long ones. */
 function setOnOff(groups: Group[], pair: Figure, draft: Draft): Group[] {

@@ -1,8 +1,7 @@
 import type { Step } from '@smart-trainer/core/workout/intervals';
 import { WORKOUT_LIMITS } from '@smart-trainer/core/workout/limits';
 import { percentOfFtp, targetWatts } from '@smart-trainer/core/workout/watts';
-import { ENDURANCE_TOP_PCT } from '../../outline/anatomy';
-import { EASY_PCT } from '../../outline/outline';
+import { ENDURANCE_TOP_PCT, RECOVERY_TOP_PCT, RESTFUL_PCT } from '../../outline/anatomy';
 import { hardLevelFor, targetFor } from '../../sessions/levels';
 import { firstValue, type Change, type Effort, type Figure } from '../ask';
 import type { Draft } from './draft';
@@ -15,6 +14,7 @@ const NUDGES = {
   count: [1, 1, 2],
 };
 const USUAL_RPM = 90;
+const USUAL_SEC = 600;
 
 /** A range means its middle. */
 const middleOf = ({ values }: Figure) => ((values[0] ?? 0) + (values.at(-1) ?? 0)) / 2;
@@ -24,11 +24,15 @@ const nudgeOf = ({ field, figure, sign }: Change) =>
   sign * (NUDGES[field][firstValue(figure)] ?? 0);
 
 /** A time with no unit is minutes or seconds, whichever is nearer to the present length. */
-export function secondsIn(figure: Figure, nowSec: number) {
+export function secondsIn(figure: Figure, nowSec = USUAL_SEC) {
   const value = middleOf(figure);
   if (figure.unit !== 'number') return Math.round(value);
-  return Math.round(value < 10 || isNearer(value * 60, value, nowSec || 600) ? value * 60 : value);
+  return Math.round(value < 10 || isNearer(value * 60, value, nowSec) ? value * 60 : value);
 }
+
+/** "40/20" is in seconds, and "4 on 2 off" in minutes. */
+export const pairSeconds = ({ unit, values }: Figure) =>
+  values.map((value) => (unit === 'number' && value < 10 ? value * 60 : value));
 
 function pctOfEffort(effort: Effort, { durationSec, targetPct, kind }: Step) {
   const hardPct = targetFor(hardLevelFor(durationSec), durationSec);
@@ -37,8 +41,8 @@ function pctOfEffort(effort: Effort, { durationSec, targetPct, kind }: Step) {
   if (effort === 'hard') return Math.max(targetPct + 5, hardPct);
   if (effort !== 'easy') return targetFor(effort, durationSec);
   return kind === 'work' && targetPct > ENDURANCE_TOP_PCT
-    ? targetFor('endurance')
-    : Math.min(EASY_PCT + 5, targetPct - 5);
+    ? RESTFUL_PCT
+    : Math.min(RECOVERY_TOP_PCT, targetPct);
 }
 
 /** A power in percent of FTP. With no unit it is percent or watts, whichever is nearer to the step's own. */

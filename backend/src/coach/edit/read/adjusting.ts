@@ -1,91 +1,68 @@
 import {
-  firstValue,
   isEasyEffort,
   isEasyPart,
   isPicked,
   isWholeRide,
+  plainNumber,
   type Change,
   type Selection,
 } from '../ask';
 import { takeChanges } from './changes';
-import type { Clause, Reader } from './clause';
-import { comesAfter, is, isFigure } from './word';
+import { about, WISH, type Clause, type Reader } from './clause';
+import { after, all, is, placeOf, TIME } from './word';
 
-/** Above this, a power is no rest, warm-up or cool-down, whatever stands next to it. */
-const HARDEST_EASY_PCT = 90;
-
-const RIDE: Selection = { part: 'ride', words: '' };
-const isHardTarget = ({ how, figure }: Change) =>
-  how === 'to' && figure.unit === 'percent' && firstValue(figure) > HARDEST_EASY_PCT;
-
-/** Whether "A and B" with a figure is better read as two asks: "drop the last rep and cool down 15 min". */
-function isFalseList(clause: Clause, subject: Selection[], changes: Change[]) {
-  const [opener] = clause.phrases;
-  const hasFigure = changes.some(({ how }) => how === 'to' || how === 'by');
-  const isMixed = subject.some(isEasyPart) && !subject.every(isEasyPart);
-  const isAdjective = is(opener, 'direction') && !opener?.isVerb;
-  return (
-    subject.length > 1 && hasFigure && (isAdjective || (isMixed && is(opener, 'drop', 'direction')))
-  );
-}
-
-/** Takes the verbs that mean no more than "make": "put the rests at 60%", "keep it under an hour". */
+/** Takes the words that mean no more than "make": "put the rests at 60%", "keep it under an hour". */
 function takePlainVerbs(clause: Clause) {
   clause.takeAll('change', 'put', 'have');
-  if (clause.has('figure', 'direction')) clause.takeAll('keep');
-  clause.takeIf(
-    (word) =>
-      is(word, 'swap') &&
-      is(clause.phrases.at(-1), 'figure') &&
-      clause.phrases.at(-1)?.lead === 'to',
-  );
-  // "15 minutes to warm up" and "10 min is enough" end on a word that adds nothing.
-  if (clause.has('figure')) clause.takeIf(({ text }) => text.endsWith('enough'));
+  if (clause.says('figure', 'direction', 'adjective')) clause.takeAll('keep');
+  if (clause.says({ tag: 'figure', lead: 'to' })) clause.take('swap');
+  if (clause.says({ part: 'rests' }) && clause.says({ tag: 'figure', lead: 'with' }))
+    clause.take('replace');
+  if (clause.says({ tag: 'direction', isVerb: true })) clause.take('out');
+}
+
+/** With no noun, "between sets" is about the rests there, and "I have" or "in total" about the ride. */
+function takeImpliedSubject(clause: Clause, named: Selection[]): Selection[] {
+  const mayBeRests = named.every((one) => isWholeRide(one) || (one.part === 'rests' && !one.at));
+  const between = mayBeRests && clause.take({ relation: 'between' });
+  if (between)
+    return [{ ...named[0], part: 'rests', at: placeOf(between), words: between.text.trim() }];
+  if (named.some(({ part, except }) => part === 'ride' && except)) clause.take('total');
+  if (!named.every(isWholeRide) || named[0]?.part === 'everything') return named;
+  const isOfWhole = clause.take('total', { relation: 'spread', anchor: undefined });
+  if (isOfWhole && clause.says({ unit: 'rpm' }, { field: 'cadence' }))
+    return [{ part: 'everything', words: '' }];
+  return (isOfWhole ?? clause.says('have')) ? [{ part: 'ride', words: '' }] : named;
 }
 
 /** "5% harder", "rests 3 min", "one more rep", "nothing above 110%". */
 export const adjust: Reader = (clause) => {
   takePlainVerbs(clause);
-  const isTimeAvailable = clause.phrases.some((word) => is(word, 'have', 'total'));
-  const named = clause.takeSubject();
-  const subject =
-    isTimeAvailable && named.every(isWholeRide) && !named.some(({ part }) => part === 'everything')
-      ? [RIDE]
-      : named;
-  const removal = clause.find((word) => is(word, 'remove') && is(clause.near(word, 1), 'figure'));
-  if (removal)
-    clause.left = clause.left.map((word) => (word === removal ? { ...word, tag: 'off' } : word));
+  const subject = takeImpliedSubject(clause, clause.takeSubject());
   const isFlat = !!clause.take('flat');
-  // "Add a 10 min cool-down" names the length of the whole of it.
-  const isWhole =
-    clause.phrases.some(
-      (word) =>
-        isFigure(word, 'time') &&
-        comesAfter(word, 'a') &&
-        is(clause.near(word, 1), 'subject') &&
-        !clause.near(word, 1)?.lead,
-    ) && /^ ?(add|put|insert|include)/.test(clause.phrases[0]?.text ?? '');
-  if (isWhole && subject.every(isEasyPart)) clause.take('add');
+  if (subject[0]?.part === 'rests' && clause.says({ relation: 'between' })) clause.take('off');
+  // "Shorter and harder intervals" says both of the intervals.
+  if (!subject.every(isWholeRide) && !subject.some(isEasyPart))
+    clause.take(
+      all(
+        { said: ['and', 'but'] },
+        clause.behind('direction'),
+        clause.before(all('direction', clause.before('subject'))),
+      ),
+    );
+  // "Add a 10 min cool-down" gives the length of the whole of it.
+  const wholeLength = all(
+    TIME,
+    after('a'),
+    clause.before(all({ lead: undefined }, about(isEasyPart))),
+  );
+  clause.take(all({ said: ['add', 'insert', 'include', 'put in'] }, clause.before(wholeLength)));
   // A longer ride is filled with endurance riding in any case.
-  if (subject.every(isWholeRide) && clause.find((word) => word.field === 'time' && word.sign === 1))
-    clause.takeIf((word) => word.lead === 'with' && isEasyEffort(word.figure?.effort));
+  if (subject.every(isWholeRide) && clause.says({ field: 'time', sign: 1 }))
+    clause.take(({ lead, effort }) => lead === 'with' && isEasyEffort(effort));
+
   const changes = takeChanges(clause, subject);
-  if (!changes || isFalseList(clause, subject, changes)) return undefined;
-  if (subject.some(isEasyPart) && changes.some(isHardTarget) && changes.length > 1)
-    return undefined;
-  if (subject.every(isWholeRide) || changes[0]?.field !== 'time') clause.take('total');
-  // "Between sets" with a time and no noun is about the rests there.
-  const between = subject.every(isWholeRide)
-    ? clause.takeIf(({ place }) => place?.relation === 'between')
-    : undefined;
-  if (between)
-    return {
-      action: 'adjust',
-      changes,
-      subject: [{ part: 'rests', at: between.place, words: between.text.trim() }],
-    };
-  if (subject[0]?.part === 'rests') clause.takeIf(({ text }) => text.endsWith('off'));
-  return { action: 'adjust', changes, isFlat, subject };
+  return changes && { action: 'adjust', changes, isFlat, subject };
 };
 
 /** "Rests as long as the efforts", "equal rest", "recovery half the effort". */
@@ -94,32 +71,29 @@ export const matchRests: Reader = (clause) => {
   const subject = clause.takeSubject();
   const isEqual = clause.take('equal');
   const share = clause.take('half', 'factor');
-  const efforts = clause.takeIf(
-    (word) => !!word.subject?.every((one) => one.part === 'reps' && !isPicked(one)),
-  );
-  clause.takeIf((word) => word.field === 'time');
-  clause.take('at');
-  if (subject.length !== 1 || subject[0]?.part !== 'rests' || !(isEqual ?? (share && efforts)))
-    return undefined;
+  const efforts = clause.take(about((one) => one.part === 'reps' && !isPicked(one)));
+  clause.takeAll({ tag: 'field', field: 'time' }, 'at');
+  const isOfRests = subject.length === 1 && subject[0]?.part === 'rests';
+  if (!isOfRests || !(isEqual ?? (share && efforts))) return undefined;
   const figure = { unit: 'ratio' as const, values: [share ? (share.value ?? 0.5) : 1] };
   return { action: 'adjust', subject, changes: [{ field: 'time', how: 'to', sign: 0, figure }] };
 };
 
-/** "Remove the cadence targets". */
+/** "Remove the cadence targets". To "drop the cadence" is to lower it. */
 export const clearCadence: Reader = (clause) => {
-  const isCleared =
-    clause.take('remove', 'drop') &&
-    clause.takeIf((word) => is(word, 'field') && word.field === 'cadence');
-  if (!isCleared || (/drop/.test(clause.phrases[0]?.text ?? '') && !/target/.test(isCleared.text)))
-    return undefined;
-  clause.takeIf(
-    (word) => word.subject?.[0]?.part === 'them' && word.subject[0].isEach === true && !word.lead,
+  const cadence = clause.take({ tag: 'field', field: 'cadence' });
+  const verb = clause.take(
+    'remove',
+    'unwanted',
+    all('drop', () => !!cadence?.said.includes('target')),
   );
-  const figure = { unit: 'number' as const, values: [] };
+  if (!cadence || !verb) return undefined;
+  const changes: Change[] = [{ field: 'cadence', how: 'clear', sign: 0, figure: plainNumber(0) }];
+  const subject = clause.takeSubject().filter(({ part }) => part !== 'them');
   return {
     action: 'adjust',
-    subject: clause.takeSubject(),
-    changes: [{ field: 'cadence', how: 'clear', sign: 0, figure }],
+    subject: subject.length > 0 ? subject : [{ part: 'everything', words: '' }],
+    changes,
   };
 };
 
@@ -129,41 +103,36 @@ export const adjustSlice: Reader = (clause) => {
   const slice = clause.take('slice')?.slice;
   const subject = clause.takeSubject();
   const changes = slice && takeChanges(clause, subject);
-  const isOfEffort = changes?.every(
-    ({ field, spread }) => (field === 'power' || field === 'cadence') && !spread,
-  );
-  return slice && changes && isOfEffort
+  const isOfEffort = ({ field, spread }: Change) =>
+    (field === 'power' || field === 'cadence') && !spread;
+  return slice && changes?.every(isOfEffort)
     ? { action: 'overlay', slice, changes, subject }
+    : undefined;
+};
+
+/** "Same for the cool-down". */
+export const ditto: Reader = (clause) => {
+  const isLed = clause.says({ tag: 'subject', lead: ['for', 'with', 'to', 'on', 'in'] });
+  return isLed && clause.take({ said: 'same' })
+    ? { action: 'ditto', subject: clause.takeSubject() }
     : undefined;
 };
 
 /** "Leave the warm-up alone", "same total length", "don't make it longer", "not the last one". */
 export const keep: Reader = (clause) => {
-  if (
-    clause.phrases.some((word) => comesAfter(word, 'only')) &&
-    clause.has('keep') &&
-    !clause.has('same')
-  )
-    return undefined;
   const denial = clause.take('not', 'except');
-  const verbs = clause.takeAll(
-    'keep',
-    'same',
-    'change',
-    ...(denial ? (['remove', 'drop', 'direction'] as const) : []),
-  );
-  const isKept = denial
-    ? !verbs.some((word) => is(word, 'keep', 'same') || word.isComplaint)
-    : verbs.some((word) => is(word, 'keep', 'same'));
+  // "Keep only the first two" removes the others.
+  const isKept = clause.says('same') || !clause.says(after('only'));
+  const verbs = denial
+    ? clause.takeAll(
+        (word) => clause.isEarlier(denial, word) && is(word, 'change', 'remove', 'drop', WISH),
+      )
+    : clause.takeAll('keep', 'same');
+  if (denial && verbs.length === 0 && denial !== clause.phrases[0]) return undefined;
   const subject = clause.takeSubject();
-  const named = clause.take('field')?.field ?? verbs.find((word) => word.field)?.field;
-  const isTotal = !!clause.take('total');
-  const field = named ?? (isTotal ? 'time' : undefined);
-  if (!isKept || (denial && !field && subject.length === 0)) return undefined;
-  return {
-    action: 'keep',
-    field,
-    isException: !!denial && verbs.length === 0,
-    subject: isTotal && subject.length === 0 ? [RIDE] : subject,
-  };
+  const isTotal = clause.take('total');
+  const field =
+    clause.take('field')?.field ?? verbs.find((verb) => verb.field)?.field ?? (isTotal && 'time');
+  if (denial ? !field && subject.length === 0 : !isKept || verbs.length === 0) return undefined;
+  return { action: 'keep', field, isException: verbs.length === 0, subject };
 };

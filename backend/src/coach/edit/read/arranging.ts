@@ -1,67 +1,69 @@
-import { firstValue, isEasyPart, isPicked, isWholeRide, type Selection } from '../ask';
-import { countsSomething } from './changes';
-import { isKindName, type Reader } from './clause';
+import { isEasyPart, isPicked, isSide, type Change, type Selection } from '../ask';
+import { KIND, type Reader } from './clause';
 import { takePlace } from './riding';
-import { comesAfter, is, isFigure } from './word';
+import { MOST_REPS } from './selection';
+import { after, all, figureOf, is, not, NUMBER, placeOf, TIME, valueOf } from './word';
 
-const MOST_PIECES = 30;
-
-/** "Drop the last one", "no cool-down", "lose a rep", "keep only the first two". */
-export const remove: Reader = (clause) => {
-  const isOnly = clause.phrases.some((word) => comesAfter(word, 'only'));
-  const verb = clause.take('remove', 'drop');
-  const isKeptAlone =
-    !verb &&
-    isOnly &&
-    (!!clause.take('keep') || clause.phrases.some((word) => comesAfter(word, 'make')));
-  const isSome = clause.find((word) => is(word, 'subject') && comesAfter(word, 'a'));
-  const subject = clause.takeSubject();
-  const [first] = subject;
-  if (!first) return undefined;
-  if (isKeptAlone && subject.length === 1 && isPicked(first)) {
-    const all = { ...first, places: undefined, trait: undefined, like: undefined, isEach: true };
-    return { action: 'remove', subject: [{ ...all, except: subject }] };
-  }
-  if (!verb) return undefined;
-  clause.take('off');
-  const at = clause.takeIf(
-    ({ place }) => (place?.relation === 'start' || place?.relation === 'end') && !place.anchor,
-  )?.place;
-  if (isSome && !isEasyPart(first) && !(first.isPlural && /any/.test(isSome.text))) {
-    const figure = { unit: 'count' as const, values: [1] };
-    const isOne = !first.isPlural && subject.length === 1 && at?.relation !== 'start';
-    return isOne
-      ? { action: 'adjust', subject, changes: [{ field: 'count', how: 'by', sign: -1, figure }] }
-      : undefined;
-  }
-  return { action: 'remove', subject: at && subject.length === 1 ? [{ ...first, at }] : subject };
+const ONE_FEWER: Change = {
+  field: 'count',
+  how: 'by',
+  sign: -1,
+  figure: { unit: 'count', values: [1] },
 };
 
-/** "Move the sprints to the start", "put the last one first", "do the tempo after the VO2 work". */
+const isAllEfforts = (one: Selection) => one.part === 'reps' && !one.level && !isPicked(one);
+
+/** "Drop the last one", "no cool-down", "leave the sprints out", "lose a rep". */
+export const remove: Reader = (clause) => {
+  const particle = clause.take('out', 'off');
+  const verb =
+    clause.take('remove', 'drop', 'unwanted') ?? (particle && clause.take('keep', 'put'));
+  const isIndefinite = clause.says(all('subject', after('a')));
+  const subject = clause.takeSubject();
+  const [first, ...others] = subject;
+  if (!verb || !first) return undefined;
+  const at = placeOf(clause.take({ relation: ['start', 'end'], anchor: undefined }));
+  if (isIndefinite && !isEasyPart(first)) {
+    const isOne = !first.isPlural && others.length === 0 && at?.relation !== 'start';
+    return isOne ? { action: 'adjust', subject, changes: [ONE_FEWER] } : undefined;
+  }
+  // To "drop the intervals" may be to lower them.
+  if (is(verb, 'drop') && subject.every(isAllEfforts) && !particle) return undefined;
+  return {
+    action: 'remove',
+    subject: at ? [...subject.slice(0, -1), { ...(others.at(-1) ?? first), at }] : subject,
+  };
+};
+
+/** "Keep only the first two", "just do the sprints". */
+export const keepOnly: Reader = (clause) => {
+  const isAsked = clause.says(after('only')) && (clause.take('keep') ?? clause.says(after('make')));
+  const except = clause.takeSubject();
+  const [kept] = except;
+  if (!isAsked || !kept || !except.every((one) => isPicked(one) || one.level)) return undefined;
+  return {
+    action: 'remove',
+    subject: [{ part: kept.part, isEach: true, words: kept.words, except }],
+  };
+};
+
+/** "Move the sprints to the start", "put the last one first", "start with the sprints". */
 export const move: Reader = (clause) => {
   clause.takeAll('move', 'put', 'have');
-  const opener = clause.find(({ place }) => !!place && !place.anchor);
-  // "Start with the sprints" names the place first.
-  if (opener && clause.near(opener, 1)?.lead !== 'with' && clause.phrases[0] === opener)
-    return undefined;
+  const isVerb = is(clause.phrases[0], { tag: 'place', lead: undefined });
   const place = takePlace(clause);
   const subject = clause.takeSubject();
-  const isPlain =
-    (place?.relation !== 'spread' && subject.length === 1 && !subject.some(isWholeRide)) ||
-    subject[0]?.part === 'it';
+  const isPlain = subject.length === 1 && (!isVerb || clause.says({ lead: 'with' }));
   return place && isPlain ? { action: 'move', place, subject } : undefined;
 };
 
 /** "Start each set on the over", "overs first". */
 export const lead: Reader = (clause) => {
   clause.takeAll('move', 'put');
-  const isFirst = takePlace(clause)?.relation === 'start';
+  const place = takePlace(clause);
   const subject = clause.takeSubject();
-  const isSide =
-    subject.length === 1 &&
-    subject.every((one) => (one.part === 'overs' || one.part === 'unders') && !isPicked(one));
-  const anchor = clause.phrases.find(({ place }) => place?.anchor)?.place?.anchor;
-  return isFirst && isSide && !(anchor && isPicked(anchor))
+  const isOfAll = place?.relation === 'start' && !(place.anchor && isPicked(place.anchor));
+  return isOfAll && subject.length === 1 && subject.every((one) => isSide(one) && !isPicked(one))
     ? { action: 'lead', subject }
     : undefined;
 };
@@ -71,79 +73,72 @@ export const swap: Reader = (clause) => {
   if (!clause.take('swap', 'reverse')) return undefined;
   clause.take('order');
   const subject = clause.takeSubject();
-  const other = clause.takeIf(
-    (word) =>
-      (word.lead === 'with' || word.lead === 'for') && is(word, 'subject') && !isKindName(word),
-  );
-  const named = [...subject, ...(other?.subject ?? [])];
-  const [only] = named;
-  const both: Selection[] =
-    named.length === 1 && only?.places?.length === 2
-      ? only.places.map((place) => ({ ...only, places: [place] }))
-      : named;
+  const other = clause.take(all({ tag: 'subject', lead: ['with', 'for'] }, not(KIND)))?.subject;
+  const apart = (one: Selection) =>
+    one.places?.map((place) => ({ ...one, places: [place] })) ?? one;
+  const both = other
+    ? [...subject, ...other]
+    : subject.length === 1
+      ? subject.flatMap(apart)
+      : subject;
   return both.length === 2 ? { action: 'swap', subject: both } : undefined;
 };
 
 export const reverse: Reader = (clause) => {
-  const isReversed = clause.take('reverse') ?? (clause.has('order') && clause.take('swap'));
+  const verb = clause.take('reverse') ?? (clause.says('order') && clause.take('swap'));
   clause.takeAll('order', 'put', 'in');
-  return isReversed ? { action: 'reverse', subject: clause.takeSubject() } : undefined;
+  return verb ? { action: 'reverse', subject: clause.takeSubject() } : undefined;
 };
 
 /** "Do the whole set twice", "repeat the last interval". */
 export const repeat: Reader = (clause) => {
-  const verb = clause.takeAll('repeat')[0];
-  const figure = clause.takeFigure('count');
+  const [verb] = clause.takeAll('repeat');
+  const times = clause.take({ unit: 'count' });
   const subject = clause.takeSubject();
   clause.take('total');
-  const isOfBlock =
-    subject.length > 0 &&
-    subject.every((one) => isPicked(one) || (!one.isPlural && one.part !== 'reps'));
-  if (!verb && !(figure && isOfBlock)) return undefined;
-  return { action: 'repeat', times: figure ? firstValue(figure) : 2, subject };
+  const isBlock = (one: Selection) => isPicked(one) || (!one.isPlural && one.part !== 'reps');
+  const isAsked = verb ?? (times && subject.length > 0 && subject.every(isBlock));
+  return isAsked ? { action: 'repeat', times: valueOf(times) || 2, subject } : undefined;
 };
 
-/** "Split each one into two fives with a minute between". */
+/** "Split each one into 2 x 5 min with a minute between". */
 export const split: Reader = (clause) => {
-  const isHalved = !!clause.takeIf(({ text }) => text.endsWith('in half'));
   if (!clause.take('split')) return undefined;
-  clause.takeIf(({ text }) => text.trim() === 'up');
-  const restTime = clause.takeIf((word) => isFigure(word, 'time') && word.lead === 'with')?.figure;
-  if (restTime) {
-    clause.takeIf((word) => word.figure?.effort === 'easy');
-    clause.takeIf((word) => word.subject?.[0]?.part === 'rests' || is(word, 'off'));
-    clause.takeIf(({ place }) => place?.relation === 'between' || place?.relation === 'middle');
-  }
-  const counted = clause.takeIf((word) => isFigure(word, 'count', 'number'));
-  const time = clause.takeFigure('time', 'number');
-  if (counted)
-    clause.takeIf(
-      (word) =>
-        clause.isBefore(counted, word) && (isKindName(word) || word.subject?.[0]?.part === 'steps'),
+  clause.takeAll({ said: ['up', 'down', 'in half'] });
+  const rest = clause.take(all(TIME, { lead: 'with' }));
+  if (rest)
+    clause.takeAll({ effort: 'easy' }, { part: 'rests' }, 'off', {
+      relation: ['between', 'middle'],
+    });
+  const count = clause.take({ unit: ['count', 'number'] });
+  const time = count && clause.take(TIME, NUMBER);
+  if (count)
+    clause.take(
+      all(
+        (word) => clause.isEarlier(count, word),
+        (word) => is(word, KIND, { part: 'steps' }),
+      ),
     );
-  const pieces = counted?.figure && !isHalved ? firstValue(counted.figure) : 2;
-  const isSound =
-    Number.isInteger(pieces) && pieces >= 2 && pieces <= MOST_PIECES && (!!counted || !time);
-  return isSound
-    ? { action: 'split', pieces, time, restTime, subject: clause.takeSubject() }
-    : undefined;
+  const pieces = valueOf(count) || 2;
+  if (!Number.isInteger(pieces) || pieces < 2 || pieces > MOST_REPS) return undefined;
+  return {
+    action: 'split',
+    pieces,
+    time: figureOf(time),
+    restTime: figureOf(rest),
+    subject: clause.takeSubject(),
+  };
 };
 
-/** "Merge them into one 30 minute block". */
+/** "Merge them into one 30 minute block", "make it one long effort". */
 export const merge: Reader = (clause) => {
-  const isMerged = clause.takeAll('merge').length > 0;
-  const one = clause.takeIf(
-    (word) =>
-      isFigure(word, 'number') &&
-      word.figure?.values[0] === 1 &&
-      (word.lead === 'to' || countsSomething(word, clause)),
+  const one = clause.take(all(NUMBER, (word) => valueOf(word) === 1));
+  const verbs = clause.takeAll(
+    'merge',
+    all({ said: ['long', 'continuous', 'solid', 'big'] }, () => !!one),
   );
-  const isLong =
-    !!one &&
-    !!clause.takeIf((word) => is(word, 'flat') || (word.trait === 'longer' && !word.field));
-  if (!isMerged && !isLong) return undefined;
-  clause.takeAll('change');
-  const time = clause.takeFigure('time');
-  if (one) clause.takeIf((word) => isKindName(word) && clause.isBefore(one, word));
-  return { action: 'merge', time, subject: clause.takeSubject() };
+  clause.takeAll('change', 'put');
+  const time = figureOf(clause.take(TIME));
+  if (one) clause.take(all(KIND, (word) => clause.isEarlier(one, word)));
+  return verbs.length > 0 ? { action: 'merge', time, subject: clause.takeSubject() } : undefined;
 };

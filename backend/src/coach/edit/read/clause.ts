@@ -1,18 +1,27 @@
-import { isPicked, isWholeRide, type Action, type Figure, type Selection } from '../ask';
-import { comesAfter, is, isFigure, isJoint, type Tag, type Word } from './word';
+import { isEasyPart, isPicked, isWholeRide, type Action, type Selection } from '../ask';
+import { after, all, is, JOINT, not, NUMBER, TIME, type Pattern, type Word } from './word';
 
 /** Makes sense of a clause as one kind of ask, or returns nothing. */
 export type Reader = (clause: Clause) => (Action & { subject: Selection[] }) | undefined;
 
+/** A subject of which every selection passes a test. */
+export const about = (test: (selection: Selection) => unknown) => (word: Word) =>
+  !!word.subject?.every(test);
+
+/** "Instead of 10 min" only repeats what is there now. */
+export const OLD: Pattern = { lead: 'old' };
+
 /** The "efforts" of "4 min efforts", or "sprints" with no "the": a kind of riding, not some intervals. */
-export function isKindName(word: Word) {
-  const [selection, ...others] = word.subject ?? [];
-  if (!selection || others.length > 0 || comesAfter(word, 'the') || / the /.test(word.text))
-    return false;
-  const isRiding =
-    selection.part === 'reps' || selection.part === 'blocks' || selection.part === 'steady';
-  return isRiding && !isPicked(selection) && !selection.isEach && !selection.within;
-}
+export const KIND = all(
+  { tag: 'subject', part: ['reps', 'blocks', 'steady'] },
+  not(after('the'), OLD),
+  about((one) => !isPicked(one) && !one.isEach && !one.within),
+  ({ subject }) => subject?.length === 1,
+);
+
+export const WISH: Pattern = { tag: 'direction', isComplaint: undefined };
+
+export const COUNTABLE: Pattern = { part: ['reps', 'sets', 'blocks', 'steps', 'them', 'ones'] };
 
 /** The phrases of one clause. A reader takes those that it understands, and must take them all. */
 export class Clause {
@@ -22,32 +31,25 @@ export class Clause {
     this.left = [...phrases];
   }
 
-  find(fits: (word: Word) => boolean) {
-    return this.left.find(fits);
+  /** Whether it was said at all, taken or not. */
+  says(...patterns: Pattern[]) {
+    return this.phrases.some((word) => is(word, ...patterns));
   }
 
-  has(...tags: Tag[]) {
-    return this.left.some((word) => is(word, ...tags));
+  find(...patterns: Pattern[]) {
+    return this.left.find((word) => is(word, ...patterns));
   }
 
-  takeIf(fits: (word: Word) => boolean) {
-    const found = this.find(fits);
-    this.left = this.left.filter((word) => word !== found);
+  take(...patterns: Pattern[]) {
+    const found = this.find(...patterns);
+    this.use(found);
     return found;
   }
 
-  take(...tags: Tag[]) {
-    return this.takeIf((word) => is(word, ...tags));
-  }
-
-  takeAll(...tags: Tag[]) {
-    const found = this.left.filter((word) => is(word, ...tags));
-    this.left = this.left.filter((word) => !found.includes(word));
+  takeAll(...patterns: Pattern[]) {
+    const found = this.left.filter((word) => is(word, ...patterns));
+    this.use(...found);
     return found;
-  }
-
-  takeFigure(...units: Figure['unit'][]) {
-    return this.takeIf((word) => isFigure(word, ...units) && !isOldValue(word))?.figure;
   }
 
   use(...words: (Word | undefined)[]) {
@@ -58,40 +60,82 @@ export class Clause {
     return this.phrases[this.phrases.indexOf(word) + offset];
   }
 
-  isBefore(a: Word, b: Word) {
+  /** A pattern for a phrase that stands straight before another. */
+  before(...patterns: Pattern[]) {
+    return (word: Word) => is(this.near(word, 1), ...patterns);
+  }
+
+  behind(...patterns: Pattern[]) {
+    return (word: Word) => is(this.near(word, -1), ...patterns);
+  }
+
+  isEarlier(a: Word, b: Word) {
     return this.phrases.indexOf(a) < this.phrases.indexOf(b);
   }
 
+  /** The "3" of "3 reps", "3 more of them" and "3 five-minute efforts". */
+  readonly counts = (word: Word) => {
+    const describes: Pattern[] = [
+      'direction',
+      'adjective',
+      'add',
+      { unit: ['time', 'effort'], lead: undefined },
+    ];
+    const counted = this.phrases.find((one) => this.isEarlier(word, one) && !is(one, ...describes));
+    const isPlain = all(
+      { lead: undefined },
+      not(after('the')),
+      about((one) => !isPicked(one) && !one.isEach),
+    );
+    const isNumber = is(word, all(NUMBER, { series: undefined }, not({ lead: 'at' })));
+    return isNumber && is(counted, all(COUNTABLE, isPlain), all(COUNTABLE, { lead: 'of' }));
+  };
+
   /** Which intervals the clause is about. "It" gives way to a name: "make it three reps". */
   takeSubject(): Selection[] {
-    const subjects = this.left.filter((word) => is(word, 'subject') && !isOldValue(word));
+    const subjects = this.left.filter(all('subject', not(OLD)));
     const [first, second] = subjects;
-    const isDummy = (word?: Word) => !!word?.subject?.every(isWholeRide);
+    const isRide = about(isWholeRide);
+    const [set] = is(first, { part: ['sets', 'blocks'] }) ? (first?.subject ?? []) : [];
+    // "Make the first set 6 reps" is about the reps of that set.
+    if (
+      first &&
+      set &&
+      (isPicked(set) || set.isEach) &&
+      is(second, { part: ['reps', 'overs', 'unders'] })
+    ) {
+      this.use(first, second);
+      this.takeJointsBeside(first);
+      return second?.subject?.map((one) => ({ ...one, within: set })) ?? [];
+    }
     // In "make them 4 min efforts" the last word only says what they are.
+    const restates = all(KIND, { level: undefined }, this.behind(TIME));
     const isRestated =
-      !!second &&
-      isKindName(second) &&
-      !second.subject?.[0]?.level &&
-      isFigure(this.near(second, -1), 'time') &&
-      !(isDummy(first) && second.subject?.[0]?.isPlural);
-    const isEachOfThem = second?.subject?.[0]?.part === 'them' && !isPicked(second.subject[0]);
-    const chosen = isRestated ? first : (subjects.find((word) => !isDummy(word)) ?? first);
+      is(second, restates) &&
+      !is(first, about(isEasyPart)) &&
+      !(is(first, isRide) && second?.subject?.[0]?.isPlural);
+    const chosen = (isRestated ? undefined : subjects.find(not(isRide))) ?? first;
     if (!chosen) return [];
-    this.use(chosen, ...subjects.filter(isDummy), isRestated || isEachOfThem ? second : undefined);
-    this.takeJointsAround(chosen);
+    const isEchoed =
+      isRestated ||
+      is(
+        second,
+        all(
+          { part: 'them' },
+          about((one) => !isPicked(one)),
+        ),
+      );
+    this.use(chosen, ...subjects.filter(isRide), isEchoed ? second : undefined);
+    this.takeJointsBeside(chosen);
     return chosen.subject ?? [];
   }
 
   /** A subject may stand apart: "for the last one, 105%", "harder, but only the last two". */
-  private takeJointsAround(subject: Word) {
-    const index = this.phrases.indexOf(subject);
+  private takeJointsBeside(subject: Word) {
     const isAfterthought =
-      index === this.phrases.length - 1 && (!!subject.lead || comesAfter(subject, 'only'));
-    const stride = index === 0 ? 1 : isAfterthought ? -1 : 0;
-    for (let offset = stride; stride && isJoint(this.near(subject, offset)); offset += stride)
+      subject === this.phrases.at(-1) && (subject.lead ?? is(subject, after('only')));
+    const stride = isAfterthought ? -1 : Number(subject === this.phrases[0]);
+    for (let offset = stride; stride && is(this.near(subject, offset), JOINT); offset += stride)
       this.use(this.near(subject, offset));
   }
 }
-
-/** "Instead of 10 min" only repeats what is there now. */
-export const isOldValue = (word: Word) => word.lead === 'old';

@@ -1,149 +1,117 @@
 import type { Level } from '../../sessions/levels';
-import { firstValue, type Figure } from '../ask';
-import { comesAfter, fuseAll, is, isFigure, type Cursor, type Rule, type Word } from './word';
+import type { Figure } from '../ask';
+import { fuseAll, type Cursor, type Rule } from './cursor';
+import { MOST_REPS } from './selection';
+import {
+  all,
+  is,
+  JOINT,
+  NUMBER,
+  TIME,
+  valueOf,
+  type Meaning,
+  type Pattern,
+  type Word,
+} from './word';
 
-const ZONES: Level[] = [
-  'recovery',
-  'endurance',
-  'tempo',
-  'threshold',
-  'vo2max',
-  'anaerobic',
-  'sprint',
-];
-
-const takeNumber = (cursor: Cursor) => cursor.takeIf((word) => isFigure(word, 'number'))?.figure;
-const takeMeasured = (cursor: Cursor) =>
-  cursor.takeIf((word) => isFigure(word, 'number', 'time', 'percent', 'watts', 'rpm'))?.figure;
-const isTight = (word?: Word) => !!word && !word.text.startsWith(' ');
-
-/** "One" is a number, except in "the last one" and "each one". */
-const one: Rule = (cursor) => {
-  const before = cursor.peek(-1);
-  const word = cursor.take('one');
-  if (!word) return undefined;
-  const isDescribed = is(before, 'ordinal', 'trait', 'each', 'level') || !!before?.trait;
-  const isPronoun = (isDescribed && !word.after.length) || comesAfter(word, 'the');
-  return isPronoun || isFigure(before, 'time')
-    ? { tag: 'noun', part: 'ones' }
-    : { tag: 'figure', figure: { unit: 'number', values: [1] } };
+// prettier-ignore
+const ZONES: Level[] = ['recovery', 'endurance', 'tempo', 'threshold', 'vo2max', 'anaerobic', 'sprint'];
+const MEASURED: Pattern = {
+  unit: ['number', 'time', 'percent', 'watts', 'rpm'],
+  series: undefined,
 };
 
 const zone: Rule = (cursor) => {
-  const number = cursor.take('zone') && takeNumber(cursor);
-  const level = number && ZONES[firstValue(number) - 1];
+  const level = cursor.take('zone') && ZONES[valueOf(cursor.take(NUMBER)) - 1];
   return level && { tag: 'level', level };
 };
 
-/** "Set the rests to 3 min", "ride at 160 W" and "break it in two" begin with verbs. */
-const nounAsVerb: Rule = (cursor) => {
-  const [before, next] = [cursor.peek(-1), cursor.peek(1)];
-  const word = cursor.take('noun');
-  const opensClause = !before || is(before, 'stop', 'comma', 'and') || comesAfter(word, 'speaker');
-  if (!word || !opensClause || word.isPlural || comesAfter(word, 'the', 'a')) return undefined;
-  const hasObject = is(next, 'noun', 'field', 'each', 'ordinal') || comesAfter(next, 'the');
-  if (word.part === 'sets' && (hasObject || is(next, 'to'))) return { tag: 'change' };
-  if (word.part === 'ride' && hasObject) return { tag: 'change' };
-  return word.text.endsWith('break') && hasObject ? { tag: 'split' } : undefined;
-};
-
-/** "Under 70 min" is a limit, where "1 min under" and "the under" are half of an over-under. */
-const underAsLimit: Rule = (cursor) => {
-  const [before, next] = [cursor.peek(-1), cursor.peek(1)];
-  const word = cursor.takeIf(({ part, isPlural }) => part === 'unders' && !isPlural);
-  const isLimit = word && !comesAfter(word, 'the') && !!before && !is(before, 'figure', 'comma');
-  return isLimit && is(next, 'figure') ? { tag: 'atMost' } : undefined;
-};
-
-/** "On at 130%" and "off at 45%" name the efforts and the rests. */
-const onOffAsNoun: Rule = (cursor) => {
-  const word = isFigure(cursor.peek(-1), 'time', 'number') ? undefined : cursor.take('on', 'off');
-  const isNoun = word && (is(cursor.peek(), 'at') || comesAfter(word, 'the'));
-  return isNoun
-    ? { tag: 'noun', part: is(word, 'on') ? 'reps' : 'rests', isPlural: true }
-    : undefined;
-};
-
-const styleAsNoun: Rule = (cursor) =>
-  cursor.takeIf((word) => word.style === 'overUnder' && comesAfter(word, 'the')) && {
-    tag: 'noun',
-    part: 'reps',
-    isPlural: true,
-  };
-
 /** Members share the unit that one of them has: the 3 of "3-5 min" is minutes. */
-function inSeries(members: Figure[], series: Figure['series']): Figure | undefined {
-  const measured = members.findLast(({ unit }) => unit !== 'number');
+function inSeries(members: Word[], series: Figure['series']): Meaning | undefined {
+  const measured = members.findLast((member) => !is(member, NUMBER));
   const unit = measured?.unit ?? 'number';
-  if (members.some((member) => member.unit !== unit && member.unit !== 'number')) return undefined;
-  const isMinutes = (value: number) =>
-    measured?.unit === 'time' &&
-    firstValue(measured) >= 60 &&
-    value * 60 <= firstValue(measured) * 6;
-  const values = members.map((member) =>
-    member.unit === 'number' && isMinutes(firstValue(member))
-      ? firstValue(member) * 60
-      : firstValue(member),
-  );
-  return { unit, values, series };
+  if (members.length < 2 || !members.every((one) => is(one, NUMBER, { unit }))) return undefined;
+  const size = is(measured, TIME) && /\dm|min|'/.test(measured?.said ?? '') ? 60 : 1;
+  const values = members.map((member) => valueOf(member) * (is(member, NUMBER) ? size : 1));
+  return { tag: 'figure', unit, values, series };
 }
 
-/** 40 on 20 off */
+/** One figure, and each further one that a link leads to. */
+function takeMembers(cursor: Cursor, takeLink: () => unknown) {
+  const members: Word[] = [];
+  const takeNext = () => (takeLink() ? cursor.take(MEASURED) : undefined);
+  for (let one = cursor.take(MEASURED); one; one = cursor.attempt(takeNext)) members.push(one);
+  return members;
+}
+
+/** 40 on, 20 off */
 const onOff: Rule = (cursor) => {
-  const on = takeMeasured(cursor);
+  const on = cursor.take(MEASURED);
   if (!on || !cursor.take('on')) return undefined;
   cursor.take('comma', 'slash', 'and');
-  const off = takeMeasured(cursor);
-  const figure = off && cursor.take('off') && inSeries([on, off], 'pair');
-  return figure && { tag: 'figure', figure };
+  const off = cursor.take(MEASURED);
+  return off && cursor.take('off') && inSeries([on, off], 'pair');
+};
+
+/** In "4 min at 110%, 3 min off" the time off is a rest, and is not taken off anything. */
+const offAsRest: Rule = (cursor) => {
+  const isListed = cursor.sees(-1, TIME) && cursor.sees(-2, 'comma', 'and', 'with', 'figure');
+  const closes = !cursor.peek(1) || cursor.sees(1, JOINT, 'between');
+  const followsTime = cursor.since(0).filter(all(TIME)).length > 1;
+  return isListed && closes && followsTime && cursor.take('off')
+    ? { tag: 'noun', part: 'rests' }
+    : undefined;
 };
 
 /** 40/20, 88-94% and 1-2-3 min */
 const tightSeries: Rule = (cursor) => {
-  const isSlashed = is(cursor.peek(1), 'slash');
-  const isLink = (word: Word) =>
-    is(word, 'slash') || (word.text === '-' && isTight(cursor.peek(1)));
-  const members = [takeMeasured(cursor)];
-  while (members.at(-1) && cursor.takeIf(isLink)) members.push(takeMeasured(cursor));
-  if (members.length < 2 || !members.every((member) => !!member)) return undefined;
-  const figure = inSeries(members, members.length > 2 ? 'list' : isSlashed ? 'pair' : 'range');
-  return figure && { tag: 'figure', figure };
+  const series = cursor.sees(1, 'slash') ? 'pair' : 'range';
+  const members = takeMembers(cursor, () => cursor.take('slash', ({ text }) => text === '-'));
+  return inSeries(members, members.length > 2 ? 'list' : series);
+};
+
+/** At 95 to 100% */
+const looseRange: Rule = (cursor) => {
+  const members = cursor.sees(-1, 'at') ? takeMembers(cursor, () => cursor.take('to')) : [];
+  return members.length === 2 ? inSeries(members, 'range') : undefined;
 };
 
 /** 95, 98 and 101% */
 const list: Rule = (cursor) => {
-  const next = () => {
-    const joint = cursor.take('comma', 'and') ?? cursor.takeIf(({ text }) => text.endsWith('then'));
-    if (is(joint, 'comma')) cursor.take('and');
-    const isOwnAsk =
-      is(cursor.peek(1), 'noun', 'x', 'direction', 'level') || cursor.peek()?.after.length;
-    return joint && !isOwnAsk ? takeMeasured(cursor) : undefined;
-  };
-  const members: Figure[] = [];
-  for (let member = takeMeasured(cursor); member; member = cursor.attempt(next))
-    members.push(member);
-  const [first, second] = members;
-  const isPairOfOneKind = first?.unit === 'number' || first?.unit === second?.unit;
-  const figure =
-    second && (members.length > 2 || isPairOfOneKind) ? inSeries(members, 'list') : undefined;
-  return figure && { tag: 'figure', figure };
+  const members = takeMembers(cursor, () => {
+    const joint = cursor.take('comma', 'and', { said: 'then' });
+    cursor.take('and');
+    const opensAsk =
+      cursor.sees(1, 'noun', 'x', 'direction', 'level') || cursor.peek()?.after.length;
+    return joint && !opensAsk;
+  });
+  const series = inSeries(members, 'list');
+  const values = series?.values ?? [];
+  // "Rests 3, 95%" and "at 95%, 12" are two things each.
+  const isOfOneKind = Math.max(...values) <= 3 * Math.min(...values) || values.length > 2;
+  return isOfOneKind ? series : undefined;
+};
+
+/** Between 85 and 95 rpm. Smaller numbers are places: the rest between 2 and 3. */
+const between: Rule = (cursor) => {
+  const ends = cursor.take('between') && cursor.take({ series: 'list' });
+  const isRange = ends?.values?.length === 2 && (!is(ends, NUMBER) || valueOf(ends) > MOST_REPS);
+  return isRange ? { ...ends, series: 'range' } : undefined;
 };
 
 /** 4x, 4 times, x4, 4 by 8 */
 const count: Rule = (cursor) => {
-  const isTrailing = !!cursor.take('x');
-  const number = takeNumber(cursor);
-  const isBy = (word: Word) => is(word, 'by') && is(cursor.peek(1), 'figure');
-  const isCounted = () =>
-    cursor.take('x') ?? (is(cursor.peek(-2), 'noun') ? undefined : cursor.takeIf(isBy));
-  if (!number || number.series || !(isTrailing || isCounted())) return undefined;
-  return { tag: 'figure', figure: { ...number, unit: 'count' } };
+  const isPlace = cursor.sees(-1, 'noun');
+  const isTrailing = cursor.take('x');
+  const number = cursor.take(all(NUMBER, MEASURED));
+  const isBy = all('by', () => !isPlace && cursor.sees(1, 'figure'));
+  if (!number || !(isTrailing ?? cursor.take('x', isBy))) return undefined;
+  return { tag: 'figure', unit: 'count', values: number.values };
 };
 
-/** Settles the words that have two meanings, and joins numbers that belong together. */
+/** Joins the numbers that belong together. Each stage sees what the one before it made. */
 export const withFigures = (words: Word[]) =>
-  [
-    [one, zone, nounAsVerb, underAsLimit, onOffAsNoun, styleAsNoun],
-    [onOff, tightSeries, list],
-    [count],
-  ].reduce((fused, rules) => fuseAll(fused, ...rules), words);
+  [[zone], [onOff, tightSeries, looseRange, list], [offAsRest, between, count]].reduce(
+    fuseAll,
+    words,
+  );

@@ -59,7 +59,7 @@ function meaningOf(token: Token): Meaning | undefined {
   const unit = (['number', 'time', 'percent', 'watts', 'rpm', 'ratio'] as const).find(
     (measure) => measure === tag,
   );
-  return unit && { tag: 'figure', figure: { unit, values, series: link && 'pair' } };
+  return unit && { tag: 'figure', unit, values, series: link && 'pair' };
 }
 
 function longestPhrase(atoms: Atom[]) {
@@ -104,7 +104,12 @@ export function toWords(instruction: string, notes: Notes): Word[] {
     const { sense, to } = senseAt(atoms.slice(index, index + LONGEST_PHRASE), text, tokens);
     position = to;
     if (typeof sense === 'string') return after.push(sense);
-    words.push({ ...sense, text: text.slice(wordStart, to), after });
+    words.push({
+      ...sense,
+      text: text.slice(wordStart, to),
+      said: text.slice(atom.from, to),
+      after,
+    });
     [wordStart, after] = [to, []];
   });
   return words;

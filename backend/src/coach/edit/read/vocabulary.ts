@@ -11,32 +11,35 @@ export const QUIET = {
     |pls|plz|how about|what about|what if|maybe|perhaps|kindly`,
   make: `make|making|made|do|doing|go|going|go with|go for|give|gimme|use|try|get|bring|want|wants|wanna
     |need|needs|like|prefer|rather|should|must|want to|need to|needs to|like to|have to|has to|got to
-    |prefer to|gotta|become|set it up`,
-  polite: `me|us|you|u|can|could|would|will|shall|may|might|am|thanks|thank you|thx|cheers|ta|hi|hey
+    |prefer to|gotta|become|set it up|run|ought to|happy with|like to have|love|wish|fancy|supposed to
+    |able to|try to|go ahead and`,
+  polite: `me|us|you|u|can|could|would|will|shall|may|might|am|thanks|thank you|thanks a lot|thanks so much|thank you so much|thank you very much|many thanks
+    |thx|cheers|ta|hi|hey
     |hello|yo|coach|mate|ok|okay|yes|yeah|sure|well|um|uh|er|erm|hmm|oh|really|very|pretty|quite|kinda
     |kind of|sort of|actually|honestly|basically|still|today|tonight|now|right now|this time|for me
     |for today|this morning|this evening|about|around|roughly|approx|approximately|ish|~|exactly|say
     |or so|good|great|nice|perfect|cool|lovely|awesome|love it|think|reckon|guess|if possible|possible
-    |if you can|possible to|it possible to|if thats ok|instead|there|here|right|straight|out|as well
+    |if you can|possible to|it possible to|if thats ok|instead|there|here|right|straight|as well
     |possibly|probably|definitely|simply|just right|of ftp|of my ftp|of threshold|pace|worth|riding
-    |active|current|existing|new|proper|little|'|"|#|*`,
+    |active|morning|good morning|evening|any chance|any chance of|any way to|version|sorry|anyway|bro|dude|man|buddy|lol|haha|yep|alright|hmmm|umm|though|entirely|completely
+    |totally|at all|all right|if you could|if you dont mind|would be|be great|for now|this one time|current|existing|new|proper|little|'|"|#|*`,
 };
 
 /** The words that give an instruction its structure, by their job. */
 export const WORDS = {
-  stop: '.|!|?|;|but|though|however|then|and then|also|and also|plus|while|so|because|since|cos|cause',
+  stop: '.|!|?|;|but|however|then|and then|also|and also|plus|while|so|because|since|cos|cause|coz|cuz|as im|as i|so that',
   comma: ',|(|)|:|=|-|->|=>',
-  and: 'and|&|as well as|or|nor',
+  and: 'and|&|as well as|nor',
   slash: '/',
-  x: 'x|times|lots of|by x',
+  x: 'x|times|lots of',
 
   to: 'to|into|onto|on to|until',
   by: 'by',
-  at: 'at|@|as',
+  at: 'at|@',
   of: 'of',
   from: 'from|out of|off of',
   in: 'in|during|inside|across|through',
-  for: 'for|lasting',
+  for: 'for|lasting|lasts',
   on: 'on',
   off: 'off',
   with: 'with|using|separated by',
@@ -44,43 +47,51 @@ export const WORDS = {
   before: 'before|ahead of|prior to|in front of',
   after: 'after|following|behind|afterwards|after that',
   between: 'between|in between|inbetween|btw|btwn|apart',
-  start: 'start|starts|starting|begin|begins|beginning|front|open|kick off|start off|up front',
-  end: 'end|ends|ending|finish|finishes|finishing|finish off|finish up|finisher',
+  start:
+    'start|starts|starting|begin|begins|beginning|front|open|kick off|start off|up front|as the first interval|as the first effort|to start|to begin',
+  end: 'end|ends|ending|finish|finishes|finishing|finish off|finish up|finisher|as the last interval|as the last effort|as a finisher|to finish|to end',
   spread: 'spread|spread out|throughout|scattered|evenly|evenly spaced|spaced out|along the way',
   each: 'each|every|per|apiece|all|both|each and every|every single',
+  out: 'out|away',
+  zone: 'zone|z',
   half: 'half',
   one: 'one',
 
   change: `change|changing|adjust|modify|alter|tweak|touch|touching|mess with|edit|update|turn|convert
-    |switch to|switch it to|hold|aim for|shoot for`,
-  put: 'put|stick|place|throw|chuck|pop|slot',
-  have: 'have|has|got|have got|available|to spare|time for|free|left|spare',
+    |switch to|switch it to|hold|aim for|shoot for|dial|nudge`,
+  /** Ends a clause, and adds nothing to it: "10 min is enough", "harder than the others". */
+  idle: `is enough|is plenty|will do|than the others|than the rest|than now|than it is|than they are|than this
+    |than that|than before|in length|in duration`,
+  put: 'put|whack|bung|slap|take|taking|knock|stick|place|throw|chuck|pop|slot',
+  have: 'have|has|got|have got|available|to spare|to ride|to train|to play with|time for|free|left|spare',
   add: `add|adding|insert|include|append|throw in|put in|chuck in|tack|tack on|stick in|squeeze in|toss in
-    |add in|add on|sprinkle|sprinkle in|mix in|pop in|slot in|sneak in|+|another|extra|additional`,
+    |add in|add on|sprinkle|sprinkle in|mix in|pop in|slot in|sneak in|tag on|bolt on|+|another|extra|additional`,
   remove: `remove|removing|delete|deleting|get rid of|getting rid of|take out|take away|cut out|leave out
     |ditch|lose|scrap|omit|axe|eliminate|clear|kill|bin|skip|skipping|cancel|erase|forget|nix|strip
-    |no more|without|no|dont need|do not need|dont want|do not want|no need for|do without|scratch`,
+    |scratch|dump|discard|abolish|rid of|get rid|removed|deleted|gone|can go`,
+  unwanted: 'no|no more|without|dont need|do not need|dont want|do not want|no need for|do without',
   keep: 'keep|keeping|leave|leaving|maintain|stay|stays|staying|preserve|retain|remain|remains',
   same: `same|unchanged|alone|as is|as it is|as they are|untouched|intact|fine|how it is|how they are
     |the way it is|the way they are|where it is|where they are|as before|identical`,
   not: 'not|dont|do not|never|doesnt|shouldnt|nothing|none|without making',
   except: 'except|except for|apart from|other than|excluding|besides|aside from|bar',
-  replace: 'replace|replacing|substitute|trade',
+  replace: 'replace|replacing|replaced|substitute|trade|sub',
   swap: 'swap|swapping|switch|exchange|swap round|swap around|switch around|switch places|swap places',
   move: 'move|moving|shift|relocate',
   reverse: `reverse|reversed|backwards|invert|flip|other way round|other way around|reverse order
     |in reverse|in reverse order|opposite order`,
   order: 'order|sequence|position|positions|places',
   split: 'split|splitting|divide|break up|broken up|break down|chop up|cut up',
-  merge: 'merge|combine|join|fuse|join up|together',
-  repeat: 'repeat|repeated|repeating|duplicate|copy|again|once more|one more time|a second time',
+  merge: 'merge|combine|join|fuse|join up|together|as one|as a single|in one go',
+  repeat:
+    'repeat|repeated|repeating|duplicate|copy|again|once more|one more time|a second time|twice',
   scale: 'scale',
 
   atMost: `max|maximum|at most|cap|capped|ceiling|limit|below|less than|no more than|not more than
     |no longer than|not longer than|no higher than|not higher than|no harder than|not harder than|tops
     |nothing above|nothing over|nothing higher than|nothing harder than|not above|not over|never above
     |not exceed|dont exceed|dont go above|dont go over|do not go above|do not go over|never go above
-    |within|fit|fits|fit in|fit into|fits in|fits into|or less|done in|finished in|leave in`,
+    |within|fit|fits|fit in|fit into|fits in|fits into|or less|done in|finished in|finish in|finish within|done within|leave in`,
   atLeast: `at least|minimum|no less than|not less than|nothing below|nothing under|not below|or more
     |dont go below|dont go under|never below|no lower than|no shorter than`,
   total: 'total|in total|overall|altogether|in all|all in|all together|whole|entire',
@@ -92,11 +103,15 @@ export const WORDS = {
   flat: 'steady|flat|constant|continuous|solid|unbroken|steady state|flatten',
   equal: 'equal|equal to|same as|as long as|same length as|match|matching',
 
+  /** What the Editor does, and the coach cannot. */
+  rename: 'rename|call it|name it|the name|the title',
+  undo: 'undo|revert|put it back|change it back|scratch that',
   /** Marks talk about the rider, which asks for nothing. */
   story: `yesterday|last night|last week|last time|tomorrow|cant hold|cannot hold|couldnt hold|cant do
     |couldnt finish|cant finish|cant complete|cant manage|struggled|struggling|struggle|blew up|failed
-    |killing me|killed me|kills me|died|boring|bored|already warm|warmed up|already warmed up|enough`,
+    |killing me|killed me|kills me|died|boring|bored|already warm|warmed up|already warmed up|enough|plenty
+    |short on time|short of time|pressed for time|in a hurry|in a rush|hate|dread|long day|rough day|hard day|big day`,
   /** Makes what is asked depend on something that the coach cannot know. */
-  doubt: `if|unless|when|whenever|depending|either|otherwise|why|whether|i mean|wait|scratch that|undo
-    |never mind|nevermind|than`,
+  doubt: `or|if|unless|when|whenever|depending|either|otherwise|why|whether|i mean|wait
+    |never mind|nevermind|than|twice as|times as`,
 };

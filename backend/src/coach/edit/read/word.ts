@@ -4,132 +4,102 @@ import type { Field, Figure, Part, Place, Selection, Slice, Trait } from '../ask
 import type { QUIET, WORDS } from './vocabulary';
 
 export type Quiet = keyof typeof QUIET;
-
-export type Tag =
-  | keyof typeof WORDS
-  | 'noun'
-  | 'direction'
-  | 'drop'
-  | 'field'
-  | 'trait'
-  | 'degree'
-  | 'factor'
-  | 'zone'
-  | 'figure'
-  | 'ordinal'
-  | 'level'
-  | 'style'
-  | 'unknown'
-  // What the grammar makes of several words.
-  | 'subject'
-  | 'place'
-  | 'slice';
+type Valued = 'noun' | 'direction' | 'adjective' | 'drop' | 'field' | 'trait' | 'degree' | 'factor';
+type Shared = 'figure' | 'ordinal' | 'level' | 'style' | 'unknown';
+type Phrase = 'subject' | 'place' | 'slice';
+export type Tag = keyof typeof WORDS | Valued | Shared | Phrase;
 
 /** What a word or phrase means. Its tag says which of the other properties it has. */
-export interface Meaning {
+export interface Meaning extends Partial<Figure>, Partial<Place> {
   tag: Tag;
   part?: Part;
   isPlural?: boolean;
   sign?: number;
   field?: Field;
+  /** The field that a direction suggests, where nothing else names one. */
   leans?: Field;
   isVerb?: boolean;
   isComplaint?: boolean;
   trait?: Trait;
   value?: number;
-  figure?: Figure;
   level?: Level;
-  isSurge?: boolean;
   style?: Style;
   subject?: Selection[];
-  place?: Place;
   slice?: Slice;
+  /** The preposition that introduced a phrase. */
+  lead?: Tag;
 }
 
 export interface Word extends Meaning {
   /** As typed, with the quiet words before it. */
   text: string;
+  /** As typed, without them. */
+  said: string;
   after: Quiet[];
-  /** The preposition that introduced a figure, subject or style. */
-  lead?: Tag;
 }
 
-export const is = (word: Word | undefined, ...tags: Tag[]) =>
-  word !== undefined && tags.includes(word.tag);
+/** A tag, some properties (of which a list means any one), or a test. */
+export type Pattern =
+  Tag | { [Key in keyof Meaning | 'said']?: Word[Key] | Word[Key][] } | ((word: Word) => boolean);
 
-export const isJoint = (word?: Word) => is(word, 'stop', 'comma', 'and');
+function fits(word: Word, pattern: Pattern) {
+  if (typeof pattern === 'string') return word.tag === pattern;
+  if (typeof pattern === 'function') return pattern(word);
+  for (const key in pattern) {
+    const [wanted, value] = [pattern[key as keyof typeof pattern], word[key as keyof Word]];
+    if (Array.isArray(wanted) ? !(wanted as unknown[]).includes(value) : wanted !== value)
+      return false;
+  }
+  return true;
+}
 
-export const isFigure = (word: Word | undefined, ...units: Figure['unit'][]) =>
-  !!word?.figure && units.includes(word.figure.unit);
+export const is = (word: Word | undefined, ...patterns: Pattern[]) =>
+  !!word && patterns.some((pattern) => fits(word, pattern));
 
-export const comesAfter = (word: Word | undefined, ...quiet: Quiet[]) =>
-  !!word?.after.some((one) => quiet.includes(one));
+export const all =
+  (...patterns: Pattern[]) =>
+  (word: Word) =>
+    patterns.every((pattern) => fits(word, pattern));
+
+export const not =
+  (...patterns: Pattern[]) =>
+  (word: Word) =>
+    !is(word, ...patterns);
+
+export const after =
+  (...quiet: Quiet[]) =>
+  (word: Word) =>
+    word.after.some((one) => quiet.includes(one));
+
+export const JOINT: Pattern = { tag: ['stop', 'comma', 'and'] };
+export const NUMBER: Pattern = { unit: 'number' };
+export const TIME: Pattern = { unit: 'time' };
+
+export const valueOf = (word?: Word) => word?.values?.[0] ?? 0;
+
+export const figureOf = (word?: Word): Figure | undefined =>
+  word?.unit && {
+    unit: word.unit,
+    values: word.values ?? [],
+    series: word.series,
+    effort: word.effort,
+  };
+
+export const placeOf = (word?: Word): Place | undefined =>
+  word?.relation && { relation: word.relation, anchor: word.anchor };
 
 const LONGEST_QUOTE = 60;
+const textOf = (words: readonly Word[]) => words.map((word) => word.text).join('');
 
 export function quote(words: readonly Word[]) {
-  const letters = [
-    ...words
-      .map((word) => word.text)
-      .join('')
-      .replaceAll('\n', ' ')
-      .trim(),
-  ];
+  const letters = [...textOf(words).replaceAll('\n', ' ').trim()];
   return letters.slice(0, LONGEST_QUOTE).join('') + (letters.length > LONGEST_QUOTE ? '…' : '');
 }
 
-/** One word in place of a run of them. */
+/** One word in place of a run of them. It comes after whatever they do: "to the end" after "the". */
 export const fuse = (words: readonly Word[], meaning: Meaning): Word => ({
   ...meaning,
-  text: words.map((word) => word.text).join(''),
-  after: words[0]?.after ?? [],
+  text: textOf(words),
+  said: words.map((word) => word.said).join(' '),
+  after: words.slice(0, meaning.lead ? 2 : 1).flatMap((word) => word.after),
 });
-
-/** A place in a run of words. A rule of the grammar that does not fit leaves it where it was. */
-export class Cursor {
-  index = 0;
-
-  constructor(private readonly words: readonly Word[]) {}
-
-  peek(offset = 0) {
-    return this.words[this.index + offset];
-  }
-
-  takeIf(fits: (word: Word) => boolean) {
-    const word = this.peek();
-    if (!word || !fits(word)) return undefined;
-    this.index++;
-    return word;
-  }
-
-  take(...tags: Tag[]) {
-    return this.takeIf((word) => is(word, ...tags));
-  }
-
-  attempt<Result>(rule: (cursor: Cursor) => Result | undefined) {
-    const start = this.index;
-    const result = rule(this);
-    if (result === undefined) this.index = start;
-    return result;
-  }
-
-  since(start: number) {
-    return this.words.slice(start, this.index);
-  }
-}
-
-export type Rule = (cursor: Cursor) => (Meaning & Pick<Word, 'lead'>) | undefined;
-
-/** Fuses each run of words that a rule fits, trying the rules in order. */
-export function fuseAll(words: readonly Word[], ...rules: Rule[]): Word[] {
-  const cursor = new Cursor(words);
-  const fused: Word[] = [];
-  for (let word = cursor.peek(); word; word = cursor.peek()) {
-    const start = cursor.index;
-    let meaning: ReturnType<Rule>;
-    for (const rule of rules) meaning ??= cursor.attempt(rule);
-    if (!meaning) cursor.index++;
-    fused.push(meaning ? fuse(cursor.since(start), meaning) : word);
-  }
-  return fused;
-}

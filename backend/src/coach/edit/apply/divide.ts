@@ -1,0 +1,72 @@
+import { totalSeconds, type Step } from '@smart-trainer/core/workout/intervals';
+import { WORKOUT_LIMITS } from '@smart-trainer/core/workout/limits';
+import { Decline } from '../../answer';
+import { shareOut } from '../../outline/expand';
+import { recovery } from '../../outline/outline';
+import { withSurges } from '../../sessions/overlay';
+import { isWholeRide, type Ask } from '../ask';
+import type { Draft } from './draft';
+import { isUneven } from './groups';
+import { selectAll } from './select';
+import { newPct, newRpm, secondsIn } from './values';
+
+const LONGEST_SPLIT_REST_SEC = 120;
+const SURGE_SEC = 15;
+
+export function split({ subject, pieces, time, restTime, words }: Ask<'split'>, draft: Draft) {
+  const groups = selectAll(subject, draft);
+  // "Split them into 4 x 10" of 2 x 20 is four in all.
+  const isInAll = !!time && pieces * secondsIn(time) === totalSeconds(groups.flat());
+  const each = isInAll ? pieces / groups.length : pieces;
+  const isOfRide = subject.some(isWholeRide) && groups.length > 1 && !isInAll;
+  if (isOfRide || !Number.isInteger(each) || groups.some(isUneven))
+    throw new Decline('edit.which', { words });
+  for (const group of groups) {
+    const [step] = group as [Step];
+    const lengths = shareOut(totalSeconds(group), each).map((seconds) =>
+      time ? secondsIn(time, seconds) : seconds,
+    );
+    const rest = draft.restFor(group);
+    const restSec = restTime
+      ? secondsIn(restTime)
+      : Math.min(LONGEST_SPLIT_REST_SEC, rest.durationSec);
+    draft.rebuild(
+      group,
+      lengths.flatMap((durationSec) => [recovery(restSec), { ...step, durationSec }]).slice(1),
+    );
+  }
+}
+
+export function merge({ subject, time, words }: Ask<'merge'>, draft: Draft) {
+  const steps = selectAll(subject, draft)
+    .flat()
+    .filter((step) => draft.isEffort([step]));
+  const [first] = steps;
+  if (!first || draft.hasEffortsAmong(steps) || isUneven(steps))
+    throw new Decline('edit.which', { words });
+  draft.rebuild(steps, [{ ...first, durationSec: time ? secondsIn(time) : totalSeconds(steps) }]);
+}
+
+/** Rides part of each interval differently, and leaves it as long as it was. */
+export function overlay({ subject, slice, changes, words }: Ask<'overlay'>, draft: Draft) {
+  const { side, isHalf, everySec } = slice;
+  const groups = selectAll(subject, draft);
+  if (subject.every(isWholeRide) && !everySec && groups.length > 1)
+    throw new Decline('edit.which', { words });
+  for (const group of groups) {
+    const durationSec = isHalf ? totalSeconds(group) / 2 : (slice.seconds ?? SURGE_SEC);
+    const edge = side === 'start' ? group.slice(0, 1) : group.slice(-1);
+    for (const step of everySec ? group : edge) {
+      const periodSec = everySec ?? step.durationSec;
+      const fits =
+        durationSec + WORKOUT_LIMITS.intervalSec.min <= periodSec && periodSec <= step.durationSec;
+      if (!fits) throw new Decline('decline.surge');
+      const surge = { ...step, durationSec };
+      for (const change of changes) {
+        if (change.field === 'power') surge.targetPct = newPct(surge, change, draft);
+        else surge.cadenceRpm = newRpm(surge, change);
+      }
+      draft.rebuild([step], withSurges(step, surge, periodSec, side === 'start' ? 0 : 1));
+    }
+  }
+}

@@ -1,0 +1,82 @@
+import { add, addEasyPart, addOne, replace, surge } from './adding';
+import { adjust, adjustSlice, clearCadence, ditto, keep, matchRests } from './adjusting';
+import { keepOnly, lead, merge, move, remove, repeat, reverse, split, swap } from './arranging';
+import { Clause, WISH, type Reader } from './clause';
+import { toPhrases } from './phrases';
+import { after, all, is, JOINT, not, type Pattern, type Tag, type Word } from './word';
+
+// prettier-ignore
+export const VERB = (word: Word) =>
+  (!!word.isVerb && !is(word, { said: ['up', 'down', 'back'] })) ||
+  is(word, { tag: ['add', 'remove', 'unwanted', 'keep', 'put', 'replace', 'swap', 'move', 'reverse', 'split', 'merge', 'repeat', 'change'] });
+
+const RIDING: Pattern = {
+  tag: ['figure', 'level', 'style', 'field', 'subject', 'place', 'slice', 'except'],
+};
+
+/**
+ * Talk that asks for nothing: "long day", "I blew up on the third one". It may speak of the workout
+ * only as a statement, and give a figure only as a story. The rider is told that it went unused.
+ */
+const remark: Reader = (clause) => {
+  const isStory = clause.says('story');
+  const isComplaint = clause.says({ isComplaint: true });
+  clause.takeAll({ part: 'it' }, { said: 'no' });
+  const isTalk = isStory || isComplaint || clause.says('unknown') || clause.left.length === 0;
+  const asks = clause.find(
+    JOINT,
+    'doubt',
+    VERB,
+    isStory ? all(WISH, { field: ['power', 'time'] }) : WISH,
+  );
+  const isStatement = isStory || isComplaint || clause.says(after('be', 'speaker'));
+  const isTooExact = clause.find(
+    isStatement ? ({ values }) => !isStory && !!values?.length : RIDING,
+  );
+  const subject = clause.find('subject')?.subject ?? [];
+  clause.use(...clause.left);
+  return isTalk && !asks && !isTooExact ? { action: 'remark', subject } : undefined;
+};
+
+const MOST_PHRASES = 10;
+
+/** Each reader, with the words that give it cause to try. The first to use every phrase has read the clause. */
+const READERS: [Reader, Tag[]][] = [
+  [ditto, ['same']],
+  [keep, ['keep', 'same', 'not', 'except']],
+  [keepOnly, ['subject']],
+  [clearCadence, ['field']],
+  [remove, ['remove', 'drop', 'unwanted', 'out', 'off']],
+  [lead, ['subject']],
+  [swap, ['swap', 'reverse']],
+  [reverse, ['swap', 'reverse']],
+  [split, ['split']],
+  [merge, ['merge', 'adjective', 'flat']],
+  [repeat, ['repeat', 'figure']],
+  [matchRests, ['equal', 'half', 'factor']],
+  [adjustSlice, ['slice']],
+  [surge, ['figure', 'subject']],
+  [addEasyPart, ['subject']],
+  [add, ['figure', 'subject', 'style']],
+  [addOne, ['add']],
+  [replace, ['figure', 'subject', 'style']],
+  [move, ['subject']],
+  [adjust, ['figure', 'direction', 'adjective', 'drop', 'add', 'factor', 'half', 'ramp']],
+];
+
+function readWhole(reader: Reader, phrases: Word[]) {
+  const clause = new Clause(phrases);
+  const found = reader(clause);
+  return clause.left.length === 0 ? found : undefined;
+}
+
+export function readClause(words: Word[]) {
+  const phrases = toPhrases(words.filter(not('idle')));
+  const tags = new Set(phrases.map(({ tag }) => tag));
+  const mayAsk = phrases.length <= MOST_PHRASES && !tags.has('unknown');
+  for (const [reader, causes] of mayAsk ? READERS : []) {
+    const found = causes.some((tag) => tags.has(tag)) && readWhole(reader, phrases);
+    if (found) return found;
+  }
+  return readWhole(remark, phrases);
+}

@@ -1,0 +1,83 @@
+import {
+  is,
+  after,
+  all,
+  JOINT,
+  NUMBER,
+  TIME,
+  not,
+  type Meaning,
+  type Pattern,
+  type Word,
+} from './word';
+
+interface Sense {
+  word: Pattern;
+  /** `opens` and `closes` stand for the start and the end of a clause. */
+  before?: Pattern | 'opens';
+  next?: Pattern | 'closes';
+  means: Meaning;
+}
+
+const BARE = not(after('a', 'the'));
+const OBJECT = (word: Word) => is(word, 'noun', 'field', 'each', 'ordinal', after('the'));
+const DESCRIBER = (word: Word) => is(word, 'ordinal', 'each', 'level', TIME) || !!word.trait;
+const IDLE: Meaning = { tag: 'idle' };
+const ONES: Meaning = { tag: 'noun', part: 'ones' };
+const REPS: Meaning = { tag: 'noun', part: 'reps', isPlural: true };
+const RESTS: Meaning = { tag: 'noun', part: 'rests', isPlural: true };
+
+/** Words whose meaning depends on their neighbours. The first row that fits decides. */
+// prettier-ignore
+const SENSES: Sense[] = [
+  // "The last one", but "one more".
+  { word: all('one', after('the')), means: ONES },
+  { word: all('one', not(after('make', 'only'))), before: DESCRIBER, means: ONES },
+  { word: 'one', means: { tag: 'figure', unit: 'number', values: [1] } },
+  // "Set the rests to 3 min", "ride it at 160 W", "break it in two".
+  { word: all({ said: ['set', 'ride'] }, BARE), before: 'opens', next: OBJECT, means: { tag: 'change' } },
+  { word: all({ said: 'set' }, BARE), before: 'opens', next: 'to', means: { tag: 'change' } },
+  { word: all({ said: 'break' }, BARE), before: 'opens', next: OBJECT, means: { tag: 'split' } },
+  // "Keep it under 70 min", but "1 min under".
+  { word: all({ said: 'under' }, BARE), before: not('figure', 'comma'), next: 'figure', means: { tag: 'atMost' } },
+  // "On at 130%, off at 45%".
+  { word: 'on', before: not(TIME, NUMBER), next: 'at', means: REPS },
+  { word: 'off', before: not(TIME, NUMBER), next: 'at', means: RESTS },
+  { word: 'on', before: 'opens', next: 'at', means: REPS },
+  { word: all({ style: 'overUnder' }, after('the')), means: REPS },
+  // "5 min long" and "10 min is enough" say no more than the time.
+  { word: { said: ['long', 'enough', 'plenty'] }, before: { unit: ['time', 'number'] }, means: IDLE },
+  // "Low cadence" has a figure of its own, unless the rider gives one.
+  { word: { unit: 'rpm', said: ['low cadence', 'high cadence'] }, next: { unit: ['rpm', 'number'] }, means: { tag: 'field', field: 'cadence' } },
+  // "95% FTP", and "the cool-down too".
+  { word: { said: ['ftp', 'threshold'] }, before: { unit: 'percent' }, means: IDLE },
+  { word: { said: 'too' }, next: 'closes', means: IDLE },
+  // "Make the rests last 3 min", "plus 10 min".
+  { word: all({ said: 'last' }, BARE), before: 'noun', next: TIME, means: { tag: 'for' } },
+  { word: { said: 'plus' }, next: 'figure', means: { tag: 'add' } },
+  // "Not so long" is one thought, where "so" usually begins another.
+  { word: { said: 'so' }, next: (word) => is(word, 'adjective', { unit: 'effort' }), means: { tag: 'unknown' } },
+  // "Without touching" and "no longer" deny, where "without a cool-down" removes.
+  { word: 'unwanted', next: { tag: ['change', 'direction', 'remove', 'drop'] }, means: { tag: 'not' } },
+];
+
+function senseOf(word: Word, index: number, words: Word[]): Meaning | undefined {
+  const [previous, following] = [words[index - 1], words[index + 1]];
+  const opens = !previous || is(previous, JOINT) || is(word, after('speaker'));
+  const closes = !following || is(following, JOINT);
+  // "No warm-up or cool-down" means both. Anywhere else "or" leaves the choice open.
+  const isDenied = words.slice(0, index).some((one) => is(one, 'not', 'unwanted'));
+  if (word.said === 'or' && isDenied) return { tag: 'and' };
+  return SENSES.find(
+    ({ word: own, before, next }) =>
+      is(word, own) &&
+      (!before || (before === 'opens' ? opens : is(previous, before))) &&
+      (!next || (next === 'closes' ? closes : is(following, next))),
+  )?.means;
+}
+
+export const withSenses = (words: Word[]) =>
+  words.map((word, index): Word => {
+    const meaning = senseOf(word, index, words);
+    return meaning ? { ...meaning, text: word.text, said: word.said, after: word.after } : word;
+  });
