@@ -134,7 +134,7 @@ test('the installed page leaves /api to the server', async ({ page, request }) =
   expect((await page.goto('/api/health'))?.headers()['content-type']).toContain('json');
 });
 
-test('a new release waits until no tab has a ride open', async ({ browser }, testInfo) => {
+test('a new release never comes in under an open tab', async ({ browser }, testInfo) => {
   const webDir = testInfo.outputPath('web');
   await cp(fileURLToPath(new URL('../dist/web', import.meta.url)), webDir, {
     recursive: true,
@@ -168,9 +168,19 @@ test('a new release waits until no tab has a ride open', async ({ browser }, tes
   await expect(isNew(page)).toHaveCount(0);
   expect(await isWaiting(page)).toBe(true);
 
-  await page.reload();
-  await expect(isNew(page)).toHaveCount(1);
-  await expect(page.getByTestId('export-fit')).toBeVisible();
+  const summary = page.url();
+  await page.close();
+  // The browser changes over in its own time, and a tab that opens too soon puts that off.
+  await expect(async () => {
+    const next = await context.newPage();
+    try {
+      await next.goto(summary);
+      await expect(next.getByTestId('export-fit')).toBeVisible();
+      expect(await isNew(next).count()).toBe(1);
+    } finally {
+      await next.close();
+    }
+  }).toPass();
   await context.close();
   await server.close();
 });

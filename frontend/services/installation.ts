@@ -1,5 +1,5 @@
 // A phone's app is installed, updated and given lasting storage by its system.
 
-export function installApp(_isRideOpen: () => Promise<boolean>) {}
+export function installApp() {}
 
 export function protectStorage() {}

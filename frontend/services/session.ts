@@ -100,12 +100,6 @@ function watchSurroundings() {
   });
 }
 
-/** In progress, or interrupted and waiting to be offered back. */
-async function isRideOpen() {
-  const unfinished = (await openedAccount()?.store.journal.rideIds()) ?? [];
-  return unfinished.length > 0 || useSession.getState().holds > 0;
-}
-
 let isWatching = false;
 
 /** Call once, at launch. Needs no network once the device holds the rider's profile. */
@@ -114,7 +108,7 @@ export async function restoreSession() {
   isWatching = true;
   if (isLaunch) watchSurroundings();
   await followVault();
-  if (isLaunch) installApp(isRideOpen);
+  if (isLaunch) installApp();
 }
 
 const authenticate = (how: 'signup' | 'signin') => async (credentials: Credentials) => {
@@ -141,7 +135,7 @@ export const deleteAccount = (password: string) =>
     await remember(null).finally(() => leave('erase'));
   });
 
-/** Until it is released, nothing but the rider ends the session or updates the app. */
+/** Until it is released, nothing but the rider ends the session. */
 export function holdSession() {
   const addHolds = (count: number) =>
     useSession.setState(({ holds }) => ({ holds: holds + count }));

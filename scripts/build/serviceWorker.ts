@@ -13,7 +13,7 @@ export async function writeServiceWorker(webDir: string) {
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/api(\/|$)/],
-    // The first visit is served at once. Later releases wait until the page lets them in.
+    // The first visit is served at once. Later releases wait until every tab has closed.
     clientsClaim: true,
     skipWaiting: false,
     inlineWorkboxRuntime: true,
