@@ -14,8 +14,6 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  // A test that passes only when repeated is reported as flaky.
-  retries: process.env.CI ? 2 : 0,
   use: {
     launchOptions: launchOptions(),
     viewport: { width: 390, height: 844 },

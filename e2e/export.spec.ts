@@ -9,6 +9,7 @@ import { openTab, postRide, signIn, type Account } from './support/account';
 import { installBike, pairDevices } from './support/bike';
 import { button, openSaved } from './support/editor';
 import { expect, test } from './support/fixtures';
+import { endAndSave, pass, stopClock } from './support/ride';
 
 async function download(page: Page, control: Locator) {
   const [file] = await Promise.all([page.waitForEvent('download'), control.click()]);
@@ -29,26 +30,22 @@ test('a ride with a pause, a skip and a dropout is in both files', async ({ page
   await installBike(page);
   await openSaved(page, account, aWorkout());
   await pairDevices(page, 'trainer', 'hr');
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
-  await page.clock.runFor(2000);
-  const rideFor = (seconds: number) => page.clock.runFor(seconds * 1000);
+  await stopClock(page);
 
   await page.getByTestId('start-ride').click();
   await expect(page.getByTestId('ride-target')).toHaveText('138');
-  await rideFor(30);
+  await pass(page, 30);
   await page.getByTestId('pause').click();
-  await rideFor(60);
+  await pass(page, 60);
   await page.getByTestId('resume').click();
-  await rideFor(20);
+  await pass(page, 20);
   await page.getByTestId('skip').click();
-  await rideFor(10);
+  await pass(page, 10);
   await page.evaluate(() => virtualBike.setPower('hr', false));
-  await rideFor(15);
+  await pass(page, 15);
   await page.evaluate(() => virtualBike.setPower('hr', true));
-  await rideFor(25);
-  await page.getByTestId('end').click();
-  await page.getByTestId('confirm').click();
-  await page.clock.resume();
+  await pass(page, 25);
+  await endAndSave(page);
 
   const files = { fit: await fromSummary(page, 'fit'), tcx: await fromSummary(page, 'tcx') };
   expect(files.fit.name).toMatch(/^\d{4}-\d\d-\d\d-\d{4}-3x8-threshold\.fit$/);

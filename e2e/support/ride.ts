@@ -18,7 +18,7 @@ export const figure = (page: Page, name: string) => page.getByTestId(`ride-${nam
 export const pass = (page: Page, seconds: number) => page.clock.runFor(seconds * 1000);
 
 /** From here on, time moves only by `pass`. The clock must have been installed before `goto`. */
-async function stopClock(page: Page) {
+export async function stopClock(page: Page) {
   // Far enough ahead that a busy machine cannot get there first. Devices then settle again.
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
   await pass(page, 10);
