@@ -18,6 +18,8 @@ async function compress(file: string) {
 
 export async function buildWeb() {
   await rm(WEB_DIR, { recursive: true, force: true });
+  // Without a getter for each export, the script is smaller and default imports are lazy too.
+  process.env.EXPO_UNSTABLE_LIVE_BINDINGS = 'false';
   expo(['export', '--platform', 'web', '--output-dir', WEB_DIR]);
   await writeServiceWorker(WEB_DIR);
   await Promise.all(
