@@ -1,6 +1,6 @@
 import '@/locales/i18n';
 import { DarkTheme, ThemeProvider } from '@react-navigation/native';
-import { Stack } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import UnfinishedRide from '@/components/ride/UnfinishedRide';
@@ -33,12 +33,19 @@ const NAVIGATION_THEME = {
 void restoreSession();
 void rememberDevices();
 
+function finishLaunch() {
+  loadScreens();
+  // When a guard turns the first address away, the router shows another screen but keeps that
+  // address until its state next changes.
+  router.setParams({});
+}
+
 export default function RootLayout() {
   const status = useSession((session) => session.status);
   const hasProfile = useRecords((records) => records.profile !== null);
   const isStarting = status === 'starting';
   useEffect(
-    () => (isStarting ? undefined : clock.after(FIRST_PAINT_MS, loadScreens)),
+    () => (isStarting ? undefined : clock.after(FIRST_PAINT_MS, finishLaunch)),
     [isStarting],
   );
   // Choosing a screen this early would lose the address that was reloaded.
