@@ -237,3 +237,21 @@ test('on a desktop the chart stays in view beside a long list', async ({ page, a
   await expect(page.getByTestId('toast')).toContainText('up to 200 intervals');
   await expect(rowsOn(page)).toHaveCount(200);
 });
+
+test("a field's error is scrolled clear of the footer", async ({ page, account }) => {
+  await page.setViewportSize({ width: 390, height: 520 });
+  await openBuild(page, account);
+  await generate(page, '3x8 at threshold with 3 min rest');
+  await toggleRow(page, 2);
+  await expect(button(page, 'Remove')).toBeInViewport({ ratio: 1 });
+  await field(page, 'Target').fill('900');
+  await expect(rowsOn(page).getByRole('alert')).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Remove')).toBeInViewport({ ratio: 1 });
+});
+
+test("on a phone held sideways, the coach's notes are in view", async ({ page, account }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await openBuild(page, account);
+  await generate(page, '3x8 at threshold with marmalade');
+  await expect(page.getByText(/did not understand/)).toBeInViewport();
+});

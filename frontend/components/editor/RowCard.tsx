@@ -63,7 +63,7 @@ export default memo(function RowCard({
 });
 
 const styles = StyleSheet.create({
-  card: { ...CARD_SURFACE, borderRadius: CORNER.input },
+  card: { ...CARD_SURFACE, borderRadius: CORNER.input, marginBottom: GAP.sm },
   open: { borderColor: PALETTE.sky },
   wrong: { borderColor: PALETTE.red },
   summary: {

@@ -1,7 +1,7 @@
 import { lengthObstacle, type Draft } from '@smart-trainer/core/workout/draft';
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import Banner from '@/components/ui/Banner';
 import { GAP } from '@/constants/Theme';
 import { describeObstacle } from '@/services/editor/actions';
@@ -14,9 +14,16 @@ interface RowListProps {
   ftpWatts: number;
   disabled: boolean;
   openRowRef: Ref<View>;
+  onFieldsLayout: ViewProps['onLayout'];
 }
 
-export default function RowList({ draft, ftpWatts, disabled, openRowRef }: RowListProps) {
+export default function RowList({
+  draft,
+  ftpWatts,
+  disabled,
+  openRowRef,
+  onFieldsLayout,
+}: RowListProps) {
   const { t } = useTranslation();
   const { id } = draft.base;
   const { rows } = draft.history.present;
@@ -29,7 +36,7 @@ export default function RowList({ draft, ftpWatts, disabled, openRowRef }: RowLi
           role="list"
           aria-label={t('editor.intervals')}
           aria-busy={disabled}
-          style={[styles.stack, disabled && styles.waiting]}
+          style={[styles.list, disabled && styles.waiting]}
         >
           {rows.map((row) => (
             <RowCard
@@ -41,7 +48,9 @@ export default function RowList({ draft, ftpWatts, disabled, openRowRef }: RowLi
               isChangedByCoach={changedIds.has(row.id)}
             >
               {row.id === draft.openId && (
-                <RowFields draftId={id} row={row} rows={rows} ftpWatts={ftpWatts} />
+                <View onLayout={onFieldsLayout}>
+                  <RowFields draftId={id} row={row} rows={rows} ftpWatts={ftpWatts} />
+                </View>
               )}
             </RowCard>
           ))}
@@ -55,5 +64,7 @@ export default function RowList({ draft, ftpWatts, disabled, openRowRef }: RowLi
 
 const styles = StyleSheet.create({
   stack: { gap: GAP.sm },
+  // A browser measures every child of a flex box again when one changes, but not those of a block.
+  list: { marginBottom: -GAP.sm, ...Platform.select<object>({ web: { display: 'block' } }) },
   waiting: { pointerEvents: 'none' },
 });

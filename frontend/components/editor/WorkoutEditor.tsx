@@ -4,7 +4,7 @@ import { plannedLoad } from '@smart-trainer/core/workout/load';
 import { intervalsOf } from '@smart-trainer/core/workout/rows';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Dimensions, ScrollView, StyleSheet, View } from 'react-native';
 import Banner from '@/components/ui/Banner';
 import Screen from '@/components/ui/Screen';
 import { GAP } from '@/constants/Theme';
@@ -30,6 +30,12 @@ interface WorkoutEditorProps {
 const PINS_CHART_FROM = 480;
 const CHART_HEIGHT = { min: 84, max: 180 };
 
+/** By the display, since the room changes with the keyboard and a field that moves loses its focus. */
+function isPhone() {
+  const { width, height } = Dimensions.get('screen');
+  return Math.min(width, height) < PINS_CHART_FROM;
+}
+
 export default function WorkoutEditor({ draft }: WorkoutEditorProps) {
   const { t } = useTranslation();
   const { id } = draft.base;
@@ -43,7 +49,7 @@ export default function WorkoutEditor({ draft }: WorkoutEditorProps) {
   const status = statusOf(draft, saved);
   const intervals = useMemo(() => intervalsOf(rows), [rows]);
   const load = useMemo(() => plannedLoad(intervals, ftpWatts), [intervals, ftpWatts]);
-  const { scrollRef, scrollProps, contentRef, openRowRef } = useReveal(
+  const { scrollRef, scrollProps, contentRef, openRowRef, onFieldsLayout } = useReveal(
     draft.openId,
     rows.findIndex((row) => row.id === draft.openId),
   );
@@ -51,12 +57,9 @@ export default function WorkoutEditor({ draft }: WorkoutEditorProps) {
   const chartHeight = Math.round(clamp(room * (isWide ? 0.18 : 0.13), CHART_HEIGHT));
   const overview = <Overview {...{ draft, intervals, load, ftpWatts, chartHeight }} />;
   const isPinned = room >= PINS_CHART_FROM;
-  const beforeRows = (
-    <>
-      {!isPinned && overview}
-      <CoachCard draft={draft} ftpWatts={ftpWatts} folds={!isWide} />
-    </>
-  );
+  // On a phone held sideways, the coach's notes would be out of sight under the chart.
+  const isCoachAside = isWide && !isPhone();
+  const coach = <CoachCard draft={draft} ftpWatts={ftpWatts} folds={!isCoachAside} />;
   const afterRows = (
     <>
       <ZoneTimes load={load} />
@@ -91,7 +94,8 @@ export default function WorkoutEditor({ draft }: WorkoutEditorProps) {
           {isWide && (
             <ScrollView keyboardShouldPersistTaps="handled" style={styles.pane}>
               <View style={styles.stack}>
-                {beforeRows}
+                {!isPinned && overview}
+                {isCoachAside && coach}
                 {afterRows}
               </View>
             </ScrollView>
@@ -103,8 +107,9 @@ export default function WorkoutEditor({ draft }: WorkoutEditorProps) {
             style={styles.pane}
           >
             <View ref={contentRef} collapsable={false} style={styles.stack}>
-              {!isWide && beforeRows}
-              <RowList {...{ draft, ftpWatts, openRowRef }} disabled={waiting} />
+              {!isWide && !isPinned && overview}
+              {!isCoachAside && coach}
+              <RowList {...{ draft, ftpWatts, openRowRef, onFieldsLayout }} disabled={waiting} />
               {!isWide && afterRows}
             </View>
           </ScrollView>

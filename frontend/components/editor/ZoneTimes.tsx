@@ -1,4 +1,5 @@
 import type { PlannedLoad } from '@smart-trainer/core/workout/load';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Card from '@/components/ui/Card';
@@ -12,7 +13,7 @@ interface ZoneTimesProps {
   load: PlannedLoad;
 }
 
-export default function ZoneTimes({ load }: ZoneTimesProps) {
+export default memo(function ZoneTimes({ load }: ZoneTimesProps) {
   const { t } = useTranslation();
   const ridden = load.zones.filter(({ seconds }) => seconds > 0);
   if (ridden.length === 0) return null;
@@ -38,7 +39,7 @@ export default function ZoneTimes({ load }: ZoneTimesProps) {
       ))}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: GAP.md, gap: GAP.sm },
