@@ -84,6 +84,10 @@ export function takeBounds(tokens: Token[], { ftpWatts }: Reading) {
   /** "Nothing above 80%", "don't drop below 60%". */
   const negated: Rule = (token, near) => {
     if (!is(token, 'not')) return undefined;
+    // A limit on the rests is their power, and no limit on the efforts.
+    const [rests, figure] = [near(1), near(3)];
+    if (rests && figure && is(rests, 'rests', 'recovery') && isPower(figure))
+      return [[rests, figure], 4];
     const at = skipPast(near, is(near(1), 'surge') ? 2 : 1, [...BEFORE_FIGURE, 'drop']);
     if (is(near(at), 'above', 'over', 'longerThan')) return limit('max', near, at + 1);
     return is(near(at), 'below', 'under') ? limit('min', near, at + 1) : undefined;
@@ -112,7 +116,8 @@ export function takeBounds(tokens: Token[], { ftpWatts }: Reading) {
     const isBelow = is(token, 'below', 'under');
     if (!isBelow && !is(token, 'above', 'over')) return undefined;
     const before = clauseBefore(near);
-    const isCeiling = isBelow && !isOverUnder;
+    const isCeiling =
+      isBelow && !isOverUnder && !has(before, 'rests', 'rest', 'warmup', 'cooldown');
     const isTarget = !has(before, 'keep') && (has(before, 'time', 'x', 'reps') || !isCeiling);
     if (isFtp(near(1)) && isTarget)
       return fuse(near, 2, { tag: 'percent', values: [isBelow ? 95 : 106] });

@@ -1,4 +1,14 @@
-import { fuse, is, skipPast, valueOf, type Near, type Rule, type Tag, type Token } from './token';
+import {
+  CLAUSE_ENDS,
+  fuse,
+  is,
+  skipPast,
+  valueOf,
+  type Near,
+  type Rule,
+  type Tag,
+  type Token,
+} from './token';
 
 /** Words that may stand between a number and what it counts: "6 short hard efforts". */
 // prettier-ignore
@@ -45,6 +55,11 @@ export const findCount: Rule = (token, near) => {
     fuse(near, length, { tag: 'count', values: [value], link: undefined, isTrailing });
 
   if (is(token, 'count')) return count(1, true);
+  // "Do it again" is twice. "Then 4x3 again" has said the second time in full.
+  if (is(token, 'again'))
+    return is(before, ...CLAUSE_ENDS, 'it', 'them', 'and', 'then', 'repeat', 'everything')
+      ? count(1, true, 2)
+      : [[], 1];
   if (is(token, 'x', 'repeat') && isWhole(next) && !is(further, 'x', 'times', 'more'))
     return is(before, 'reps', 'sets') ? [[], 1] : count(2, true, valueOf(next));
   const isPower = is(before, 'at') && valueOf(token) >= 30;
@@ -55,8 +70,9 @@ export const findCount: Rule = (token, near) => {
     return count(2, false);
   if (is(next, 'times')) return count(2, !is(further, 'time', 'number', 'group'));
   if (is(next, 'more') && is(further, 'times')) return count(3, true, valueOf(token) + 1);
-  if (is(next, 'of') && is(further, 'them') && !is(near(3), 'warmup', 'cooldown'))
-    return count(3, false);
+  // In "50 min, 20 of them at tempo" the twenty is minutes.
+  const isShare = is(near(3), 'warmup', 'cooldown') || (is(near(3), 'at') && valueOf(token) >= 15);
+  if (is(next, 'of') && is(further, 'them') && !isShare) return count(3, false);
   const countsGroup = is(next, 'group') && !is(before, 'count', 'of');
   return countsGroup || countsWhatFollows(near) ? count(1, false) : undefined;
 };

@@ -1,6 +1,9 @@
 /** Sayings that stand for several words. Phrases are separated by `|`. */
 export const IDIOMS = {
   'hour of power': '60 min at threshold straight',
+  'warm up only|warmup only|only a warm up|just a warm up': 'openers',
+  'cool down only|cooldown only|only a cool down|just a cool down': 'recovery ride',
+  'each hour': 'every hour',
   emom: 'every minute',
   'every other minute': 'every 2 min',
   'full recovery|full recoveries|full rest|complete recovery|fully recover': 'long rests',

@@ -17,7 +17,7 @@ export function inPercent(power: Token, heldSec: number, reading: Reading): Toke
   const isGuessed =
     is(power, 'number') &&
     (speaksInWatts || isTooHigh(power) || (highest > HOLDABLE.pct && heldSec > HOLDABLE.seconds));
-  const couldBePercent = !isTooHigh(power) || heldSec <= 60;
+  const couldBePercent = !isTooHigh(power) || (heldSec > 0 && heldSec <= 60);
   if (isGuessed && couldBePercent) notes.add('note.readAsWatts', { words: reading.quote([power]) });
   const isWatts = isGuessed || is(power, 'watts');
   const values = power.values.map((value) => (isWatts ? percentOfFtp(ftpWatts, value) : value));

@@ -26,8 +26,8 @@ function membersAfter(first: Token, near: Near) {
     const startsAStep = is(after, 'x', 'times', 'sets', 'reps') && !isTight;
     const isSameMeasure = previous.tag === 'number' || previous.tag === member.tag;
     const isShortZone = is(first, 'zoneNumber') && is(member, 'number') && valueOf(member) <= 7;
-    const endsCadence = is(previous, 'rpm') && is(joint, 'to', 'and') && valueOf(member) >= 40;
-    const leansBack = is(member, 'number') && (isTight || endsCadence) && !is(after, 'at', 'x');
+    const isCadence = is(first, 'rpm') && !is(joint, 'dash', 'slash') && valueOf(member) >= 40;
+    const leansBack = is(member, 'number') && (isTight || isCadence) && !is(after, 'at', 'x');
     if (startsAStep || !(isSameMeasure || isShortZone || leansBack)) return members;
     members.push(member);
     // A unit that is written once ends the list.
@@ -74,11 +74,13 @@ export const joinSeries =
     const measured = members.findLast((member) => member.tag !== 'number') ?? token;
     const size = sizeOfUnit(measured, text);
     const values = members.map((member) => valueOf(member) * (is(member, 'number') ? size : 1));
-    const maybeSeconds = size === 1 && is(measured, 'number', 'time');
+    const isPair =
+      size === 1 && is(measured, 'number', 'time') && is(near(1), 'dash') && isOnOff(values);
+    const isRange = text.slice(token.from, token.to).includes('between');
     return fuse(near, members.length * 2 - 1, {
       tag: measured.tag,
       values,
-      link: maybeSeconds && is(near(1), 'dash') && isOnOff(values) ? 'slash' : near(1)?.tag,
+      link: isRange ? 'dash' : isPair ? 'slash' : near(1)?.tag,
       doubt: measured.doubt === 'clock' ? 'clock' : undefined,
     });
   };

@@ -44,14 +44,14 @@ export const TERMS: Entry[] = [
   form('ftpTest', `ftp test|threshold test|fitness test|test my ftp|find my ftp|retest|test|power test`),
 
   goal('recovery', `tired|sore|fatigued|exhausted|knackered|wrecked|cooked|fried|toast|shattered|dead
-    |heavy|trashed|smashed|drained|hungover|hangover|stiff|loosen
+    |heavy|trashed|smashed|drained|hungover|hangover|stiff|loosen up|loosen
     |slept badly|not feeling great|not feeling good|not feeling it|first ride back|no sleep|no energy|low energy|worn out|unwind|destroyed|shot|run down|sleepy`),
   goal('steady', `lose weight|lose some weight|weight loss|burn fat|fat burning|fat burn|fat burner|fat loss|film|movie
-    |netflix|tv|podcast|beginner|new to cycling|out of shape|unfit|novice|getting back|comeback|fasted|stamina`),
+    |netflix|tv|podcast|beginner|new to cycling|out of shape|unfit|novice|starting out|getting back|coming back|week off|time off|comeback|fasted|stamina`),
   goal('sweetSpot', 'gran fondo|fondo|sportive|century|gravel|fitness|fitter|muscular endurance'),
   goal('tempo', 'triathlon|triathlete|ironman|half ironman|70.3|tri'),
   goal('threshold', 'time trial|time trials|tt|time trialling|breakaway'),
-  goal('climb', `climb|climbs|climbing|climber|hill|hills|hilly|mountain|mountains|alpine|alps|alpe
+  goal('climb', `climb|climbs|climbing|climber|hill|hills|hilly|rolling hills|mountain|mountains|alpine|alps|alpe
     |alpe dhuez|ventoux|uphill|ascent`),
   goal('race', `group surges|keep getting dropped|getting dropped|get dropped|race|races|racing|crit|crits|criterium|cyclocross|cx|mtb|xc|attack|attacks|punchy|event
     |race simulation|race sim|group ride|mountain bike`),
@@ -97,9 +97,10 @@ export const NUMBERS: Entry[] = [
   valued('fraction', 'and three quarters', 0.75),
   valued('ordinal', 'last|final|previous|one before', -1),
   valued('ordinal', 'second last|second to last|penultimate|next to last', -2),
+  valued('ratio', 'third of the time|third of the interval|third of the effort', 1 / 3),
   valued('ratio', 'equal|same time|same amount|same again|matching', 1),
   ['once', { tag: 'count', values: [1] }],
-  ['twice|again|once more|one more time', { tag: 'count', values: [2] }],
+  ['twice', { tag: 'count', values: [2] }],
   ['thrice', { tag: 'count', values: [3] }],
 ];
 
@@ -113,7 +114,7 @@ export const UNITS: Entry[] = [
   unit('time', `s|sec|secs|second|seconds|"|''`),
   unit('time', `m|min|mins|minute|minutes|mn|minuter|'|whole minutes|full minutes`, 60),
   unit('time', 'h|hr|hrs|hour|hours|whole hours|full hours', 3600),
-  unit('percent', '%|percent|per cent|pct|pc|points|percentage points'),
+  unit('percent', '%|percent|per cent|pct|procent|pc|points|percentage points'),
   unit('watts', 'w|watt|watts'),
   unit('rpm', 'rpm|rpms|cadence|cad|revs'),
   unit('ordinal', 'st|nd|rd|th'),

@@ -126,7 +126,8 @@ export function tokenize(text: string, notes: Notes): Token[] {
       is(tokens.at(-2), 'number');
     const mayBeUnit = followsNumber || isDelayed || /^(hour|minute)s?$/.test(atom.text);
     const isLoneDash = atom.text === '-' && atoms[index + 1]?.text !== '>';
-    const unit = mayBeUnit ? longestMatch(atoms, index, UNIT_MEANINGS) : undefined;
+    const labelsNext = atom.text.startsWith('cad') && isNumeral(atoms[index + 1]?.text);
+    const unit = mayBeUnit && !labelsNext ? longestMatch(atoms, index, UNIT_MEANINGS) : undefined;
     const phrase = isLoneDash ? undefined : longestMatch(atoms, index, MEANINGS);
     const match = unit && unit.length >= (phrase?.length ?? 0) ? unit : phrase;
     const length = match?.length ?? 1;

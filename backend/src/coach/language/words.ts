@@ -22,7 +22,8 @@ export const WORDS = {
   in: 'in|within|inside|during',
   by: 'by',
   x: 'x',
-  times: 'times',
+  times: 'times|times over',
+  again: 'again|once more|one more time',
   repeat:
     'repeat|repeated|repeating|rinse and repeat|as many times as fits|as many as fit|as many as possible',
 
@@ -32,14 +33,14 @@ export const WORDS = {
   main: 'main|main set|main part|main block|main work|ms|the work',
   rep: 'rep|interval|effort|repetition|dig|piece|bout|step|segment|hard bit|hard part',
   reps: `reps|intervals|efforts|repeats|repetitions|digs|pieces|bouts|segments|hard bits|hard parts
-    |hard ones|chunks|work intervals|work periods|work parts|work bits|ints|ons|drills|lots`,
+    |hard ones|chunks|peaks|work intervals|work periods|work parts|work bits|ints|ons|drills|lots`,
   set: 'set|block|round',
   sets: 'sets|blocks|rounds|series|cycles',
   warmup: `warmup|warm up|warmups|warm ups|warming up|warm|wu|w/u|wup|warm me up|spin up to start
     |w up|to warm up|as a warm up|as warm up`,
   cooldown: `cooldown|cool down|cooldowns|cool downs|cooling down|cool|cool off|warm down|warmdown
     |cooling off|cd|c/d|wd|wind down|spin down|to cool down|as a cool down|as cool down`,
-  rest: 'r|recup|recuperation|rest|resting|rec|recov|break|roll down|descend|descent|breather|pause|pauses|float|rest interval',
+  rest: 'r|recup|recuperation|rest|resting|rec|recov|break|roll down|descend|descent|descents|relax|breather|pause|pauses|float|rest interval',
   rests: `rests|recoveries|breaks|gaps|rbi|ri|rest intervals|recovery intervals|rest periods|valleys
     |recovery periods|easy bits|easy parts|offs|floats`,
   recovery: 'recovery|recover|recovering|recovery interval|recovery period',
@@ -58,15 +59,15 @@ export const WORDS = {
   each: 'each|per|apiece|each one|every one|each time|all of them|both',
   odd: 'odd|odds|odd numbered',
   even: 'even ones|even reps|even intervals|even efforts|even numbered|evens|every other one|every other rep|every other interval',
-  every: 'every|once every',
-  start: `start|starts|starting|begin|beginning|kick off|start off|up front|front|before that|beforehand
+  every: 'every|once every|one every',
+  start: `start|starts|starting|begin|beginning|kick off|start off|early on|up front|front|before that|beforehand
     |opening`,
   end: 'end|ends|ending|finish|finishes|finishing|finisher|finally|to finish|finish off',
   middle: 'middle|mid|halfway|half way|midway|centre|center',
   spread: 'spread|throughout|sprinkled|sprinkle|scattered|evenly|spaced|mixed in|thrown in',
   remainder: `pad it out|pad out|remainder|remaining|remaining time|rest of|rest of the time|rest of the ride|for the rest
     |fill|filled|pad|padded|otherwise|everything else|fill the rest|rest of it|anything else`,
-  total: `total|in total|in all|overall|altogether|all in|all together|tops|available|to spare|i have
+  total: `total|in total|in all|overall|altogether|all in|all together|door to door|tops|available|to spare|i have
     |ive got|i got|have got|only have|only got|got|time for|to play with|whole|entire`,
   dose: `of work|time in zone|tiz|of time in zone|of total work|of efforts|of total time|accumulated
     |accumulate|accumulating|cumulative|worth of`,
@@ -81,8 +82,8 @@ export const WORDS = {
   unbroken: 'continuous|continuously|straight|non stop|nonstop|unbroken|in one go',
   spin: 'spin|spinning|spin out|soft pedal|soft pedaling|soft pedalling|normal spinning|normal cadence|es',
 
-  easy: `easy|easily|ez|light|lightly|gentle|gently|soft|chill|relaxed|relaxing|mellow|lazy|slow
-    |low intensity|low key|comfortable|leisurely|calm`,
+  easy: `easy|easiest|easily|ez|light|lightly|gentle|gently|soft|chill|relaxed|relaxing|mellow|lazy|slow
+    |low intensity|low power|ticking over|tick over|ease me in|ease in|low key|comfortable|leisurely|calm`,
   moderate: 'moderate|moderately|medium|comfortably hard|brisk|moderately hard',
   hard: `blast|hardest|toughest|sharp|hard|tough|intense|brutal|savage|nasty|killer|strong|fast|high intensity|challenging|spicy
     |difficult|suffer|suffering|sufferfest|hurt me|make it hurt|destroy me|smash|smash me|wreck me
@@ -99,8 +100,7 @@ export const WORDS = {
   power: 'power|watts|wattage|intensity|resistance|target|targets|load|difficulty',
   heart: 'hr|heart rate|heartrate|pulse|lthr|hrmax|max hr|max heart rate|maxhr|maf',
   exertion: 'rpe',
-  posture: `seated|standing|stand|out of the saddle|out of saddle|in the saddle|aero|aero position
-    |in the drops|single leg|one leg|one legged|left leg|right leg|both legs`,
+  posture: `seated|standing|stand|out of the saddle|out of saddle|in the saddle|aero|aero position|position|in the drops|single leg|one leg|one legged|left leg|right leg|both legs`,
   score: 'tss|kj|kcal|calories|gradient|grade|incline|slope',
 
   condition: 'if|unless|depending|in case',
@@ -131,7 +131,7 @@ export const WORDS = {
   greatly: 'a lot|way|loads|far',
   double: 'double|twice as long',
   halve: 'half as long',
-  keep: 'keep|keeping|maintain|maintaining|stay|staying',
+  keep: 'keep|keeping|maintain|maintaining|stay|stays|staying',
   same: 'same',
   instead: 'instead of|rather than|in place of',
   everything: 'everything|all|across the board|whole thing',
@@ -171,8 +171,11 @@ export const WORDS = {
     |lets|let|have|has|had|having|put|use|using|try|trying|bring|come up with|put together|set up
     |set it|set them|set the|set my|set all|think|guess|reckon|know|prefer|rather|wish|hoping|fancy
     |planning|aiming|gonna|gotta|keen|looking|help|whats a good|what is a good|how about|what about|please|pls|plz|thanks|thank
-    |thx|cheers|hi|hiya|ta|hey|hello|yo|mate|ok|okay|yes|yeah|sure|well|um|uh|lol|if possible|if you can
-    |which is|which should be|on the minute|take|taking|are up|is up|nothing else|no idea|no idea what to do|simulation|or so|or something|honestly|basically|actually|still|anyway|already|just|only|really|very|super
+    |thx|cheers|hi|hiya|ta|hey|hello|yo|mate|ok|okay|yes|yeah|sure|well|um|uh|lol|if possible|if you dont mind|if you can
+    |which is|which should be|on the minute|take|taking|are up|is up|nothing else|no idea|no idea what to do|simulation|hit me|hit me with|alright|needed|required|necessary|do me a favour|do me a favor|appreciate|appreciated|kindly
+    |suggest|recommend|provide|show me|send me|perform|complete|completed|schedule|program|programme
+    |possible|possibly|probably|ideally|preferably|definitely|hopefully|haha|oh|ah|hmm|dear|sir
+    |he|she|his|her|our|their|weve|youre|id say|seems|looks|sounds|supposed|meant|going for|sort me out|sort me out with|very much|so much|would you mind|gets|goes|any chance of|any chance|sensible|or so|or something|honestly|basically|actually|still|anyway|already|just|only|really|very|super
     |pretty|quite|fairly|kinda|kind of|sort of|some|any|few|several|that|thats|there|here|about
     |around|roughly|approx|approx.|approximately|ish|~|exactly|right|maybe|perhaps|near|towards|toward|as
     |than|instead|out|through|followed|while|mostly|mainly|own|bit|bits|thing|things|stuff|part
@@ -186,8 +189,10 @@ export const WORDS = {
     |summer|spring|autumn|monday|tuesday|wednesday|thursday|friday|saturday|sunday|lunch|lunchtime
     |lunch break|breakfast|dinner|coffee|bed|before work|after work|from work|meeting|meetings|office
     |job|school|home|house|garage|shed|basement|pain cave|outside|rain|raining|snow|snowing|kid|kids
-    |baby|wife|husband|partner|family|friend|friends|buddy|club|coach|says|said|told|football|wrote|gave|prescribed|suggested|wanted|asleep|nap|busy
-    |free|spare|left|mood|motivated|boring|bored|fresh|rested|ready|feel|feeling|feels|legs|leg|body
+    |baby|wife|husband|partner|family|friend|friends|buddy|club|coach|says|said|told|football|wrote|gave|prescribed|suggested|wanted|man|woman|guy|lady|rider|riders|cyclist|cyclists|racer|team|teammate|hot|humid|freezing|dark|windy
+    |wet|weather is bad|stuck|gym|hotel|holiday|vacation|streak|year|plans|dog|shower|commute|awake|woke
+    |happy|excited|stressed|fine|awesome|perfect|engine|form|road|no motivation|motivation|asleep|nap|busy
+    |free|spare|left|mood|motivated|boring|bored|fresh|rested|ready|feel|feeling|feels|legs|leg|body|quads|calves|glutes
     |benefit|gains|raising|improve|improving|develop|prepare|prep|preparing|practice|practise|intro|introduction|first time
     |watch|watching|music|chest strap|sit|sitting|zwift|trainerroad|coming up|soon|upcoming`,
 };

@@ -40,6 +40,9 @@ const openers = (count: number, lead: Part[] = []): Part[] => [
   repeat(count, [work(MIN, 115), recovery(3 * MIN, 55)]),
 ];
 
+const rising = (minutes: number): Part[] =>
+  [70, 78, 86, 94, 102].map((pct) => work(minutes * MIN, pct));
+
 const then = (first: Part[], off: number, second: Part[]) => [
   ...first,
   recovery(off * MIN),
@@ -76,6 +79,7 @@ export const MAIN_SETS = {
   race: [attacks(1, 2), attacks(1, 5), attacks(2, 4), attacks(2, 6), attacks(3, 5), attacks(3, 7)],
   openers: [openers(1), openers(3), openers(3, [work(3 * MIN, 90), recovery(3 * MIN, 55)])],
   mixed: [reps(2, 1, 110, 1), then(reps(1, 5, 90, 0), 2, reps(3, 1, 115, 1)), then(reps(1, 8, 90, 0), 3, reps(4, 1, 118, 1)), then(reps(2, 7, 92, 3), 4, reps(4, 1, 118, 2)), then(reps(2, 10, 92, 3), 5, reps(4, 2, 115, 2)), then(reps(2, 15, 90, 5), 5, reps(5, 2, 115, 2))],
+  rising: [1, 2, 3, 4, 5, 6, 8, 10, 12].map(rising),
   ftpTest: [reps(1, 20, 105, 0), then(reps(3, 1, 100, 1, 100), 5, reps(1, 20, 105, 0)), then(then(reps(3, 1, 100, 1, 100), 3, reps(1, 5, 110, 0)), 10, reps(1, 20, 105, 0))],
   rampTest: [Array.from({ length: 19 }, (_, index) => work(MIN, 52 + 6 * index))],
 } satisfies Record<Level, Part[][]> & Record<string, Part[][]>;

@@ -20,7 +20,8 @@ function outOfOrder(claims: Claim[], ridden: Ridden) {
   return claims.filter(({ phrase, stretches, isTotal }, index) => {
     const isInSequence = [phrase, claims[index + 1]?.phrase].some((one) => isLedBy(one, 'then'));
     const isStep = phrase.time ? !isTotal : isInSequence && isHard(phrase);
-    if (!isStep || !isWork(phrase) || isPlaced(phrase) || stretches.length === 0) return false;
+    const isInWarmup = stretches.every(([step]) => step?.kind === 'warmup');
+    if (!isStep || !isWork(phrase) || isPlaced(phrase) || isInWarmup) return false;
     const spans = stretches.map((stretch) =>
       [0, -1].map((edge) => ridden.indexOf(stretch.at(edge))),
     );

@@ -7,6 +7,7 @@ import {
   hasIntensity,
   isCounted,
   isEnd,
+  isLone,
   isRest,
   isRidden,
   isRise,
@@ -28,7 +29,7 @@ type Check = (scene: Scene, word: Token) => boolean;
 /** Words that are true of any workout, and those of figures, which are checked phrase by phrase. */
 // prettier-ignore
 const ALWAYS: Tag[] = [
-  'of', 'at', 'for', 'from', 'to', 'in', 'by', 'bike', 'workout', 'main', 'add', 'rep', 'set', 'on',
+  'of', 'at', 'for', 'from', 'in', 'by', 'bike', 'workout', 'main', 'add', 'rep', 'set', 'on',
   'spin', 'steady', 'after', 'goal', 'warmup', 'cooldown',
   'number', 'time', 'percent', 'watts', 'rpm', 'count', 'group', 'level', 'ftp', 'easy', 'moderate',
   'hard', 'allOut', 'pick', 'odd', 'even',
@@ -124,7 +125,8 @@ function isSpread({ phrase, ridden }: Scene) {
 
 /** Something said of each effort is ridden more than once, unless two efforts have one gap between them. */
 const isOfEach: Check = ({ phrase, stretches, ridden, claims }) => {
-  if (!phrase.time || stretches.length > 1 || phrase.time.values.length > 1) return true;
+  if (!phrase.time || isEnd(phrase) || stretches.length > 1 || phrase.time.values.length > 1)
+    return true;
   if (!isRest(phrase))
     return [phrase.power, phrase.cadence].some((figure) => (figure?.values.length ?? 0) > 1);
   const isOfTwo =
@@ -143,8 +145,8 @@ const comesRound: Check = ({ phrase, stretches, ridden }) => {
   if (!phrase.every) return isRest(phrase) || !isRidden(phrase);
   const periodSec = middleOf(phrase.every);
   const [first, second] = stretches.map(([step]) => ridden.secondsBefore(step));
-  if (secondsIn(phrase) < periodSec && phrase.time && first && second)
-    return second - first === periodSec;
+  const isSurge = !!phrase.time && secondsIn(phrase) < periodSec;
+  if (isSurge) return (second ?? 0) - (first ?? 0) === periodSec;
   return ridden.steps.some((_, index) =>
     [1, 2].some((length) => totalSeconds(ridden.steps.slice(index, index + length)) === periodSec),
   );
@@ -176,6 +178,10 @@ const isOfAll: Check = ({ phrase, stretches, isTotal, ridden }) =>
     (step) => stretches.flat().includes(step),
   );
 
+/** "Up to 75 min" and "until 20 min" are about the clock, and no step of that length. */
+const isNoLimit: Check = ({ phrase, isTotal }, word) =>
+  !isLone(phrase) || phrase.time?.from !== word.to + 1 || isTotal || !!(phrase.role ?? phrase.pick);
+
 const hasForm: Check = (scene, word) => {
   const { efforts, reps } = scene.ridden.anatomy;
   if (word.style === 'overUnder') return reps.some((rep) => changes(rep, 1) || changes(rep, -1));
@@ -197,6 +203,7 @@ const isShareOfEffort: Check = ({ ridden }, ratio) =>
 const hasRests: Check = ({ phrase, stretches, ridden }) => {
   if (!isRest(phrase)) return true;
   const rests = phrase.time ? stretches.flat() : ridden.anatomy.rests;
+  if (!phrase.time && stretches.length < rests.length / 2) return false;
   return rests.some(
     (rest) => rest.targetPct <= (ridden.steps[ridden.indexOf(rest) - 1]?.targetPct ?? 0),
   );
@@ -221,6 +228,7 @@ const CHECKS: Partial<Record<Tag, Check>> = {
   every: comesRound,
   total: ({ phrase, isTotal }) => isTotal || !phrase.time || isCounted(phrase) || !!phrase.role,
   remainder: ({ phrase, isTotal }) => isTotal || !isRidden(phrase),
+  to: isNoLimit,
   another: hasFigure,
   more: hasFigure,
   less: ({ phrase }) => isRise(phrase),
@@ -247,7 +255,8 @@ const CHECKS: Partial<Record<Tag, Check>> = {
     (scene.phrase.time && !scene.isTotal) || scene.ridden.anatomy.reps.length < 2,
   surge: ({ phrase, ridden }) =>
     effortsOf(ridden).some(
-      (step) => (isHardStep(step) || phrase.cadence) && step.durationSec <= 180,
+      (step) =>
+        (step.targetPct >= 100 || (phrase.power ?? phrase.cadence)) && step.durationSec <= 180,
     ),
   cadence: ({ ridden }) => ridden.steps.some((step) => step.cadenceRpm),
   power: ({ claims }) => claims.some(({ phrase }) => hasIntensity(phrase)),

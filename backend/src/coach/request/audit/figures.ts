@@ -14,6 +14,7 @@ import {
   isWork,
   roundsOf,
   says,
+  statedPct,
   type Piece,
 } from '../piece';
 import type { Ridden, Stretch } from './ridden';
@@ -125,6 +126,8 @@ export function figuresHold(claim: Claim, claims: Claim[], ridden: Ridden) {
     !!phrase.parts || (isList(time) && !isPair(phrase)) || (isList(power) && !isCounted(phrase));
   if (isCheckedByParts) return true;
   if (stretches.length === 0) return !isRidden(phrase) && !namesSession(phrase);
+  if (claim.isTotal && phrase.level && statedPct(phrase) <= 100)
+    return totalSeconds(stretches.flat()) >= ridden.totalSec / 8;
   if (!time) return !isCounted(phrase) || looseCountHolds(claim, claims, ridden);
   // The last rest of a set is left out.
   return isCounted(phrase) && isWork(phrase)

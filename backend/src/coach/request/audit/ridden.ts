@@ -4,7 +4,7 @@ import { WORKOUT_LIMITS } from '@smart-trainer/core/workout/limits';
 import type { Tag, Token } from '../../language/token';
 import { anatomyOf, ENDURANCE_TOP_PCT, type Anatomy } from '../../outline/anatomy';
 import { rangeOf } from '../../sessions/levels';
-import { hasIntensity, isEnd, isGentle, isRest, isRise, says, type Piece } from '../piece';
+import { hasIntensity, isEnd, isGentle, isHard, isRest, isRise, says, type Piece } from '../piece';
 
 const { intervalSec, targetPct, cadenceRpm } = WORKOUT_LIMITS;
 const TOTAL_SLACK_SEC = 30;
@@ -114,7 +114,10 @@ export class Ridden {
 
   /** Where a phrase is ridden, as one step or else as several, such as a ramp or an over-under. */
   find(phrase: Piece, wanted = 1): Stretch[] {
-    const single = this.stepsFor(phrase);
+    const all = this.stepsFor(phrase);
+    // A stair of the warm-up may happen to suit a phrase that is about the main part.
+    const inMain = all.filter(([step]) => step?.kind !== 'warmup');
+    const single = isHard(phrase) && inMain.length >= wanted ? inMain : all;
     return single.length >= wanted || !phrase.time
       ? single
       : this.stretches(phrase, phrase.time, Infinity);

@@ -30,6 +30,7 @@ function namedStyle(piece: Piece, { focus, unwanted }: Wishes, roomSec: number):
   if (unwanted.has('easy') && (unwanted.has('hard') || !HARD_FOCUSES.includes(focus)))
     return 'tempo';
   if (says(piece, 'ladder')) return 'pyramid';
+  if (says(piece, 'ramp') && !says(piece, 'easier')) return 'rising';
   if (feel) return focus === 'sprint' ? focus : 'vo2max';
   if (says(piece, 'reps')) return HARD_FOCUSES.includes(focus) ? focus : 'threshold';
   if (says(piece, 'spin') && roomSec <= 2100) return 'recovery';
@@ -101,7 +102,9 @@ function givenRest(step: OutlineStep, setting: Setting): OutlineStep {
 
 /** The main set of a style, with whatever power, cadence and rests the rider gave for it. */
 export function toSession(style: Style, piece: Piece, setting: Setting, roomSec: number): Part[] {
-  const isUnbroken =
+  // "An hour at 200 W" is held, where "an hour of intervals at 200 W" is not.
+  const isHeld = !!piece.power && !says(piece, 'reps', 'sets');
+  const isUnbroken = isHeld ||
     says(piece, 'unbroken', 'steady', 'remainder') ||
     setting.unwanted.has('rests') ||
     setting.unwanted.has('intervals');
@@ -117,9 +120,11 @@ export function toSession(style: Style, piece: Piece, setting: Setting, roomSec:
         cadenceRpm,
       };
     });
-  if (held) return asAsked(oneEffortFor(held, roomSec));
+  // "VO2, but not too hard" is a smaller dose.
+  const doseSec = setting.unwanted.has('hard') && piece.level ? roomSec * 0.7 : roomSec;
+  if (held) return asAsked(oneEffortFor(held, doseSec));
   const suiting = MAIN_SETS[style].filter((parts) =>
     effortsOf(parts).every((step) => hasWishedLength(step, piece, setting)),
   );
-  return mainSetFor(style, roomSec, (suiting.length > 0 ? suiting : MAIN_SETS[style]).map(asAsked));
+  return mainSetFor(style, doseSec, (suiting.length > 0 ? suiting : MAIN_SETS[style]).map(asAsked));
 }

@@ -134,7 +134,11 @@ export function plan(layout: Layout, wishes: Wishes, reading: Reading) {
   };
   const [warmup, cooldown] = [bookend('warmup'), bookend('cooldown')];
   const seconds = length?.seconds ?? Infinity;
-  const roomSec = usualRoomSec(seconds, { warmup: givenSec(warmup), cooldown: givenSec(cooldown) });
+  const mainSec = usualRoomSec(seconds, { warmup: givenSec(warmup), cooldown: givenSec(cooldown) });
+
+  // In "endurance with some tempo" the endurance keeps half of the time.
+  const sharesRide = !!layout.steady && !says(layout.steady, 'remainder') && blocks.every(isChosen);
+  const roomSec = sharesRide ? mainSec / 2 : mainSec;
 
   // The coach's own rests give way before the ride runs over.
   const mostSec = roomSec + (seconds - roomSec) / 3;

@@ -193,7 +193,11 @@ export function toParts(piece: Piece, setting: Setting, restSec?: number): Part[
 
 /** As many rounds as fit the time and make a sensible dose: "4 min VO2 efforts", "40/20s". */
 export function toOpenSet(piece: Piece, setting: Setting, roomSec: number): Part[] {
-  const round = toRound(piece.parts ?? [], setting);
+  const steps = toRound(piece.parts ?? [], setting);
+  const needsRest = !(hasOwnRest(piece) || isContinuous(steps) || says(piece, 'alternate'));
+  const between = needsRest ? restAfter(steps, piece, setting) : undefined;
+  // Efforts and rests that are both short are ridden in sets, as 30/30s are.
+  const round = between && isShortRound([...steps, between]) ? [...steps, between] : steps;
   const roundSec = secondsOf(round);
   const workSec = sumOver(round, (step) => (step.kind === 'work' ? step.durationSec : 0));
   const isAllWork = round.length > 1 && workSec === roundSec;
@@ -208,12 +212,11 @@ export function toOpenSet(piece: Piece, setting: Setting, roomSec: number): Part
       max: clamp(Math.round(600 / roundSec), { min: 3, max: 13 }),
     });
     const { rest } = setting.defaults;
-    const gap = rest?.time ? toRest(rest, 0, setting) : recovery(SET_REST_SEC);
+    const gap = rest?.time && !needsRest ? toRest(rest, 0, setting) : recovery(SET_REST_SEC);
     const sets = Math.min(fitting(reps * roundSec, gap.durationSec), Math.round(dose / reps));
     return [repeat(clamp(sets, { min: 1, max: 3 }), [repeat(reps, round)], gap)];
   }
-  const between =
-    hasOwnRest(piece) || says(piece, 'alternate') ? undefined : restAfter(round, piece, setting);
+
   const most = clamp(dose, { min: 2, max: secondsIn(firstLeaf(piece)) < 60 ? 10 : 16 });
   return [
     repeat(clamp(fitting(roundSec, between?.durationSec), { min: 1, max: most }), round, between),

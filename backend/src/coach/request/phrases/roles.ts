@@ -102,6 +102,13 @@ function readRaceWarmup(phrases: Piece[]) {
   warmup.form = { ...event, tag: 'form', style: 'openers' };
 }
 
+/** "Warm-up and cool-down 10 min each". */
+function shareEndTime(phrase: Piece, before?: Piece) {
+  if (!before || !isEnd(before) || !isEnd(phrase) || !isLedBy(phrase, 'and', 'slash')) return;
+  if (says(phrase, 'each') || isLedBy(phrase, 'slash')) before.time ??= phrase.time;
+  if (!namesSession(phrase)) phrase.time ??= before.time;
+}
+
 /** After a set, "repeat" is twice. After loose steps it is as often as fits. */
 function readRepeat(phrase: Piece, index: number, phrases: Piece[]) {
   const isAlone =
@@ -175,6 +182,7 @@ export function settleRoles(phrases: Piece[], reading: Reading): Piece[] {
   phrases.forEach((phrase, index) => {
     readRecoveryRide(phrase, index, phrases);
     readRemainder(phrase);
+    shareEndTime(phrase, phrases[index - 1]);
     readRepeat(phrase, index, phrases);
   });
   readRaceWarmup(phrases);

@@ -56,7 +56,9 @@ export function roleOf(token: Token, near: Near, piece: Piece) {
 function isBarePower(number: Token, near: Near, piece: Piece, pending: Token[]) {
   const wantsPower = !!piece.time && !piece.power && !has(pending, 'for');
   const followsTime = wantsPower && number.link !== 'slash' && !is(near(1), ...AFTER_A_LENGTH);
-  const isLabelled = is(near(-1), 'colon') && is(near(-2), 'on', 'off', 'overs', 'unders');
+  const isLabelled =
+    is(near(is(near(-1), 'colon') ? -2 : -1), 'power') ||
+    (is(near(-1), 'colon') && is(near(-2), 'on', 'off', 'overs', 'unders'));
   return (
     valueOf(number) >= 30 && (followsTime || isLabelled || has(pending, 'at', 'from', 'to', 'ramp'))
   );

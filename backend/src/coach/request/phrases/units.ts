@@ -1,5 +1,5 @@
 import type { Reading } from '../../language/reading';
-import { valueOf, type Token } from '../../language/token';
+import { is, valueOf, type Token } from '../../language/token';
 import { sayDuration } from '../../messages';
 import {
   hasIntensity,
@@ -74,7 +74,7 @@ const isSurelyTime = (piece: Piece) =>
   isPair(piece) ||
   says(piece, 'ladder') ||
   !!piece.form ||
-  says(piece, 'for');
+  is(piece.tokens[0], 'for');
 
 /** The 13 of "3x13 30/15" counts reps, and the 12 of "3x12 (2 min under, 1 min over)" is minutes. */
 function countsPattern(piece: Piece, first: Piece, second?: Piece) {
@@ -98,7 +98,7 @@ export function settleUnits(pieces: Piece[], reading: Reading) {
     else if (isBare && !holdsPattern && isSeconds(piece, before, after))
       piece.time = scaled(time, 1 / 60);
     const isUnsure = isBare
-      ? !isSurelyTime(piece)
+      ? valueOf(time) < 60 || !isSurelyTime(piece)
       : mayBePlural(piece) && !hasIntensity(piece) && !piece.role;
     if (isLarger || isUnsure)
       reading.notes.add('note.readAs', {

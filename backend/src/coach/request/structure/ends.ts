@@ -47,14 +47,14 @@ export function nameEnds(pieces: Piece[]) {
     name('cooldown', last, RESTFUL_PCT);
 }
 
-/** "15 min warm-up with 3x30 s fast" has the efforts inside it, where a main set follows. */
+/** "15 min warm-up with 3x30 s fast" has the efforts inside it, where there is another main set. */
 export function foldIntoWarmup(pieces: Piece[]): Piece[] {
   const at = pieces.findIndex((piece) => piece.role === 'warmup' && isLone(piece));
   const [warmup, efforts] = [pieces[at], pieces[at + 1]];
   if (!warmup || !efforts || !isCounted(efforts) || !isLedBy(efforts, 'with', 'dash'))
     return pieces;
   const fits = roundsOf(efforts) * lengthOf(efforts) <= secondsIn(warmup) * 0.6;
-  if (!fits || !pieces.slice(at + 2).some(isWork)) return pieces;
+  if (!fits || !pieces.some((other) => other !== efforts && isWork(other))) return pieces;
   return pieces.toSpliced(at, 2, { ...warmup, surge: efforts });
 }
 

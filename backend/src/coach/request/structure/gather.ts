@@ -1,4 +1,5 @@
 import type { Reading } from '../../language/reading';
+import { valueOf } from '../../language/token';
 import {
   emptyPiece,
   firstLeaf,
@@ -81,7 +82,9 @@ function countsBack(count: Piece, last?: Piece, next?: Piece) {
 function repeatRun(count: Piece, done: Piece[], reading: Reading) {
   const [before, last] = [done.at(-2), done.at(-1)];
   // In "4 sets of 2 min under, 1 min over, 3 times each" the later count is the inner one.
-  if (last?.parts && isCounted(last) && says(count, 'each')) {
+  const isInner =
+    says(count, 'each') || (says(last, 'sets') && !says(count, 'sets') && count.lead.length === 0);
+  if (last?.parts && isCounted(last) && isInner) {
     last.parts = [{ ...nest(count, last.parts), between: last.between }];
     last.between = undefined;
     return;
@@ -180,8 +183,14 @@ export function gather(phrases: Piece[], reading: Reading): Piece[] {
       const run = takeRun(done, false);
       describeAll(run.filter(isWork), piece);
       done.push({ ...piece, parts: run.length === 1 ? (run[0]?.parts ?? run) : run });
-    } else if (host && mayBeSurge && isSurgeIn(firstLeaf(host), piece))
-      firstLeaf(host).surge = piece;
+    } else if (
+      host &&
+      piece.every &&
+      !piece.time &&
+      valueOf(piece.every) > secondsIn(firstLeaf(host))
+    )
+      firstLeaf(host).every = piece.every;
+    else if (host && mayBeSurge && isSurgeIn(firstLeaf(host), piece)) firstLeaf(host).surge = piece;
     else if (!isRidden(piece) || endsRepeatedSet(piece, host, queue[0])) done.push(piece);
     else if (!attachRest(piece, done))
       done.push(isWork(piece) ? takeSet(piece, queue, reading) : piece);

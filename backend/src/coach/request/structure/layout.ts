@@ -1,6 +1,6 @@
 import { clamp, isWithin } from '@smart-trainer/core/range';
 import type { Reading } from '../../language/reading';
-import type { Token } from '../../language/token';
+import { middleOf, type Token } from '../../language/token';
 import { ENDS } from '../../outline/bookends';
 import { usualRoomSec } from '../../sessions/session';
 import {
@@ -56,12 +56,13 @@ const isDefault = (piece: Piece) =>
 
 const isRestForAll = (piece: Piece) =>
   isRest(piece) &&
-  (!!piece.ratio || (!!piece.time && says(piece, 'everything', 'rests', 'spread')));
+  (!!piece.ratio || (!!piece.time && says(piece, 'everything', 'each', 'rests', 'spread')));
 
 /** Whether the ride's own phrase says what to ride around the efforts: "2 h Z2 with 3x15". */
 const isBackground = (ride: Piece, phrases: Piece[]) =>
   isGentle(ride) ||
-  (ride.level?.level === 'tempo' && phrases.some((piece) => statedPct(piece) > 90));
+  (ride.level?.level === 'tempo' &&
+    phrases.some((piece) => statedPct(piece) > 90 || says(piece, 'surge')));
 
 /** The length that was asked for, or else the prefilled one, which "quick" and "long" change. */
 function rideSeconds(ride: Piece | undefined, phrases: Piece[], prefilledSec: number) {
@@ -89,7 +90,13 @@ function spreadSurges(blocks: Piece[], background: Piece | undefined, rideSec: n
       isOverUnder(piece) ||
       (!!piece.time && [piece.power, piece.cadence].some((figure) => figure?.values.length === 2));
     if (!piece.every || takesTurns) return piece;
-    return { ...host, role: undefined, time: timeOf(usualRoomSec(rideSec)), surge: piece };
+    // The warm-up and cool-down give way a little for one more surge.
+    const periodSec = Math.max(1, middleOf(piece.every));
+    const seconds = Math.max(
+      usualRoomSec(rideSec),
+      Math.floor((rideSec * 0.8) / periodSec) * periodSec,
+    );
+    return { ...host, role: undefined, time: timeOf(seconds), surge: piece };
   });
 }
 
@@ -231,7 +238,7 @@ export function layOut(
     blocks,
     steady,
     defaults: Object.fromEntries(
-      [...phrases.filter(isRestForAll), ...pieces.filter(isDefault)].map((piece) => [
+      [...pieces.filter(isDefault), ...phrases.filter(isRestForAll)].map((piece) => [
         piece.role,
         piece,
       ]),

@@ -6,6 +6,7 @@ import {
   isGentle,
   isHard,
   isLedBy,
+  isRest,
   isRidden,
   isWork,
   leavesOf,
@@ -89,7 +90,8 @@ export function attachRemarks(pieces: Piece[]): Piece[] {
   const ridden = pieces.filter(isRidden);
   const general: Piece[] = [];
   const left = pieces.filter((remark, index) => {
-    if (isRidden(remark) || says(remark, 'remainder')) return true;
+    if (isRidden(remark) || (says(remark, 'remainder') && !(remark.power && isHard(remark))))
+      return true;
     const earlier = pieces.slice(0, index).filter(isRidden);
     const later = ridden.slice(earlier.length);
     const subject = subjectOf(remark, earlier, later, pieces[index + 1]);
@@ -100,7 +102,8 @@ export function attachRemarks(pieces: Piece[]): Piece[] {
     for (const piece of subjects) absorb(piece, remark);
     const isOutside = later.length === 0 || earlier.length === 0;
     if (named.length === 0 && isOutside && subjects.some(isWork)) general.push(remark);
-    return subjects.length === 0;
+    // What is said of rests also holds of those that are still inside "30/30", or not yet chosen.
+    return subjects.length === 0 || isRest(remark);
   });
   // "3x10, then 2x5, all at 95%" describes every effort that has no figure of its own.
   for (const remark of general) {

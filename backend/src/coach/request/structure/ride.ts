@@ -26,6 +26,8 @@ interface Candidate {
   before?: Piece;
   next?: Piece;
   others: Piece[];
+  /** Some phrase follows a "then", so the request has several parts. */
+  hasParts: boolean;
 }
 
 const isPattern = (piece?: Piece) =>
@@ -48,11 +50,11 @@ function isOneStep({ piece, seconds }: Candidate) {
 const isCalledTotal = ({ piece, seconds, next }: Candidate) =>
   says(piece, 'total') && !says(piece, 'each') && seconds >= 5 * MIN && !isLedBy(next, 'then');
 
-function hasRoomForOthers({ piece, seconds, others }: Candidate) {
+function hasRoomForOthers({ piece, seconds, others, hasParts }: Candidate) {
   const fits = (other: Piece) =>
     secondsIn(other) * (other.counts[0] ?? 1) < seconds ||
     (isCounted(other) && !hasIntensity(piece));
-  return seconds >= SHORTEST_RIDE_SEC && others.length > 0 && others.every(fits);
+  return seconds >= SHORTEST_RIDE_SEC && (others.length > 0 || hasParts) && others.every(fits);
 }
 
 /** "20 min of 30/30s", "1 min on, 1 min off for 20 min". */
@@ -106,6 +108,7 @@ export function findRide(phrases: Piece[]): Piece | undefined {
       before: timed[index - 1],
       next: timed[index + 1],
       others: timed.filter((other) => other !== piece),
+      hasParts: phrases.some((other) => isLedBy(other, 'then')),
     }))
     .filter((candidate) => !isOneStep(candidate));
   const roomy = all.filter(

@@ -93,7 +93,10 @@ export function joinsRound(head: Piece, members: Piece[], queue: Piece[]) {
   const areShort =
     lengthOf(next) <= SHORT_STEP_SEC && (lengthOf(last) <= SHORT_STEP_SEC || isOfSets);
   const endsInRest = [...steps, after].some(isRest);
-  return areShort || (endsInRest && (isOfSets || lengthOf(next) <= 2 * SHORT_STEP_SEC));
+  return (
+    areShort ||
+    (endsInRest && (isOfSets || (!isLedBy(next, 'then') && lengthOf(next) <= 2 * SHORT_STEP_SEC)))
+  );
 }
 
 /** Whether a step is riding from before the round that `run` ends, such as an unnamed warm-up. */

@@ -41,7 +41,7 @@ export function openRound(blocks: Piece[], tooShortSec = 5 * MIN): Piece | undef
     return undefined;
 
   const saysRound = (piece: Piece) =>
-    says(piece, 'reps', 'repeat', 'alternate') || (isOverUnder(piece) && steps.length > 1);
+    says(piece, 'reps', 'sets', 'repeat', 'alternate') || (isOverUnder(piece) && steps.length > 1);
   const isRound = blocks.some(saysRound) || steps.some((step) => step.role && isWork(step));
   const isTooShort =
     roundSec < tooShortSec && !blocks.some((piece) => says(piece, 'rep', 'ordinal', 'end'));

@@ -9,17 +9,18 @@ import {
   isRise,
   isWork,
   says,
+  secondsIn,
   type Piece,
 } from '../piece';
 
 const USUAL_RISE_PCT = 3;
 
 /** "Alternate 60 and 100 rpm each rep" is one figure for the odd rounds and one for the even. */
-function byTurns(phrase: Piece): Piece[] | undefined {
+function byTurns(phrase: Piece, set: Piece): Piece[] | undefined {
   const slot = (['power', 'cadence'] as const).find((name) => phrase[name]?.values.length === 2);
   const figure = slot && phrase[slot];
-  if (!figure || isRidden(phrase) || !says(phrase, 'alternate') || !says(phrase, 'rep', 'reps'))
-    return undefined;
+  const isOfRounds = says(phrase, 'rep', 'reps') || (!!set.time && secondsIn(set) < 240);
+  if (!figure || isRidden(phrase) || !says(phrase, 'alternate') || !isOfRounds) return undefined;
   return figure.values.map((value, index) =>
     emptyPiece({ pick: implied(index === 0 ? 'odd' : 'even'), [slot]: implied(figure.tag, value) }),
   );
@@ -30,7 +31,7 @@ export function attachVariations(phrases: Piece[], { notes }: Reading): Piece[] 
   return phrases.filter((phrase, index) => {
     const set = phrases.slice(0, index).findLast((other) => isCounted(other) && isWork(other));
     if (!set || isCounted(phrase) || !isWork(phrase)) return true;
-    const exceptions = phrase.pick ? [phrase] : byTurns(phrase);
+    const exceptions = phrase.pick ? [phrase] : byTurns(phrase, set);
     const saysChange =
       !phrase.power &&
       says(phrase, 'harder', 'easier') &&

@@ -73,6 +73,7 @@ function setOtherDayAside(clause: Token[], all: Token[], reading: Reading): Toke
 
 /** "A 40 km time trial", "before my race" and "after a long day" describe no effort. */
 const cause: Rule = (token, near) => {
+  if (is(token, 'in') && is(near(-1), 'goal') && is(near(1), 'otherUnit')) return [[], 2];
   if (is(token, 'distance') && is(near(1), 'goal') && !is(near(-1), 'count')) return [[], 1];
   if (is(token, 'before') && is(near(1), 'goal', 'tomorrow'))
     return fuse(near, 1, { tag: 'comma' });
@@ -81,11 +82,18 @@ const cause: Rule = (token, near) => {
   return [[asGoal(token, 'recovery')], is(near(2), 'goal', 'bike', 'workout', 'sport') ? 3 : 2];
 };
 
-/** "The second half" is the last so many minutes. */
+/** "Half of it" is so many minutes, and "the second half" the last so many. */
 const halfOf =
   (rideSec: number): Rule =>
   (token, near) => {
     const next = near(1);
+    if (
+      is(token, 'number') &&
+      valueOf(token) < 1 &&
+      is(next, 'of') &&
+      is(near(2), 'it', 'bike', 'workout')
+    )
+      return fuse(near, 3, { tag: 'time', values: [rideSec * valueOf(token)] });
     const isHalf = is(next, 'number') && valueOf(next) === 0.5;
     const isHour = is(next, 'time') && valueOf(next) === 3600 && rideSec === 7200;
     if (!next || !is(token, 'ordinal') || !(isHalf || isHour)) return undefined;

@@ -31,6 +31,14 @@ const synonym: Rule = (token, near) => {
   return fuse(near, 1, { tag: is(token, 'easier') ? 'easy' : 'hard' });
 };
 
+/** "Easy until 75 min" says how long the ride is, and what fills it. */
+const until: Rule = (token, near) => {
+  const followsKind = is(near(-1), 'easy', 'level') && !is(near(-2), 'time', 'number');
+  if (!is(token, 'to') || !followsKind || !is(near(1), 'time') || valueOf(near(1)) < 1800)
+    return undefined;
+  return [(['remainder', 'comma', 'total'] as const).map((tag) => ({ ...token, tag })), 1];
+};
+
 /** A rest told by way of the effort: "same rest", "half the recovery", "rests twice as long". */
 const share: Rule = (token, near) => {
   const isMultiple = is(token, 'count') && is(near(-1), ...RESTS) && is(near(1), 'main', 'rep');
@@ -172,6 +180,6 @@ export function plainly(tokens: Token[], reading: Reading): Token[] {
     ];
   };
 
-  const rules = [synonym, glue, share, again, effortLength, pick, when, order, label];
+  const rules = [until, synonym, glue, share, again, effortLength, pick, when, order, label];
   return rewrite(tokens, ...rules, exertion, posture, alternative, brackets);
 }

@@ -64,13 +64,15 @@ export function takeRefusals(tokens: Token[], reading: Reading) {
       reading.leaveOut(token, ...refused);
       return [[], at + refused.length];
     }
+    // "No recovery" rules out the rests of a set, or else that kind of ride.
+    if (first && is(first, 'recovery')) unwanted.set('recovery', merged(token, first, {}));
     for (let refused = unwantedBy(first); refused; refused = unwantedBy(near(++at))) {
       unwanted.set(refused, merged(token, near(at++) ?? token, {}));
       // The noun of "no hard efforts" refuses nothing more.
       if (is(near(at), 'reps', 'rep', 'power') || (refused === 'hard' && near(at)?.level)) at++;
       if (!listGoesOn(near, at)) break;
     }
-    return fuse(near, at, { tag: 'comma' });
+    return fuse(near, skipPast(near, at, ['between']), { tag: 'comma' });
   };
   return { unwanted, tokens: rewrite(tokens, negation) };
 }
