@@ -75,6 +75,10 @@ export function takeBounds(tokens: Token[], { ftpWatts }: Reading) {
     const words = [...clauseBefore(near), near(1), near(at + 1)];
     const isOf = (...tags: Tag[]) => words.some((word) => is(word, ...tags));
     if (isOf('rest', 'rests', 'recovery', 'warmup', 'cooldown')) return [[figure], at + 1];
+    // In "at least 30 min of tempo in an hour" the limit is on a part of the ride.
+    const isPart = all.some((other) => is(other, 'time') && valueOf(other) > valueOf(figure));
+    if (isPart && isRideLength(figure) && !isOf('reps', 'rep'))
+      return side === 'min' ? [[figure], at + 1] : undefined;
     if (isRideLength(figure) && !isOf('reps', 'rep'))
       return [[{ ...figure, tag: 'total', values: [] }, figure], at + 1];
     if (side === 'max') bounds.longestEffortSec = valueOf(figure);

@@ -23,7 +23,7 @@ export const labelNumber: Rule = (token, near) => {
   const tag = LABELS[token.tag];
   const at = [1, 2, 3].find((offset) => !is(near(offset), ...AFTER_LABEL)) ?? 1;
   const number = near(at);
-  if (!tag || !number || !is(number, 'number')) return undefined;
+  if (!tag || !number || !is(number, 'number') || is(near(at - 1), 'not')) return undefined;
   if (tag !== 'zoneNumber') return fuse(near, at + 1, { tag, values: number.values });
   if (at > 1) return undefined;
   return fuse(

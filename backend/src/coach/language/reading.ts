@@ -2,7 +2,7 @@ import type { Notes } from '../answer';
 import { parse } from './grammar';
 import { joinNumberWords } from './numberWords';
 import { compareWithLast, labelNumber, readZone, relateToFtp, spotLookalike } from './quantities';
-import { joinSeries } from './series';
+import { joinSeries, punctuateList } from './series';
 import { tidy } from './tidy';
 import { flatten, is, rewrite, type Rule, type Token } from './token';
 import { tokenize } from './tokenize';
@@ -35,6 +35,7 @@ export class Reading {
       dropFiller,
       dropSmallTalk,
       labelNumber,
+      punctuateList,
       joinSeries(this.text),
       spotLookalike,
       readZone,

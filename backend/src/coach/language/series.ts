@@ -1,4 +1,4 @@
-import { fuse, is, valueOf, type Near, type Rule, type Token } from './token';
+import { fuse, is, skipPast, valueOf, type Near, type Rule, type Token } from './token';
 
 const LISTABLE = ['number', 'time', 'percent', 'watts', 'rpm', 'zoneNumber'] as const;
 const LINKS = ['dash', 'to', 'slash', 'comma', 'and'] as const;
@@ -62,6 +62,14 @@ function belongTogether(members: Token[], near: Near) {
 /** "30-30" and "40-20 s" are an effort and its rest. */
 const isOnOff = ([on = 0, off = 0, ...more]: number[]) =>
   more.length === 0 && on <= 60 && off >= 10 && on >= off;
+
+/** "5 4 3 2 1 minutes" is a list with its commas left out. */
+export const punctuateList: Rule = (token, near) => {
+  const length = skipPast(near, 0, ['number']);
+  if (length < 3 || !is(near(length), 'time')) return undefined;
+  const numbers = Array.from({ length }, (_, offset) => near(offset) ?? token);
+  return [numbers.flatMap((number) => [number, { ...number, tag: 'comma', values: [] }]), length];
+};
 
 /** Ranges, pairs and lists become one token: 88-94%, 40/20s, 1-2-3-2-1 min, 90, 95 and 100%. */
 export const joinSeries =

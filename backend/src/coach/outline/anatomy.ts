@@ -84,5 +84,9 @@ export function anatomyOf(steps: readonly Step[]): Anatomy {
   };
 }
 
+export const isRising = (steps: readonly Step[]) =>
+  steps.length >= 4 &&
+  steps.every((step, index) => step.targetPct > (steps[index - 1]?.targetPct ?? 0));
+
 export const isSameWorkout = (a: readonly Step[], b: readonly Step[]) =>
   a.length === b.length && a.every((step, index) => b[index] && isSameStep(step, b[index]));

@@ -4,6 +4,7 @@ import { WORKOUT_LIMITS } from '@smart-trainer/core/workout/limits';
 import { intervalsSchema } from '@smart-trainer/core/workout/schema';
 import { Decline, type Notes } from '../answer';
 import { sayDuration } from '../messages';
+import { isRising, RESTFUL_PCT } from './anatomy';
 import { drawBookend, ENDS, usualBookendSec, type End } from './bookends';
 import { expand, refuseLength, refuseTooMany, shareOut, splitLong } from './expand';
 import { ENDURANCE_PCT, type Filler, type Outline } from './outline';
@@ -46,6 +47,10 @@ function withFiller(main: Step[], seconds: number, filler?: Filler): Step[] {
   }
   return place === 'before' ? [block(seconds), ...main] : [...main, block(seconds)];
 }
+
+/** A main part that climbs from easy needs no warm-up that is harder than its first step. */
+const startsWithRamp = (steps: Step[]) =>
+  isRising(steps.slice(0, 4)) && (steps[0]?.targetPct ?? 0) <= RESTFUL_PCT;
 
 /** The length that the ride will have, given the time that is already spoken for. */
 function settleLength({ length }: Outline, fixedSec: number, open: End[], notes: Notes) {
@@ -101,7 +106,9 @@ export function compose(outline: Outline, notes: Notes): Interval[] {
   const draw = (end: End) => {
     const bookend = ends[end];
     if (Array.isArray(bookend)) return bookend;
-    return drawBookend(end, { ...bookend, durationSec: givenSec(end) ?? shares[end] }, peakPct);
+    const towardsPct =
+      end === 'warmup' && startsWithRamp(middle) ? (middle[0]?.targetPct ?? 0) + 5 : peakPct;
+    return drawBookend(end, { ...bookend, durationSec: givenSec(end) ?? shares[end] }, towardsPct);
   };
 
   if (main.some((step) => step.kind === 'work' && !isWithin(step.targetPct, bounds))) {

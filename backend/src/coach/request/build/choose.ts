@@ -104,7 +104,8 @@ function givenRest(step: OutlineStep, setting: Setting): OutlineStep {
 export function toSession(style: Style, piece: Piece, setting: Setting, roomSec: number): Part[] {
   // "An hour at 200 W" is held, where "an hour of intervals at 200 W" is not.
   const isHeld = !!piece.power && !says(piece, 'reps', 'sets');
-  const isUnbroken = isHeld ||
+  const isUnbroken =
+    isHeld ||
     says(piece, 'unbroken', 'steady', 'remainder') ||
     setting.unwanted.has('rests') ||
     setting.unwanted.has('intervals');

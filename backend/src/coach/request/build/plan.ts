@@ -88,10 +88,13 @@ function placeOf(blocks: Piece[]): Filler['place'] {
   return blocks.some(saysFirst) ? 'after' : undefined;
 }
 
-function toFiller({ steady, blocks }: Layout, styles: Style[], setting: Setting): Filler {
+function toFiller({ steady, blocks, length }: Layout, styles: Style[], setting: Setting): Filler {
   const place = placeOf(blocks);
   if (steady) {
-    const { targetPct, cadenceRpm } = toStep({ ...steady, time: timeOf(3600) }, setting);
+    const { targetPct: statedPct, cadenceRpm } = toStep({ ...steady, time: timeOf(3600) }, setting);
+    // Hours of "easy" are low zone 2, where minutes of it are a recovery.
+    const isLongAndEasy = !(steady.power ?? steady.level) && (length?.seconds ?? 0) > 3600;
+    const targetPct = isLongAndEasy ? Math.max(statedPct, RESTFUL_PCT) : statedPct;
     const isLast = says(steady, 'remainder') || isLedBy(steady, 'then');
     const isFirst = isLedBy(blocks[0], 'then');
     return {

@@ -16,6 +16,7 @@ import {
   isRidden,
   isRiddenWork,
   isWork,
+  roundsOf,
   says,
   secondsIn,
   type Piece,
@@ -140,7 +141,12 @@ function takeSet(head: Piece, queue: Piece[], reading: Reading): Piece {
   const members: Piece[] = inner ? [takeSet(inner, queue, reading)] : isHeading ? [] : [own];
   while (joinsRound(head, members, queue)) members.push(...queue.splice(0, 1));
   if (isCountOnly(head)) describeAll(members.filter(isEffort), head);
-  else if (!says(head, 'sets')) ownUpToRound(members, reading);
+  // "3 intervals: 10 min, 8 min, 6 min" lists them. "3 blocks: …" may list or repeat.
+  const countsList =
+    isHeading && members.length > 1 && members.length === roundsOf(head) && members.every(isEffort);
+  if (countsList && says(head, 'reps'))
+    return { ...head, counts: [], parts: members, isLadder: true };
+  if (countsList || !(isCountOnly(head) || says(head, 'sets'))) ownUpToRound(members, reading);
   return nest(head, members.length > 0 ? members : [own]);
 }
 

@@ -223,6 +223,11 @@ export function layOut(
     (block) => isLone(block) && !block.role && !hasIntensity(block) && !block.form,
   ))
     reading.notes.add('note.readAsEffort', { words: reading.quote(piece.tokens) });
+  if (
+    main.some((piece) => piece.every && !isCounted(piece) && !piece.parts) &&
+    blocks.some((piece) => piece.surge)
+  )
+    reading.notes.add('note.surgesInMain');
   for (const piece of blocks.filter((block) => !isRidden(block) && blocks.some(isRidden)))
     reading.notes.add('note.choseBlock', { words: reading.quote(piece.tokens) });
   const isOnlyMain = ends.length === 0 && phrases.some((piece) => says(piece, 'main'));

@@ -4,6 +4,7 @@ import { refuseTooMany } from '../../outline/expand';
 import { EASY_PCT } from '../../outline/outline';
 import {
   emptyPiece,
+  implied,
   isRidden,
   isRise,
   powerOf,
@@ -42,7 +43,7 @@ export function unfoldStaircase(phrases: Piece[]): Piece[] {
   const isSpent = (piece: Piece) =>
     [first, last, span].includes(piece) || piece.form?.style === 'rampTest';
   return phrases.flatMap((piece) => {
-    if (piece === rise) return emptyPiece({ parts, tokens: rise.tokens });
+    if (piece === rise) return emptyPiece({ parts, tokens: [...rise.tokens, implied('start')] });
     return isSpent(piece) ? [] : piece;
   });
 }

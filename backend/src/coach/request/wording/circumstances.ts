@@ -51,7 +51,14 @@ function setOtherDayAside(clause: Token[], all: Token[], reading: Reading): Toke
       : and
     : at + (is(clause[at + 1], 'goal') ? 2 : 1);
   const [aside, after] = [clause.slice(start, end), clause.slice(end)];
-  const asReason = (style: Style) => [...clause.slice(0, start), asGoal(marker, style), ...after];
+  // Words that are not understood may not be about the other day at all, so they are still owned up to.
+  const unknown = aside.filter((token) => is(token, 'unknown', 'condition'));
+  const asReason = (style: Style) => [
+    ...clause.slice(0, start),
+    asGoal(marker, style),
+    ...unknown,
+    ...after,
+  ];
 
   const isAhead = is(marker, 'tomorrow');
   if (isAhead && has(aside, 'goal') && !saysEffort(aside)) return asReason('openers');
