@@ -19,7 +19,7 @@ const ADJECTIVES: Tag[] = [
 /** After one of these, a number is that thing's length or power. */
 // prettier-ignore
 const TAKE_A_FIGURE: Tag[] = [
-  'time', 'percent', 'rest', 'rests', 'recovery', 'for', 'on', 'warmup', 'cooldown',
+  'percent', 'rest', 'rests', 'recovery', 'for', 'on', 'warmup', 'cooldown',
 ];
 const NOUNS: Tag[] = ['reps', 'rep', 'sets', 'set'];
 const MOST_COUNTED_BY_NAME = 20;

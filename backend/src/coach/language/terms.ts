@@ -43,7 +43,7 @@ export const TERMS: Entry[] = [
   form('rampTest', 'ramp test|ramp ftp test|ftp ramp test|map test|step test'),
   form('ftpTest', `ftp test|threshold test|fitness test|test my ftp|find my ftp|retest|test|power test`),
 
-  goal('recovery', `tired|sore|fatigued|exhausted|knackered|wrecked|cooked|fried|toast|shattered|dead
+  goal('recovery', `tired|sore|fatigued|exhausted|knackered|awful|terrible|wrecked|cooked|fried|toast|shattered|dead
     |heavy|trashed|smashed|drained|hungover|hangover|stiff|loosen up|loosen
     |slept badly|not feeling great|not feeling good|not feeling it|first ride back|no sleep|no energy|low energy|worn out|unwind|destroyed|shot|run down|sleepy`),
   goal('steady', `lose weight|lose some weight|weight loss|burn fat|fat burning|fat burn|fat burner|fat loss|film|movie
@@ -92,7 +92,7 @@ export const NUMBERS: Entry[] = [
   valued('number', 'half|half a|half an', 0.5),
   valued('number', 'quarter|quarter of an', 0.25),
   valued('number', 'three quarters|three quarters of an', 0.75),
-  valued('fraction', 'and a half', 0.5),
+  valued('fraction', 'and a half|and half', 0.5),
   valued('fraction', 'and a quarter', 0.25),
   valued('fraction', 'and three quarters', 0.75),
   valued('ordinal', 'last|final|previous|one before', -1),

@@ -41,7 +41,7 @@ export const WORDS = {
   cooldown: `cooldown|cool down|cooldowns|cool downs|cooling down|cool|cool off|warm down|warmdown
     |cooling off|cd|c/d|wd|wind down|spin down|to cool down|as a cool down|as cool down`,
   rest: 'r|recup|recuperation|rest|resting|rec|recov|break|roll down|descend|descent|descents|relax|breather|pause|pauses|float|rest interval',
-  rests: `rests|recoveries|breaks|gaps|rbi|ri|rest intervals|recovery intervals|rest periods|valleys
+  rests: `rests|recoveries|breaks|breathers|gaps|rbi|ri|rest intervals|recovery intervals|rest periods|valleys
     |recovery periods|easy bits|easy parts|offs|floats`,
   recovery: 'recovery|recover|recovering|recovery interval|recovery period',
   on: 'on',
@@ -67,7 +67,7 @@ export const WORDS = {
   spread: 'spread|throughout|sprinkled|sprinkle|scattered|evenly|spaced|mixed in|thrown in',
   remainder: `pad it out|pad out|remainder|remaining|remaining time|rest of|rest of the time|rest of the ride|for the rest
     |fill|filled|pad|padded|otherwise|everything else|fill the rest|rest of it|anything else`,
-  total: `total|in total|in all|overall|altogether|all in|all together|door to door|tops|available|to spare|i have
+  total: `total|tot|in total|in all|overall|altogether|all in|all together|door to door|tops|available|to spare|i have
     |ive got|i got|have got|only have|only got|got|time for|to play with|whole|entire`,
   dose: `of work|time in zone|tiz|of time in zone|of total work|of efforts|of total time|accumulated
     |accumulate|accumulating|cumulative|worth of`,
@@ -175,7 +175,7 @@ export const WORDS = {
     |which is|which should be|on the minute|take|taking|are up|is up|nothing else|no idea|no idea what to do|simulation|hit me|hit me with|alright|needed|required|necessary|do me a favour|do me a favor|appreciate|appreciated|kindly
     |suggest|recommend|provide|show me|send me|perform|complete|completed|schedule|program|programme
     |possible|possibly|probably|ideally|preferably|definitely|hopefully|haha|oh|ah|hmm|dear|sir
-    |he|she|his|her|our|their|weve|youre|id say|seems|looks|sounds|supposed|meant|going for|sort me out|sort me out with|very much|so much|would you mind|gets|goes|any chance of|any chance|sensible|or so|or something|honestly|basically|actually|still|anyway|already|just|only|really|very|super
+    |he|she|his|her|our|their|weve|youre|id say|seems|looks|sounds|supposed|meant|going for|sort me out|sort me out with|very much|so much|would you mind|gets|goes|any chance of|any chance|sensible|throw together|or so|or something|honestly|basically|actually|still|anyway|already|just|only|really|very|super
     |pretty|quite|fairly|kinda|kind of|sort of|some|any|few|several|that|thats|there|here|about
     |around|roughly|approx|approx.|approximately|ish|~|exactly|right|maybe|perhaps|near|towards|toward|as
     |than|instead|out|through|followed|while|mostly|mainly|own|bit|bits|thing|things|stuff|part

@@ -90,8 +90,8 @@ const isAt =
   ({ phrase, stretches, isTotal, ridden }) => {
     const { efforts, reps } = ridden.anatomy;
     const own = stretches.flat();
-    if (isEnd(phrase) || isTotal || isRise(phrase) || own.every(({ kind }) => kind !== 'work'))
-      return true;
+    if (isTotal) return !says(phrase, 'of');
+    if (isEnd(phrase) || isRise(phrase) || own.every(({ kind }) => kind !== 'work')) return true;
     const isAtEdge = (steps: Step[]) => own.some((step) => step === steps.at(edge));
     if (isAtEdge(mainOf(ridden)) || (reps.length > 1 && reps.filter(isAtEdge).length > 1))
       return true;
@@ -204,9 +204,9 @@ const hasRests: Check = ({ phrase, stretches, ridden }) => {
   if (!isRest(phrase)) return true;
   const rests = phrase.time ? stretches.flat() : ridden.anatomy.rests;
   if (!phrase.time && stretches.length < rests.length / 2) return false;
-  return rests.some(
-    (rest) => rest.targetPct <= (ridden.steps[ridden.indexOf(rest) - 1]?.targetPct ?? 0),
-  );
+  const before = (rest: Step) =>
+    ridden.steps.slice(0, ridden.indexOf(rest)).findLast(({ kind }) => kind !== 'recovery');
+  return rests.some((rest) => rest.targetPct <= (before(rest)?.targetPct ?? 0));
 };
 
 /** When each word that shapes a workout has been honoured. */

@@ -1,8 +1,9 @@
 import { isWithin } from '@smart-trainer/core/range';
 import { Decline } from '../../answer';
 import { is, middleOf, valueOf } from '../../language/token';
+import { sayDuration } from '../../messages';
 import { EASY_PCT, recovery, work, type OutlineStep, type Part } from '../../outline/outline';
-import { hardLevelFor, LEVEL_ORDER, LEVELS, targetFor } from '../../sessions/levels';
+import { hardLevelFor, levelOf, LEVEL_ORDER, LEVELS, targetFor } from '../../sessions/levels';
 import { fillWith, withSurges } from '../../sessions/overlay';
 import { IMPLIED, OVER_UNDER } from '../../sessions/patterns';
 import {
@@ -26,10 +27,26 @@ export const rpmOf = ({ cadence }: Piece) => cadence && Math.round(middleOf(cade
 
 const impliedBy = (piece: Piece) => IMPLIED[styleOf(piece) ?? 'steady'] ?? {};
 
-function effortSeconds(piece: Piece) {
+/** The level that an effort is for, where only the rider's goal or the focus tells. */
+const aimOf = ({ goal }: Piece, { focus }: Setting) =>
+  LEVEL_ORDER.find((level) => level === goal?.style) ?? focus;
+
+function chosenSeconds(piece: Piece, setting: Setting) {
+  const isBrief = says(piece, 'surge') || is(piece.feel, 'allOut');
+  const aim = piece.power
+    ? levelOf(middleOf(piece.power))
+    : piece.feel
+      ? 'vo2max'
+      : aimOf(piece, setting);
+  const { usual, max } = LEVELS[isBrief ? 'sprint' : (piece.level?.level ?? aim)].effortSec;
+  return impliedBy(piece).seconds ?? (says(piece, 'long') ? Math.min(2 * usual, max) : usual);
+}
+
+function effortSeconds(piece: Piece, setting: Setting) {
   if (piece.time) return Math.round(secondsIn(piece));
-  const level = says(piece, 'surge') || is(piece.feel, 'allOut') ? 'sprint' : piece.level?.level;
-  return impliedBy(piece).seconds ?? LEVELS[level ?? 'vo2max'].effortSec.usual;
+  const seconds = chosenSeconds(piece, setting);
+  setting.notes.add('note.choseLength', { time: sayDuration(seconds) });
+  return seconds;
 }
 
 /** The power that the rider's words give, if they give one. */
@@ -50,17 +67,13 @@ function askedPct(piece: Piece, seconds: number, { defaults }: Setting) {
 }
 
 /** `restSec` is the rest that follows, where it is known: 30 s is no sprint with 30 s to recover. */
-function chosenPct(
-  { feel, cadence, goal }: Piece,
-  seconds: number,
-  { focus, notes }: Setting,
-  restSec = Infinity,
-) {
-  if (!feel) notes.add('note.choseTarget');
+function chosenPct(piece: Piece, seconds: number, setting: Setting, restSec = Infinity) {
+  const { feel, cadence } = piece;
+  if (!feel) setting.notes.add('note.choseTarget');
   if (cadence && !feel && !isWithin(middleOf(cadence), USUAL_RPM))
     return middleOf(cadence) < USUAL_RPM.min ? targetFor('tempo') : targetFor('endurance');
   if (seconds <= 60 && restSec <= 1.5 * seconds) return seconds <= 20 ? 150 : 120;
-  const aim = LEVEL_ORDER.find((name) => name === goal?.style) ?? focus;
+  const aim = aimOf(piece, setting);
   const level = aim === 'endurance' && seconds >= 600 ? 'tempo' : aim;
   const suitsFocus =
     !feel &&
@@ -89,7 +102,7 @@ export function isRamp(piece: Piece) {
 }
 
 export function toStep(piece: Piece, setting: Setting, restSec?: number): OutlineStep {
-  const seconds = effortSeconds(piece);
+  const seconds = effortSeconds(piece, setting);
   if (isRamp(piece))
     return { ...work(seconds, valueOf(piece.power), rpmOf(piece)), endPct: piece.power?.values[1] };
   const pct = askedPct(piece, seconds, setting) ?? chosenPct(piece, seconds, setting, restSec);
@@ -112,7 +125,7 @@ function alternating(piece: Piece, setting: Setting): OutlineStep[] | undefined 
   const turnSec = valueOf((surge ?? piece).every);
   if (cadences && !powers)
     return cadences.map((rpm) => work(turnSec || 60, toStep(piece, setting).targetPct, rpm));
-  const isLongEnough = effortSeconds(piece) >= (power && !powers ? 360 : 240);
+  const isLongEnough = effortSeconds(piece, setting) >= (power && !powers ? 360 : 240);
   if (piece.role || surge?.time || !(powers || (isOverUnder(piece) && isLongEnough)))
     return undefined;
 
@@ -133,7 +146,7 @@ function alternating(piece: Piece, setting: Setting): OutlineStep[] | undefined 
 /** One step of a request, which may be ridden as several. */
 export function toSteps(piece: Piece, setting: Setting, restSec?: number): Part[] {
   const pattern = alternating(piece, setting);
-  if (pattern) return fillWith(pattern, effortSeconds(piece));
+  if (pattern) return fillWith(pattern, effortSeconds(piece, setting));
   const { surge } = piece;
   const base = toStep(piece, setting, restSec);
   if (!surge) return [base];

@@ -49,6 +49,8 @@ function cut(words: Token[], reading: Reading): Piece[] {
     const near: Near = (offset) => tokens[index + offset];
     const role = roleOf(token, near, piece);
     const slot = slotOf(token, near, piece, pending);
+    // "At the start" is said of what comes before it, and "start at 90%" of what comes after.
+    const isPlace = is(token, 'start') && is(near(-1), 'at');
     if (is(token, ...SEPARATORS)) {
       take();
       close();
@@ -72,7 +74,7 @@ function cut(words: Token[], reading: Reading): Piece[] {
       if (piece.time ?? piece.parts) close();
       piece.parts = cut(token.inner, reading);
       take(token);
-    } else if (is(token, ...LEADING)) pending.push(token);
+    } else if (is(token, ...LEADING) && !isPlace) pending.push(token);
     else if (is(token, 'unknown', 'number')) reading.leaveOut(token);
     else if (!is(token, ...IDLE)) take(token);
   });

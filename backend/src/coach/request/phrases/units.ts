@@ -79,6 +79,10 @@ const isSurelyTime = (piece: Piece) =>
 /** The 13 of "3x13 30/15" counts reps, and the 12 of "3x12 (2 min under, 1 min over)" is minutes. */
 function countsPattern(piece: Piece, first: Piece, second?: Piece) {
   if (piece.time?.doubt !== 'bare' || !isCounted(piece) || isCounted(first)) return false;
+  // "2 sets of 5, 15 s each".
+  const isRepLength =
+    !first.role && !isPair(first) && secondsIn(first) < 60 && !hasIntensity(first);
+  if (says(piece, 'sets') && isRepLength) return true;
   const isOnOff = first.role === 'on' && !!second;
   const roundSec = isOnOff ? lengthOf(first, second) : isPair(first) ? 2 * secondsIn(first) : 0;
   return roundSec > 0 && (roundSec < 120 || secondsIn(piece) % roundSec !== 0);

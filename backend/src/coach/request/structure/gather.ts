@@ -7,6 +7,7 @@ import {
   isCounted,
   isCountOnly,
   isGentle,
+  isHard,
   isLedBy,
   isLone,
   ENDURANCE,
@@ -23,7 +24,7 @@ import {
 } from '../piece';
 import { attachRemarks, describe } from './remarks';
 import { attachRest, isRestOf, isSpacer } from './rests';
-import { isStep, isSurgeIn, joinsRound, takePattern, takeRun } from './rounds';
+import { goesOnAlike, isStep, isSurgeIn, joinsRound, takePattern, takeRun } from './rounds';
 import { unfold } from './shorthand';
 import { attachVariations } from './variations';
 
@@ -52,13 +53,13 @@ function nest(head: Piece, members: Piece[]): Piece {
 }
 
 /** Without brackets, a round of several efforts could as well have ended sooner. */
-function ownUpToRound(members: Piece[], reading: Reading) {
+function ownUpToRound(members: Piece[], reading: Reading, isInDoubt = false) {
   const efforts = members.filter((member) => isEffort(member) && !member.role);
   const isMarkedOut = members.slice(1).every((member) => isLedBy(member, 'slash', 'bullet'));
   const mayStandAlone = efforts.some(
     (effort) => secondsIn(effort) >= 300 || isLedBy(effort, 'then', 'plus', 'and'),
   );
-  if (efforts.length > 1 && mayStandAlone && !isMarkedOut)
+  if (isInDoubt || (efforts.length > 1 && mayStandAlone && !isMarkedOut))
     reading.notes.add('note.readAsRound', {
       words: reading.quote(members.flatMap((member) => member.tokens)),
     });
@@ -94,7 +95,10 @@ function repeatRun(count: Piece, done: Piece[], reading: Reading) {
   const rest = last && before && (isSpacer(last) || isAfterSet) ? done.pop() : undefined;
   const run = takeRun(done, count.lead.length === 0);
   describeAll(run.filter(isEffort), count);
-  ownUpToRound(run, reading);
+  const leavesEffort =
+    done.slice(-2).some((piece) => isStep(piece) && isHard(piece)) &&
+    !isLedBy(run[0], 'then', 'blank');
+  ownUpToRound(run, reading, leavesEffort && !isCounted(run[0]));
   done.push({ ...nest(count, run), lead: run[0]?.lead ?? [], between: rest });
 }
 
@@ -112,7 +116,10 @@ function spansRun(span: Piece, done: Piece[]) {
   const last = done.at(-1);
   const isSpan = isLone(span) && !span.role && says(span, 'for') && !isLedBy(span, 'then');
   if (!isSpan || !isStep(last)) return false;
-  return !(hasIntensity(span) && hasIntensity(last)) && (!!last.parts || isStep(done.at(-2)));
+  return (
+    !(hasIntensity(span) && done.slice(-2).some(hasIntensity)) &&
+    (!!last.parts || isStep(done.at(-2)))
+  );
 }
 
 /** Takes the steps that `head` counts or fills from the queue, and gives the set that they make. */
@@ -142,11 +149,14 @@ function takeSet(head: Piece, queue: Piece[], reading: Reading): Piece {
   while (joinsRound(head, members, queue)) members.push(...queue.splice(0, 1));
   if (isCountOnly(head)) describeAll(members.filter(isEffort), head);
   // "3 intervals: 10 min, 8 min, 6 min" lists them. "3 blocks: …" may list or repeat.
+  const listed = members.flatMap((member) => (member.isLadder ? (member.parts ?? []) : member));
   const countsList =
-    isHeading && members.length > 1 && members.length === roundsOf(head) && members.every(isEffort);
+    isHeading && listed.length > 1 && listed.length === roundsOf(head) && listed.every(isEffort);
   if (countsList && says(head, 'reps'))
-    return { ...head, counts: [], parts: members, isLadder: true };
-  if (countsList || !(isCountOnly(head) || says(head, 'sets'))) ownUpToRound(members, reading);
+    return { ...head, counts: [], parts: listed, isLadder: true };
+  const isInDoubt = countsList || goesOnAlike(members, queue[0]);
+  if (isInDoubt || !(isCountOnly(head) || says(head, 'sets')))
+    ownUpToRound(members, reading, isInDoubt);
   return nest(head, members.length > 0 ? members : [own]);
 }
 

@@ -7,6 +7,7 @@ import {
   emptyPiece,
   hasIntensity,
   ENDURANCE,
+  firstLeaf,
   isCounted,
   lengthOf,
   roundsOf,
@@ -100,12 +101,13 @@ function spreadSurges(blocks: Piece[], background: Piece | undefined, rideSec: n
   });
 }
 
-/** Efforts "spread through" a steady ride have that riding between them, in equal shares. */
+/** Efforts "spread through" a steady ride, or "every 10 min" of it, have that riding between them, in equal shares. */
 function spreadEfforts(blocks: Piece[], steady: Piece | undefined, rideSec: number) {
   return blocks.map((piece) => {
     const isBrief = piece.level?.level === 'sprint' || says(piece, 'surge');
     const isOpen = isCounted(piece) ? !hasOwnRest(piece) : isBrief && !isRidden(piece);
-    if (!steady || !says(piece, 'spread') || !isOpen) return piece;
+    const { every } = firstLeaf(piece);
+    if (!steady || !(every || says(piece, 'spread')) || !isOpen) return piece;
     const set = piece.parts
       ? piece
       : {
@@ -113,8 +115,13 @@ function spreadEfforts(blocks: Piece[], steady: Piece | undefined, rideSec: numb
           counts: [clamp(Math.round(rideSec / 900), { min: 4, max: 8 })],
           parts: [piece],
         };
-    const gapSec = usualRoomSec(rideSec) / roundsOf(set) - lengthOf(...(set.parts ?? []));
-    const between = { ...steady, time: timeOf(Math.max(60, Math.floor(gapSec / 60) * 60)) };
+    const periodSec = every
+      ? middleOf(every)
+      : Math.floor(usualRoomSec(rideSec) / roundsOf(set) / 60) * 60;
+    const between = {
+      ...steady,
+      time: timeOf(Math.max(30, periodSec - lengthOf(...(set.parts ?? [])))),
+    };
     return { ...set, between };
   });
 }

@@ -24,11 +24,18 @@ const SHORT_STEP_SEC = 300;
 export const isStep = (piece?: Piece): piece is Piece =>
   !!piece && !!(piece.time ?? piece.parts) && !isCounted(piece) && !isEnd(piece) && !piece.every;
 
+const isShortEffort = (piece?: Piece) =>
+  isStep(piece) && isHard(piece) && secondsIn(piece) <= SHORT_STEP_SEC;
+
 const isNamedEffort = (piece: Piece) => !!piece.role && isWork(piece);
 
 /** Whether the words show that `first` begins what fills the time of `head`. */
 function isCued(head: Piece, first: Piece) {
-  const startsPattern = !!first.parts || isNamedEffort(first) || says(first, 'alternate', 'of');
+  const startsPattern =
+    !!first.parts ||
+    isNamedEffort(first) ||
+    says(first, 'alternate') ||
+    first.tokens[0]?.tag === 'of';
   return startsPattern || isLedBy(first, 'colon') || !!head.form || says(head, 'alternate');
 }
 
@@ -72,6 +79,10 @@ function isListedUnder(head: Piece, first: Piece | undefined, queue: Piece[]) {
   return isList && (isLedBy(after, 'blank') || (endsBullets && !isLedBy(head, 'bullet')));
 }
 
+/** Whether another short effort follows a rest just as the steps before it followed one another. */
+export const goesOnAlike = (members: Piece[], next?: Piece) =>
+  isShortEffort(next) && next?.lead.join() === members[1]?.lead.join();
+
 /** Whether the next step is ridden in every round of the set that `members` began. */
 export function joinsRound(head: Piece, members: Piece[], queue: Piece[]) {
   const [next] = queue;
@@ -80,7 +91,8 @@ export function joinsRound(head: Piece, members: Piece[], queue: Piece[]) {
   if (!last) return true;
   if (isLedBy(next, 'blank', 'stop', 'precededBy') || last.parts) return false;
   if (isListedUnder(head, members[0], queue)) return true;
-  if (members.length > 1 && isRestOf(last, members[0])) return false;
+  if (members.length > 1 && isRestOf(last, members[0]))
+    return isCountOnly(head) && goesOnAlike(members, next);
   const isOfSets = says(head, 'sets');
   if (isRestOf(next, last)) {
     const isBetweenRounds = isRest(next) && !isCountOnly(head) && !isOfSets;
@@ -117,7 +129,12 @@ export function takeRun(done: Piece[], isTight: boolean): Piece[] {
   for (let piece = done.at(-1); isStep(piece) && !piece.parts; piece = done.at(-1)) {
     const isOwnBlock =
       isOfOneEffort && isLedBy(run[0], 'then', 'line', 'stop') && secondsIn(piece) > SHORT_STEP_SEC;
-    if (isLedBy(run[0], 'blank') || isOwnBlock || isEarlierRiding(piece, run)) break;
+    const isInnerRest =
+      isShortEffort(done.at(-2)) &&
+      isLedBy(run[0], 'comma', 'plus', 'slash') &&
+      secondsIn(piece) <= SHORT_STEP_SEC;
+    if (isLedBy(run[0], 'blank') || isOwnBlock || (isEarlierRiding(piece, run) && !isInnerRest))
+      break;
     run.unshift(...done.splice(-1));
   }
   return run;
