@@ -117,6 +117,10 @@ export const isCountOnly = (piece: Piece) =>
 export const namesSession = (piece: Piece) =>
   hasIntensity(piece) || !!(piece.form ?? piece.goal ?? piece.cadence) || says(piece, 'surge');
 
+/** How the legs feel, or a race tomorrow, outranks what the rider trains for. */
+export const isAboutToday = (goal?: Token) =>
+  goal?.style === 'recovery' || goal?.style === 'openers';
+
 const hasOrdinal = (piece: Piece, position: number) =>
   piece.tokens.some((token) => is(token, 'ordinal') && valueOf(token) === position);
 export const saysFirst = (piece: Piece) => says(piece, 'start') || hasOrdinal(piece, 1);

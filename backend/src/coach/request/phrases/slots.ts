@@ -10,6 +10,7 @@ import {
 import {
   emptyPiece,
   hasIntensity,
+  isAboutToday,
   isCounted,
   isGentle,
   isHard,
@@ -81,7 +82,7 @@ export function fill(piece: Piece, slot: Slot, token: Token) {
     // "Big gear at 60 rpm" has the figure of one word and the style of the other.
     const exact = token.style ? (piece.cadence ?? token) : token;
     piece.cadence = { ...exact, style: token.style ?? piece.cadence?.style };
-  } else if (slot === 'level' || piece[slot]?.style === 'recovery') piece[slot] ??= token;
+  } else if (slot === 'level' || (slot === 'goal' && !isAboutToday(token))) piece[slot] ??= token;
   else piece[slot] = token;
 }
 

@@ -92,7 +92,7 @@ export function joinsRound(head: Piece, members: Piece[], queue: Piece[]) {
   if (isLedBy(next, 'blank', 'stop', 'precededBy') || last.parts) return false;
   if (isListedUnder(head, members[0], queue)) return true;
   if (members.length > 1 && isRestOf(last, members[0]))
-    return isCountOnly(head) && goesOnAlike(members, next);
+    return (isCountOnly(head) || says(head, 'sets')) && goesOnAlike(members, next);
   const isOfSets = says(head, 'sets');
   if (isRestOf(next, last)) {
     const isBetweenRounds = isRest(next) && !isCountOnly(head) && !isOfSets;

@@ -2,6 +2,7 @@ import { is } from '../../language/token';
 import { levelOf, LEVELS } from '../../sessions/levels';
 import {
   emptyPiece,
+  isAboutToday,
   isCounted,
   isGentle,
   isHard,
@@ -97,8 +98,7 @@ export function mergeWishes(remarks: Piece[]): Piece[] {
     const last = merged.at(-1);
     if (!last || isNewWish(last, remark)) merged.push({ ...remark, tokens: [...remark.tokens] });
     else {
-      // How the legs feel, or a race tomorrow, outranks what the rider trains for.
-      if (['recovery', 'openers'].includes(remark.goal?.style ?? '')) last.goal = remark.goal;
+      if (isAboutToday(remark.goal)) last.goal = remark.goal;
       last.level ??= remark.level;
       absorb(last, remark);
     }
