@@ -11,7 +11,7 @@ const dropFiller: Rule = (token) => (is(token, 'filler') ? [[], 1] : undefined);
 
 /** The "before" of "before dinner" goes with its noun, or it would seem to order the intervals. */
 const dropSmallTalk: Rule = (token, near) => {
-  if (is(token, 'before', 'after') && is(near(1), 'smallTalk')) return [[], 2];
+  if (is(token, 'before', 'after', 'at') && is(near(1), 'smallTalk')) return [[], 2];
   return is(token, 'smallTalk') ? [[], 1] : undefined;
 };
 

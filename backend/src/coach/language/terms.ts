@@ -21,7 +21,7 @@ export const TERMS: Entry[] = [
   level('endurance', 'endurance|aerobic|base|base miles|lsd|conversational|fatmax|lt1|all day pace'),
   level('tempo', 'tempo|ironman pace|70.3 pace|half ironman pace|half ironman effort|ironman effort'),
   level('sweetSpot', 'sweet spot|sweetspot|sst|ss|subthreshold|sub threshold'),
-  level('threshold', `threshold|thresh|thr|lactate threshold|anaerobic threshold|lt|lt2|tt pace
+  level('threshold', `threshold|thresh|tresh|thr|lactate threshold|anaerobic threshold|lt|lt2|tt pace
     |time trial pace|race pace|hour power|raise my ftp|increase my ftp|boost my ftp|ftp builder`),
   level('vo2max', 'vo2|vo2 max|v02|v02 max|vo 2 max|max aerobic|map|aerobic power|aerobic capacity'),
   level('anaerobic', 'anaerobic|anaerobic capacity|lactate tolerance|glycolytic'),

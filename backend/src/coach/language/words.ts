@@ -40,7 +40,7 @@ export const WORDS = {
     |w up|to warm up|as a warm up|as warm up`,
   cooldown: `cooldown|cool down|cooldowns|cool downs|cooling down|cool|cool off|warm down|warmdown
     |cooling off|cd|c/d|wd|wind down|spin down|to cool down|as a cool down|as cool down`,
-  rest: 'r|recup|recuperation|rest|resting|rec|recov|break|roll down|descend|descent|descents|relax|breather|pause|pauses|float|rest interval',
+  rest: 'r|recup|recuperation|rest|resting|rec|recov|break|roll down|descend|descent|descents|relax|catch my breath|breather|pause|pauses|float|rest interval',
   rests: `rests|recoveries|breaks|breathers|gaps|rbi|ri|rest intervals|recovery intervals|rest periods|valleys
     |recovery periods|easy bits|easy parts|offs|floats`,
   recovery: 'recovery|recover|recovering|recovery interval|recovery period',
@@ -89,7 +89,7 @@ export const WORDS = {
     |difficult|suffer|suffering|sufferfest|hurt me|make it hurt|destroy me|smash|smash me|wreck me
     |kill me|bring the pain|draining|taxing|strenuous|steep|crazy|scary|punishing|sweaty|sweat`,
   allOut:
-    'all out|allout|flat out|full gas|maximal|max effort|max efforts|as hard as possible|as hard as i can|as hard as you can|full send',
+    'all out|allout|flat out|full gas|maximal|max effort|max efforts|as hard as possible|as hard as i can|hard as i can hold|as hard as you can|full send',
   long: 'long|lengthy|extended|longish',
   short: 'short|quick|brief|shortish|quickie',
   high: 'high|upper|top of|high end|top end of|upper end of',
@@ -129,8 +129,8 @@ export const WORDS = {
   much: 'much',
   slightly: 'slightly|a bit|a little|a touch|a tad|a notch|a hair|little|somewhat|a smidge',
   greatly: 'a lot|way|loads|far',
-  double: 'double|twice as long',
-  halve: 'half as long',
+  double: 'double|twice as long|twice as much',
+  halve: 'half as long|half as much',
   keep: 'keep|keeping|maintain|maintaining|stay|stays|staying',
   same: 'same',
   instead: 'instead of|rather than|in place of',
@@ -175,7 +175,7 @@ export const WORDS = {
     |which is|which should be|on the minute|take|taking|are up|is up|nothing else|no idea|no idea what to do|simulation|hit me|hit me with|alright|needed|required|necessary|do me a favour|do me a favor|appreciate|appreciated|kindly
     |suggest|recommend|provide|show me|send me|perform|complete|completed|schedule|program|programme
     |possible|possibly|probably|ideally|preferably|definitely|hopefully|haha|oh|ah|hmm|dear|sir
-    |he|she|his|her|our|their|weve|youre|id say|seems|looks|sounds|supposed|meant|going for|sort me out|sort me out with|very much|so much|would you mind|gets|goes|any chance of|any chance|sensible|throw together|or so|or something|honestly|basically|actually|still|anyway|already|just|only|really|very|super
+    |he|she|his|her|our|their|weve|youre|id say|seems|looks|sounds|supposed|meant|going for|sort me out|sort me out with|very much|so much|would you mind|gets|goes|any chance of|any chance|sensible|throw together|properly|at me|or so|or something|honestly|basically|actually|still|anyway|already|just|only|really|very|super
     |pretty|quite|fairly|kinda|kind of|sort of|some|any|few|several|that|thats|there|here|about
     |around|roughly|approx|approx.|approximately|ish|~|exactly|right|maybe|perhaps|near|towards|toward|as
     |than|instead|out|through|followed|while|mostly|mainly|own|bit|bits|thing|things|stuff|part

@@ -29,7 +29,7 @@ type Check = (scene: Scene, word: Token) => boolean;
 /** Words that are true of any workout, and those of figures, which are checked phrase by phrase. */
 // prettier-ignore
 const ALWAYS: Tag[] = [
-  'of', 'at', 'for', 'from', 'in', 'by', 'bike', 'workout', 'main', 'add', 'rep', 'set', 'on',
+  'of', 'for', 'in', 'by', 'bike', 'workout', 'main', 'add', 'rep', 'set', 'on',
   'spin', 'steady', 'after', 'goal', 'warmup', 'cooldown',
   'number', 'time', 'percent', 'watts', 'rpm', 'count', 'group', 'level', 'ftp', 'easy', 'moderate',
   'hard', 'allOut', 'pick', 'odd', 'even',
@@ -182,6 +182,12 @@ const isOfAll: Check = ({ phrase, stretches, isTotal, ridden }) =>
 const isNoLimit: Check = ({ phrase, isTotal }, word) =>
   !isLone(phrase) || phrase.time?.from !== word.to + 1 || isTotal || !!(phrase.role ?? phrase.pick);
 
+const reachesBothEnds: Check = ({ phrase, ridden }) =>
+  isRise(phrase) ||
+  (phrase.power?.values ?? []).every((pct) =>
+    ridden.steps.some((step) => Math.abs(step.targetPct - pct) < 1),
+  );
+
 const hasForm: Check = (scene, word) => {
   const { efforts, reps } = scene.ridden.anatomy;
   if (word.style === 'overUnder') return reps.some((rep) => changes(rep, 1) || changes(rep, -1));
@@ -228,6 +234,9 @@ const CHECKS: Partial<Record<Tag, Check>> = {
   every: comesRound,
   total: ({ phrase, isTotal }) => isTotal || !phrase.time || isCounted(phrase) || !!phrase.role,
   remainder: ({ phrase, isTotal }) => isTotal || !isRidden(phrase),
+  // "5x3 at that" points to something that was not read.
+  at: ({ phrase }, word) => word !== phrase.tokens.at(-1),
+  from: reachesBothEnds,
   to: isNoLimit,
   another: hasFigure,
   more: hasFigure,

@@ -95,7 +95,8 @@ export function startsWithSlot(slot: Slot, token: Token, piece: Piece, pending: 
   const said = emptyPiece({ [slot]: token });
   if (slot === 'pick') return isCounted(piece) || !has(pending, 'for');
   if (slot === 'goal') return false;
-  if (slot === 'time') return !!(piece.time ?? piece.parts ?? piece.ratio);
+  if (slot === 'time')
+    return !!(piece.time ?? piece.parts ?? piece.ratio ?? (piece.every && has(pending, 'in')));
   if (slot === 'ratio') return !!piece.time || isCounted(piece);
   if (slot === 'cadence') return !!piece.cadence && !piece.cadence.style && !token.style;
   if (slot === 'feel' && piece.feel) return isHard(said) !== isHard(piece);

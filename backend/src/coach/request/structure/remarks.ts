@@ -100,14 +100,15 @@ export function attachRemarks(pieces: Piece[]): Piece[] {
       (piece) => canAbsorb(piece, remark),
     );
     for (const piece of subjects) absorb(piece, remark);
-    const isOutside = later.length === 0 || earlier.length === 0;
+    const isOutside = !later.some(isWork) || earlier.length === 0;
     if (named.length === 0 && isOutside && subjects.some(isWork)) general.push(remark);
     // What is said of rests also holds of those that are still inside "30/30", or not yet chosen.
     return subjects.length === 0 || isRest(remark);
   });
   // "3x10, then 2x5, all at 95%" describes every effort that has no figure of its own.
   for (const remark of general) {
-    const reaches = (piece: Piece) => isCounted(piece) || (!!piece.time && says(remark, 'each'));
+    const reaches = (piece: Piece) =>
+      isCounted(piece) || (!!piece.time && (!!piece.cadence || says(remark, 'each')));
     for (const piece of ridden.filter(
       (other) => isWork(other) && reaches(other) && !hasIntensity(other),
     ))

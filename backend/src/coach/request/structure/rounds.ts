@@ -50,6 +50,12 @@ export function takePattern(head: Piece, queue: Piece[]): Piece[] | undefined {
   if (isOwnStep || !(isCued(head, first) || isEmptySet)) return undefined;
 
   const goesOn = (piece?: Piece) => isStep(piece) && (isHard(piece) || isNamedEffort(piece));
+  const { steps } = looseSteps(queue);
+  const exact =
+    steps.findIndex((_, index) => lengthOf(...steps.slice(0, index + 1)) === secondsIn(head)) + 1;
+  // Steps that add up to the time exactly are all of it.
+  if (exact > 2 && !steps.slice(0, exact).some((step) => isRestOf(step)))
+    return queue.splice(0, exact);
   let length = 1;
   while (!first.parts && goesOn(queue[length])) length++;
   if (!first.parts && length === 1) {

@@ -22,7 +22,10 @@ export function unfoldStaircase(phrases: Piece[]): Piece[] {
   if (!rise || phrases.some((piece) => piece.counts.length > 0)) return phrases;
   const at = phrases.indexOf(rise);
   const isFigure = (piece: Piece) => !!piece.power && !piece.role;
-  const first = phrases.slice(0, at).findLast((piece) => isFigure(piece) && !isRidden(piece));
+  const isStart = (piece: Piece) => isFigure(piece) && !isRidden(piece);
+  const first =
+    phrases.slice(0, at).findLast(isStart) ??
+    phrases.find((piece) => isStart(piece) && says(piece, 'from', 'start'));
   const last = phrases.slice(at + 1).find((piece) => isFigure(piece) && says(piece, 'to'));
   const span = phrases.find((piece) => piece !== rise && !!piece.time && says(piece, 'for'));
 
