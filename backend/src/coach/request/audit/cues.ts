@@ -1,6 +1,7 @@
+import { clamp } from '@smart-trainer/core/range';
 import { totalSeconds, type Step } from '@smart-trainer/core/workout/intervals';
-import { is, middleOf, valueOf, type Tag, type Token } from '../../language/token';
-import { ENDURANCE_TOP_PCT } from '../../outline/anatomy';
+import { WORKOUT_LIMITS } from '@smart-trainer/core/workout/limits';
+import { is, valueOf, type Tag, type Token } from '../../language/token';
 import { levelOf, LEVELS } from '../../sessions/levels';
 import { ON_OFF } from '../../sessions/patterns';
 import {
@@ -13,18 +14,10 @@ import {
   isRise,
   isWork,
   says,
-  secondsIn,
 } from '../piece';
-import type { Claim } from './figures';
 import type { Ridden } from './ridden';
-
-/** A word's phrase, among the others and beside the finished workout. */
-interface Scene extends Claim {
-  claims: Claim[];
-  ridden: Ridden;
-}
-
-type Check = (scene: Scene, word: Token) => boolean;
+import { comesRound, isAt, isMidway, isSpread } from './places';
+import { isHardStep, mainOf, type Check, type Scene } from './scene';
 
 /** Words that are true of any workout, and those of figures, which are checked phrase by phrase. */
 // prettier-ignore
@@ -34,10 +27,6 @@ const ALWAYS: Tag[] = [
   'number', 'time', 'percent', 'watts', 'rpm', 'count', 'group', 'level', 'ftp', 'easy', 'moderate',
   'hard', 'allOut', 'pick', 'odd', 'even',
 ];
-
-const isHardStep = (step: Step) => step.targetPct > ENDURANCE_TOP_PCT;
-const mainOf = ({ steps }: Ridden) =>
-  steps.filter(({ kind }) => kind === 'work' || kind === 'recovery');
 
 /** The steps that a phrase is about: its own, or for a remark the efforts. */
 function subjectOf({ phrase, stretches, isTotal, ridden }: Scene) {
@@ -84,45 +73,6 @@ const repeatsSteps: Check = (scene, word) => {
 const hasRole: Check = ({ phrase }) => !!phrase.role;
 const hasFigure: Check = ({ phrase }) => isRidden(phrase) || isRise(phrase);
 
-/** At the start or end of the main part, or of each effort. */
-const isAt =
-  (edge: 0 | -1): Check =>
-  ({ phrase, stretches, isTotal, ridden }) => {
-    const { efforts, reps } = ridden.anatomy;
-    const own = stretches.flat();
-    if (isTotal) return !says(phrase, 'of');
-    if (isEnd(phrase) || isRise(phrase) || own.every(({ kind }) => kind !== 'work')) return true;
-    const isAtEdge = (steps: Step[]) => own.some((step) => step === steps.at(edge));
-    if (isAtEdge(mainOf(ridden)) || (reps.length > 1 && reps.filter(isAtEdge).length > 1))
-      return true;
-    // The coach's own steady riding may be outside them, but not most of it.
-    const [first, last] = [
-      ridden.secondsBefore(efforts[0]),
-      ridden.totalSec - ridden.secondsBefore(efforts.at(-1)),
-    ];
-    return (
-      (!phrase.time && !isCounted(phrase) && !!phrase.power) ||
-      (isAtEdge(efforts) && (edge === 0 ? first <= last : last <= first))
-    );
-  };
-
-const isMidway: Check = ({ phrase, stretches, ridden }) => {
-  const own = stretches.flat().filter((step) => isRest(phrase) || isHardStep(step));
-  const [first, last] = [own[0], own.at(-1)];
-  if (!first || !last) return false;
-  if (says(phrase, 'each'))
-    return ridden.anatomy.reps.some((rep) => rep.slice(1, -1).includes(first));
-  const centre = (ridden.secondsBefore(first) + ridden.secondsBefore(last) + last.durationSec) / 2;
-  return isRest(phrase) || Math.abs(centre / ridden.totalSec - 0.5) < 0.15;
-};
-
-function isSpread({ phrase, ridden }: Scene) {
-  const [first, last] = [0, -1].map((edge) =>
-    ridden.secondsBefore(ridden.anatomy.efforts.at(edge)),
-  );
-  return !!phrase.cadence || (last ?? 0) - (first ?? 0) >= 0.4 * ridden.totalSec;
-}
-
 /** Something said of each effort is ridden more than once, unless two efforts have one gap between them. */
 const isOfEach: Check = ({ phrase, stretches, ridden, claims }) => {
   if (!phrase.time || isEnd(phrase) || stretches.length > 1 || phrase.time.values.length > 1)
@@ -139,18 +89,6 @@ const isBetween: Check = (scene, word) =>
   isRest(scene.phrase)
     ? isOfEach(scene, word) && repeats(scene, word)
     : says(scene.phrase, 'alternate');
-
-/** The steps come round with the period, or each lasts that long. */
-const comesRound: Check = ({ phrase, stretches, ridden }) => {
-  if (!phrase.every) return isRest(phrase) || !isRidden(phrase);
-  const periodSec = middleOf(phrase.every);
-  const [first, second] = stretches.map(([step]) => ridden.secondsBefore(step));
-  const isSurge = !!phrase.time && secondsIn(phrase) < periodSec;
-  if (isSurge) return (second ?? 0) - (first ?? 0) === periodSec;
-  return ridden.steps.some((_, index) =>
-    [1, 2].some((length) => totalSeconds(ridden.steps.slice(index, index + length)) === periodSec),
-  );
-};
 
 /** "Short" and "long" add nothing to a time. Without one they are said of the efforts or the ride. */
 const isOfSize =
@@ -185,7 +123,9 @@ const isNoLimit: Check = ({ phrase, isTotal }, word) =>
 const reachesBothEnds: Check = ({ phrase, ridden }) =>
   isRise(phrase) ||
   (phrase.power?.values ?? []).every((pct) =>
-    ridden.steps.some((step) => Math.abs(step.targetPct - pct) < 1),
+    ridden.steps.some(
+      (step) => Math.abs(step.targetPct - clamp(pct, WORKOUT_LIMITS.targetPct)) < 1,
+    ),
   );
 
 const hasForm: Check = (scene, word) => {

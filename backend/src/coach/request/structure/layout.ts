@@ -1,22 +1,17 @@
-import { clamp, isWithin } from '@smart-trainer/core/range';
+import { isWithin } from '@smart-trainer/core/range';
 import type { Reading } from '../../language/reading';
-import { middleOf, type Token } from '../../language/token';
+import { type Token } from '../../language/token';
 import { ENDS } from '../../outline/bookends';
-import { usualRoomSec } from '../../sessions/session';
 import {
   emptyPiece,
   hasIntensity,
-  ENDURANCE,
-  firstLeaf,
   isCounted,
   lengthOf,
-  roundsOf,
   isEnd,
   isGentle,
   isHard,
   isLedBy,
   isLone,
-  isOverUnder,
   isRest,
   isRidden,
   isWork,
@@ -26,15 +21,15 @@ import {
   saysLast,
   secondsIn,
   statedPct,
-  timeOf,
   type Piece,
   type Role,
 } from '../piece';
 import type { Unwanted } from '../wording/refusals';
 import { foldIntoWarmup, isWrittenOut, nameEnds } from './ends';
 import { gather } from './gather';
-import { hasOwnRest, isSpacer } from './rests';
+import { isSpacer } from './rests';
 import { findRide } from './ride';
+import { spreadEfforts, spreadSurges } from './spread';
 import { unfoldStaircase } from './staircase';
 import { isRideLength, mergeWishes, openRound } from './unspecified';
 
@@ -81,49 +76,6 @@ function rideSeconds(ride: Piece | undefined, phrases: Piece[], prefilledSec: nu
   return says(wish, 'short')
     ? Math.min(prefilledSec, 1800)
     : Math.max(prefilledSec, isHard(wish) ? 5400 : 7200);
-}
-
-/** Surges with no step to sit in are spread over the ride. */
-function spreadSurges(blocks: Piece[], background: Piece | undefined, rideSec: number) {
-  const host = background ?? emptyPiece({ level: ENDURANCE });
-  return blocks.map((piece) => {
-    const takesTurns =
-      isOverUnder(piece) ||
-      (!!piece.time && [piece.power, piece.cadence].some((figure) => figure?.values.length === 2));
-    if (!piece.every || takesTurns) return piece;
-    // The warm-up and cool-down give way a little for one more surge.
-    const periodSec = Math.max(1, middleOf(piece.every));
-    const seconds = Math.max(
-      usualRoomSec(rideSec),
-      Math.floor((rideSec * 0.8) / periodSec) * periodSec,
-    );
-    return { ...host, role: undefined, time: timeOf(seconds), surge: piece };
-  });
-}
-
-/** Efforts "spread through" a steady ride, or "every 10 min" of it, have that riding between them, in equal shares. */
-function spreadEfforts(blocks: Piece[], steady: Piece | undefined, rideSec: number) {
-  return blocks.map((piece) => {
-    const isBrief = piece.level?.level === 'sprint' || says(piece, 'surge');
-    const isOpen = isCounted(piece) ? !hasOwnRest(piece) : isBrief && !isRidden(piece);
-    const { every } = firstLeaf(piece);
-    if (!steady || !(every || says(piece, 'spread')) || !isOpen) return piece;
-    const set = piece.parts
-      ? piece
-      : {
-          ...piece,
-          counts: [clamp(Math.round(rideSec / 900), { min: 4, max: 8 })],
-          parts: [piece],
-        };
-    const periodSec = every
-      ? middleOf(every)
-      : Math.floor(usualRoomSec(rideSec) / roundsOf(set) / 60) * 60;
-    const between = {
-      ...steady,
-      time: timeOf(Math.max(30, periodSec - lengthOf(...(set.parts ?? [])))),
-    };
-    return { ...set, between };
-  });
 }
 
 /** The order written, but for "B after A", "start with A" and "finish with B". */
