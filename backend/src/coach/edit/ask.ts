@@ -129,7 +129,7 @@ export type Action =
   | { action: 'repeat'; times: number }
   | { action: 'split'; pieces: number; time?: Figure; restTime?: Figure }
   | { action: 'merge'; time?: Figure }
-  | { action: 'ditto' }
+  | { action: 'ditto'; isReversed?: boolean }
   | { action: 'remark' };
 
 /** One thing that an instruction asks for: an action, and the intervals that it is about. */
@@ -179,3 +179,20 @@ export const isWholeRide = ({ part, except }: Selection) =>
 
 export const isEasyEffort = (effort?: Effort) =>
   effort === 'easy' || effort === 'recovery' || effort === 'endurance';
+
+const MOST_FOR_EASY_PART: Partial<Record<Figure['unit'], number>> = {
+  time: 1200,
+  percent: 75,
+  number: 75,
+  watts: 160,
+};
+
+/** Whether a figure is one that a rest, warm-up or cool-down is likely to be given. */
+export const isModest = (figure?: Figure) =>
+  !!figure &&
+  (isEasyEffort(figure.effort) || firstValue(figure) <= (MOST_FOR_EASY_PART[figure.unit] ?? -1));
+
+/** "The interval", which needs a workout with only one. */
+export const namesOne = (one: Selection) =>
+  ['reps', 'sets', 'blocks', 'steps'].includes(one.part) &&
+  !(one.isPlural || one.isEach || one.level || isPicked(one));

@@ -129,6 +129,11 @@ test.each([
   ],
   ['threshold', 'rests 3 min, 2% easier', 'I took “2% easier” to be about the efforts.'],
   ['threshold', 'make it 45', 'I read “45” as a time. Add a unit if you meant something else.'],
+  [
+    'threshold',
+    'rests 5 min, 4 reps',
+    'I did not act on “rests 5 min”, since the workout is already like that.',
+  ],
   ['threshold', 'long day, drop a rep', 'I did not act on “long day”.'],
 ])('on %s, answers “%s” with “%s”', async (base, instruction, note) => {
   expect((await change(base, instruction)).notes).toContain(note);

@@ -1,6 +1,6 @@
-import { totalSeconds } from '@smart-trainer/core/workout/intervals';
+import { areSameSteps, totalSeconds } from '@smart-trainer/core/workout/intervals';
 import { Decline } from '../../answer';
-import { isEasyPart, isPicked, isSeries, type Change, type Selection } from '../ask';
+import { isEasyPart, isPicked, isSeries, namesOne, type Change, type Selection } from '../ask';
 import { addIfMissing } from './add';
 import { changeCount } from './count';
 import type { Draft } from './draft';
@@ -13,17 +13,17 @@ import { isNearer, newRpm, secondsIn } from './values';
 /** "The rests" of a workout in sets are those inside the sets, unless the time is nearer to those between. */
 function restsMeant(groups: Group[], selection: Selection, change: Change, draft: Draft) {
   const { at, isEach } = selection;
+  const anchor = at?.anchor?.part === 'them' ? undefined : at?.anchor;
   const between = groups.filter((group) =>
     group.some((step) => draft.anatomy.setRests.includes(step)),
   );
   const inside = groups.filter((group) => !between.includes(group));
-  const isOfAll =
-    isPicked(selection) || (at?.anchor ? isPicked(at.anchor) : isEach && selection.isPlural);
+  const isOfAll = isPicked(selection) || (anchor ? isPicked(anchor) : isEach && selection.isPlural);
   if (isOfAll || !between[0] || !inside[0]) return groups;
   const [betweenSec, insideSec] = [totalSeconds(between[0]), totalSeconds(inside[0])];
   const isLong =
     change.how === 'to' &&
-    !at?.anchor &&
+    !anchor &&
     isNearer(betweenSec, insideSec * 1.5, secondsIn(change.figure, insideSec));
   return isLong ? between : inside;
 }
@@ -35,6 +35,9 @@ function groupsFor(selection: Selection, change: Change, draft: Draft): Group[] 
     !from || !!spread || field === 'cadence' || isLike(group, from, draft.ftpWatts);
   const groups = withoutKept(select(selection, draft), draft).filter(isNow);
   if (groups.length === 0) throw new Decline('edit.notNow');
+  const differ = groups.some((group) => !areSameSteps(group, groups[0] ?? []));
+  if (namesOne(selection) && differ && change.how !== 'atMost')
+    throw new Decline('edit.which', { words: selection.words });
   const effortsIn = (group: Group) => group.filter((step) => draft.anatomy.efforts.includes(step));
   if (field !== 'time')
     return groups.map((group) => (draft.isEffort(group) ? effortsIn(group) : group));

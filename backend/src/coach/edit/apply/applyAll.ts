@@ -1,9 +1,10 @@
 import { clamp } from '@smart-trainer/core/range';
+import { areSameSteps } from '@smart-trainer/core/workout/intervals';
 import { changesOf, isPicked, type Ask } from '../ask';
 import { add } from './add';
 import { remove, repeat } from './count';
 import { merge, overlay, split } from './divide';
-import type { Draft } from './draft';
+import { copyOf, type Draft } from './draft';
 import { keep } from './keep';
 import { lead, move, reverse, swap } from './order';
 import { replace } from './replace';
@@ -54,7 +55,10 @@ export function applyAll(asks: Ask[], draft: Draft) {
   for (const deed of deeds) {
     const keptBefore = new Set(draft.kept);
     const exceptions = exceptionsTo(deed, asks).map((exception) => keep(exception, deeds, draft));
+    const before = { steps: copyOf(draft.steps), wantedSec: draft.wantedSec };
     perform(deed.action, deed, draft);
+    const isIdle = draft.wantedSec === before.wantedSec && areSameSteps(before.steps, draft.steps);
+    if (isIdle) draft.notes.add('edit.idle', { words: deed.words });
     for (const check of exceptions) check();
     // An exception ends with its deed, unless a new length is still to be shared out.
     if (!draft.wantedSec) draft.kept = keptBefore;

@@ -6,6 +6,7 @@ import {
   isPicked,
   isSide,
   isWholeRide,
+  namesOne,
   type Ask,
   type Change,
   type Selection,
@@ -75,11 +76,6 @@ export function changeCount(selection: Selection, change: Change, draft: Draft):
     return setCount(pool, count, draft);
   });
 }
-
-/** "Remove the interval" of a workout with three. */
-const namesOne = (one: Selection) =>
-  ['reps', 'sets', 'blocks', 'steps'].includes(one.part) &&
-  !(one.isPlural || one.isEach || one.level || isPicked(one));
 
 export function remove({ subject }: Ask<'remove'>, draft: Draft) {
   const groups = subject.flatMap((selection) => {

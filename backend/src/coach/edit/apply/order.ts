@@ -1,5 +1,6 @@
 import type { Step } from '@smart-trainer/core/workout/intervals';
 import { Decline } from '../../answer';
+import { RESTFUL_PCT } from '../../outline/anatomy';
 import { isEnd, isSide, isWholeRide, type Ask, type Selection } from '../ask';
 import type { Draft } from './draft';
 import { isUneven, type Group } from './groups';
@@ -71,5 +72,9 @@ export function move({ subject: [selection = EFFORTS], place }: Ask<'move'>, dra
   draft.remove(rest ? [...run, rest] : run);
   if (!rest) return insertApart(ahead.length, run, usualRest, draft);
   // Its rest goes on the side that has none.
-  draft.insert(ahead.length, draft.isEffort(ahead.slice(-1)) ? [rest, ...run] : [...run, rest]);
+  const [before, after] = [ahead.slice(-1), draft.steps.slice(ahead.length, ahead.length + 1)];
+  const isRestLast =
+    before.some((step) => step.targetPct <= RESTFUL_PCT) ||
+    (draft.isEffort(after) && !draft.isEffort(before));
+  draft.insert(ahead.length, isRestLast ? [...run, rest] : [rest, ...run]);
 }

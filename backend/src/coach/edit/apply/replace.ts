@@ -81,7 +81,9 @@ export function replace(
     for (const group of groups) draft.rebuild(group, effortOf(riding, group, draft));
   } else {
     if (!power && areUnlike(groups)) throw new Decline('edit.unlike');
-    const model = groups.find((group) => draft.isEffort(group) && !(draft.isEndurance && power));
+    const model = groups.findLast(
+      (group) => draft.isEffort(group) && !(draft.isEndurance && power),
+    );
     draft.rebuild(span, build(riding, count ?? (restTime ? groups.length : 1), model, draft));
   }
 }

@@ -17,6 +17,7 @@ const overlaps = (group: Group, steps: readonly Step[]) =>
   group.some((step) => steps.includes(step));
 
 export function isLike(group: Group, figure: Figure, ftpWatts: number) {
+  if (figure.effort) return levelOf(peakOf(group)) === figure.effort;
   const value = firstValue(figure);
   const facts = (step: Step) => ({
     time: [totalSeconds(group)],

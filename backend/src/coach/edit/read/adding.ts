@@ -42,16 +42,21 @@ export const add: Reader = (clause) => {
   const riding = takeRiding(clause);
   if (!riding) return undefined;
   const place = takeExactPlace(clause, riding);
-  const isDescribed = !!(riding.power ?? riding.style);
+  // "Add 5%" brings no riding.
+  const isDescribed = !!(riding.style ?? riding.power?.effort ?? (riding.power && riding.time));
   // "Add 5 min at the end" is more riding, where "5 min to the end of the cool-down" is more of that.
   const isPlaced =
     !!place &&
     (riding.isRep || !place.anchor || place.relation === 'before' || place.relation === 'after');
-  const isNew = isDescribed || isPlaced || (riding.isRep && !!(riding.time ?? riding.rpm));
+  const isNew =
+    isDescribed || isPlaced || (riding.isRep && !!(riding.time ?? riding.power ?? riding.rpm));
   const isWanted = clause.phrases.length === 1 && !!riding.isPlural && clause.says(after('a'));
   // "5 min more at 90%" brings new riding, but "more tempo" does not say how much.
   const isBrought = verbs.some((verb) => verb.said !== 'more' || !!(riding.time ?? riding.count));
-  const isAsked = isBrought || isWanted || (isDescribed && !!place && place.relation !== 'between');
+  // "Sprints before the cool-down" names a part that is there.
+  const namesPart = is(clause.phrases[0], all('subject', not(after('a'))));
+  const isPut = isDescribed && !!place && place.relation !== 'between' && !namesPart;
+  const isAsked = isBrought || isWanted || isPut;
   return isNew && isAsked ? { action: 'add', riding, place, subject: [] } : undefined;
 };
 
@@ -86,11 +91,10 @@ export const addEasyPart: Reader = (clause) => {
 export const addOne: Reader = (clause) => {
   const verbs = clause.takeAll('add');
   const isIndefinite =
-    clause.says(all('subject', after('a')), { said: 'another' }) &&
-    !clause.says({ lead: 'to', tag: 'subject' });
-  clause.takeAll('put', 'same', 'in', 'on');
+    clause.says(after('a'), { said: 'another' }) && !clause.says({ lead: 'to', tag: 'subject' });
+  clause.takeAll('put', 'same', 'in', 'on', { relation: 'end', anchor: undefined });
   const [one, second] = clause.takeSubject();
-  if (!one || second || verbs.length === 0 || !isIndefinite) return undefined;
+  if (!one || second || verbs.length === 0 || !isIndefinite || isEasyPart(one)) return undefined;
   const { places: [place = -1, ...more] = [], ...kind } = one;
   if (more.length > 0 || one.isPlural || one.isEach || one.trait || isWholeRide(one))
     return undefined;

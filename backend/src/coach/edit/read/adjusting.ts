@@ -30,7 +30,11 @@ function takeImpliedSubject(clause: Clause, named: Selection[]): Selection[] {
   if (named.some(({ part, except }) => part === 'ride' && except)) clause.take('total');
   if (!named.every(isWholeRide) || named[0]?.part === 'everything') return named;
   const isOfWhole = clause.take('total', { relation: 'spread', anchor: undefined });
-  if (isOfWhole && clause.says({ unit: 'rpm' }, { field: 'cadence' }))
+  if (
+    isOfWhole &&
+    clause.says({ unit: ['rpm', 'percent', 'watts'] }, { field: 'cadence' }) &&
+    !clause.says(TIME, { field: 'time' })
+  )
     return [{ part: 'everything', words: '' }];
   return (isOfWhole ?? clause.says('have')) ? [{ part: 'ride', words: '' }] : named;
 }
@@ -118,6 +122,13 @@ export const ditto: Reader = (clause) => {
     : undefined;
 };
 
+/** "…and add it to the cool-down". */
+export const handOn: Reader = (clause) => {
+  const isAsked = clause.take('add') && clause.take({ part: ['it', 'them'], lead: undefined });
+  const subject = clause.take({ tag: 'subject', lead: ['to', 'on'] })?.subject;
+  return isAsked && subject && { action: 'ditto', isReversed: true, subject };
+};
+
 /** "Leave the warm-up alone", "same total length", "don't make it longer", "not the last one". */
 export const keep: Reader = (clause) => {
   const denial = clause.take('not', 'except');
@@ -125,7 +136,8 @@ export const keep: Reader = (clause) => {
   const isKept = clause.says('same') || !clause.says(after('only'));
   const verbs = denial
     ? clause.takeAll(
-        (word) => clause.isEarlier(denial, word) && is(word, 'change', 'remove', 'drop', WISH),
+        (word) =>
+          clause.isEarlier(denial, word) && is(word, 'change', 'add', 'remove', 'drop', WISH),
       )
     : clause.takeAll('keep', 'same');
   if (denial && verbs.length === 0 && denial !== clause.phrases[0]) return undefined;

@@ -54,7 +54,8 @@ export const move: Reader = (clause) => {
   const place = takePlace(clause);
   const subject = clause.takeSubject();
   const isPlain = subject.length === 1 && (!isVerb || clause.says({ lead: 'with' }));
-  return place && isPlain ? { action: 'move', place, subject } : undefined;
+  const dangles = !place?.anchor && (place?.relation === 'before' || place?.relation === 'after');
+  return place && isPlain && !dangles ? { action: 'move', place, subject } : undefined;
 };
 
 /** "Start each set on the over", "overs first". */

@@ -32,7 +32,11 @@ function isAmount(word: Word, field: Field, direction: Word | undefined, clause:
   if (field === 'power' || field === 'cadence')
     return valueOf(word) < (LEAST_TARGET[word.unit ?? 'number'] ?? 0);
   // In "a longer warm-up of 15 min" the time is the new length.
-  return !isComparative || clause.isEarlier(word, direction);
+  return (
+    !isComparative ||
+    is(direction, all({ said: ['more', 'less'] }, clause.before('figure'))) ||
+    clause.isEarlier(word, direction)
+  );
 }
 
 function changeFor(word: Word, hints: Hints, isFirst: boolean, old?: Word): Change {
@@ -50,12 +54,12 @@ function changeFor(word: Word, hints: Hints, isFirst: boolean, old?: Word): Chan
 }
 
 /** "Double the rests" is about time, and "double the reps" about their number. */
-function takeFactors({ clause, named, subject }: Hints): Change[] | undefined {
+function takeFactors({ clause, named, subject, isOfNumber }: Hints): Change[] | undefined {
   const word = clause.take('factor', 'half');
   if (!word) return [];
-  const noun = subject.some(isPicked) ? '' : (subject[0]?.words.split(' ').at(-1) ?? '');
-  const isOfNumber = ['reps', 'sets', 'repeats', 'repetitions'].includes(noun);
-  const isOfEither = ['intervals', 'efforts', 'sprints'].includes(noun) && !subject[0]?.isEach;
+  const isOfEither = subject.some(
+    (one) => one.part === 'reps' && one.isPlural && !one.isEach && !isPicked(one),
+  );
   const field = named ?? word.field ?? (isOfNumber ? 'count' : isOfEither ? undefined : 'time');
   return field && [{ field, how: 'times', sign: 0, figure: plainNumber(word.value ?? 0.5) }];
 }
@@ -81,6 +85,12 @@ function takeNudges(hints: Hints, covered: Change[]): Change[] | undefined {
 /** Applies what is said of a change as a whole: "at most", "building", "in total". */
 function qualified(change: Change, { clause, isOfRide }: Hints): Change {
   const limit = (['atMost', 'atLeast'] as const).find((tag) => clause.take(tag));
+  if (limit)
+    clause.take(
+      all('unwanted', clause.before('subject'), () =>
+        clause.says({ said: ['above', 'over', 'than'] }),
+      ),
+    );
   if (limit) return { ...change, how: limit, sign: 0 };
   const [percent = 0] = change.figure.values;
   if (change.figure.unit === 'percent' && change.how === 'to' && clause.take('scale'))

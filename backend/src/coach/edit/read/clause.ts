@@ -96,18 +96,8 @@ export class Clause {
     const subjects = this.left.filter(all('subject', not(OLD)));
     const [first, second] = subjects;
     const isRide = about(isWholeRide);
-    const [set] = is(first, { part: ['sets', 'blocks'] }) ? (first?.subject ?? []) : [];
-    // "Make the first set 6 reps" is about the reps of that set.
-    if (
-      first &&
-      set &&
-      (isPicked(set) || set.isEach) &&
-      is(second, { part: ['reps', 'overs', 'unders'] })
-    ) {
-      this.use(first, second);
-      this.takeJointsBeside(first);
-      return second?.subject?.map((one) => ({ ...one, within: set })) ?? [];
-    }
+    const nested = this.takeNested(subjects);
+    if (nested) return nested;
     // In "make them 4 min efforts" the last word only says what they are.
     const restates = all(KIND, { level: undefined }, this.behind(TIME));
     const isRestated =
@@ -128,6 +118,27 @@ export class Clause {
     this.use(chosen, ...subjects.filter(isRide), isEchoed ? second : undefined);
     this.takeJointsBeside(chosen);
     return chosen.subject ?? [];
+  }
+
+  /** "Make the first set 6 reps" and "efforts at 115% in the last set" are about the reps of that set. */
+  private takeNested(subjects: Word[]) {
+    const isSet = all(
+      { part: ['sets', 'blocks'] },
+      about((one) => isPicked(one) || one.isEach),
+    );
+    const whole = subjects.find(isSet);
+    const inner = subjects.find(
+      all(
+        { part: ['reps', 'overs', 'unders'] },
+        about((one) => !one.within),
+      ),
+    );
+    const [within, another] = whole?.subject ?? [];
+    if (!whole || !inner || another || (this.isEarlier(inner, whole) && !whole.lead))
+      return undefined;
+    this.use(whole, inner);
+    this.takeJointsBeside(whole);
+    return inner.subject?.map((one) => ({ ...one, within }));
   }
 
   /** A subject may stand apart: "for the last one, 105%", "harder, but only the last two". */

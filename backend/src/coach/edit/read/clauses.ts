@@ -18,7 +18,7 @@ const says = (words: Word[], ...patterns: Pattern[]) => words.some((word) => is(
 
 /** "By dropping a rep" and "to make it shorter" tie a means to its end. */
 const links = (tag: 'by' | 'to', word?: Word, next?: Word) =>
-  is(word, tag) && is(next, VERB, after('make'), 'atMost');
+  is(word, tag) && is(next, VERB, after('make'), 'atMost', 'story');
 
 const standsAlone = ({ ask, words }: Said) =>
   ask.action !== 'remark' && (ask.subject.length > 0 || says(words, 'field'));
@@ -30,7 +30,8 @@ function runsOn(first: Said, second: Said) {
   if (is(opener, OPENER)) return true;
   if (is(second.joint, 'with')) return standsAlone(second) || fieldOf(second.ask) === 'cadence';
   // "Warm-up 15 min cool-down 5 min" is two asks, where "longer warm-up 5 min…" is not yet one.
-  const awaitsFigure = isVague(first.ask) && is(opener, 'figure');
+  const hasNoValue = isVague(first.ask) || !says(first.words, 'figure', 'direction');
+  const awaitsFigure = hasNoValue && is(opener, 'figure');
   return is(opener, PHRASE_START) && standsAlone(first) && standsAlone(second) && !awaitsFigure;
 }
 

@@ -38,6 +38,14 @@ function withFields(ask: Ask, previous: Ask): Ask {
   const isAnswer = isAnswerTo(previous, ask);
   const changes = ask.changes.map((change) => {
     const from = change.from ?? (isAnswer ? changesOf(previous)[0]?.from : undefined);
+    // "At 85" is a power, unless it follows a cadence for another part. Then the rider is told.
+    const isBarePower =
+      change.field === 'power' && change.figure.unit === 'number' && !change.isGuess;
+    const followsCadence =
+      field === 'cadence' &&
+      !previous.subject.every(isWholeRide) &&
+      isParallel(change, ask, previous);
+    if (isBarePower && followsCadence) return { ...change, field, isGuess: true };
     const follows = change.isGuess && (isAnswer || isParallel(change, ask, previous));
     return follows ? { ...change, from, field, isGuess: false } : { ...change, from };
   });
@@ -48,7 +56,11 @@ function inLightOf(previous: Ask | undefined, ask: Ask): Ask {
   const { subject, words } = ask;
   if (ask.action !== 'ditto') return previous ? withFields(ask, previous) : ask;
   if (!previous || previous.action === 'add') throw new Decline('edit.unread', { words });
-  return { ...previous, subject, words };
+  if (!ask.isReversed) return { ...previous, subject, words };
+  const [taken] = changesOf(previous);
+  if (taken?.how !== 'by' || taken.field !== 'time' || taken.sign > 0)
+    throw new Decline('edit.unread', { words });
+  return { action: 'adjust', subject, words, changes: [{ ...taken, sign: 1 }] };
 }
 
 /** Settles what each clause leaves to the one before it: its subject, and the units of its numbers. */

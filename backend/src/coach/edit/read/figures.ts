@@ -6,6 +6,7 @@ import {
   all,
   is,
   JOINT,
+  not,
   NUMBER,
   TIME,
   valueOf,
@@ -101,7 +102,7 @@ const between: Rule = (cursor) => {
 
 /** 4x, 4 times, x4, 4 by 8 */
 const count: Rule = (cursor) => {
-  const isPlace = cursor.sees(-1, 'noun');
+  const isPlace = cursor.sees(-1, 'ordinal', all('noun', not({ part: ['it', 'them'] })));
   const isTrailing = cursor.take('x');
   const number = cursor.take(all(NUMBER, MEASURED));
   const isBy = all('by', () => !isPlace && cursor.sees(1, 'figure'));

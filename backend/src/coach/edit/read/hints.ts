@@ -40,7 +40,16 @@ export class Hints {
     const minus = clause.says('put') ? ['off ', 'from ', 'out of '] : ['off '];
     const takenOff = all('subject', ({ said }) => minus.some((word) => said.includes(word)));
     const removesAmount = all('remove', clause.before('figure'));
-    this.directions = clause.takeAll('direction', 'drop', 'add', 'off', wishes, removesAmount);
+    const takesAway = all('out', () => clause.says({ said: 'take' }));
+    this.directions = clause.takeAll(
+      'direction',
+      'drop',
+      'add',
+      'off',
+      wishes,
+      removesAmount,
+      takesAway,
+    );
     this.fields = clause.takeAll('field');
     this.general = this.directions.findLast(({ field }) => !field) ?? clause.phrases.find(takenOff);
     this.isOfEasyPart = subject.length > 0 && subject.every(isEasyPart);
@@ -49,6 +58,13 @@ export class Hints {
 
   get named() {
     return this.fields[0]?.field;
+  }
+
+  /** "Reps" and "sets" are thought of by their number, where "intervals" may as well be by their length. */
+  get isOfNumber() {
+    return this.subject.some(
+      (one) => !isPicked(one) && /\b(reps|sets|repeats|repetitions)$/.test(one.words),
+    );
   }
 
   own(field: Field) {
@@ -80,6 +96,10 @@ export class Hints {
     if (clause.counts(word)) return 'count';
     if (is(word, clause.behind({ unit: 'count' }))) return word.lead === 'at' ? 'power' : 'time';
     if (named) return named.field;
+    if (this.isOfNumber && !isLarge && is(word, { lead: ['to', 'by'] }) && !this.own('power'))
+      return 'count';
+    if (this.subject.length === 0 && valueOf(word) <= MOST_ADDED && is(word, after('only')))
+      return 'count';
     if (word.series === 'pair') return word.values?.some((value) => value < 70) ? 'time' : 'power';
     if (isLarge && (word.lead === 'at' || clause.says('ramp', 'alternate'))) return 'power';
     const isOneMore =

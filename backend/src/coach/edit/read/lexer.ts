@@ -82,7 +82,8 @@ function senseAt(atoms: Atom[], text: string, tokens: Token[]): { sense: Sense; 
   const token = tokens.find(({ from }) => from === atom.from);
   // "The overs and unders" are two parts, and no kind of session.
   const isList = token?.tag === 'form' && text.slice(token.from, token.to).includes(' and ');
-  const meaning = token && !isList && meaningOf(token);
+  const isInWords = token?.tag === 'ratio' && !/\d/.test(atom.text);
+  const meaning = token && !isList && !isInWords && meaningOf(token);
   if (meaning && token.to > (phrase?.to ?? 0)) return { sense: meaning, to: token.to };
   const isEmoji = /\p{Extended_Pictographic}/u.test(atom.text);
   return phrase ?? { sense: isEmoji ? 'polite' : { tag: 'unknown' }, to: atom.to };

@@ -1,7 +1,7 @@
 import { firstValue, isEasyPart, type Change } from '../ask';
 import { about, COUNTABLE } from './clause';
 import type { Hints } from './hints';
-import { after, all, is, valueOf } from './word';
+import { after, all, is, not, NUMBER, valueOf } from './word';
 
 type Misreading = (changes: [Change, ...Change[]], hints: Hints) => boolean;
 
@@ -59,6 +59,14 @@ const MISREADINGS: Misreading[] = [
       others.some(({ how }) => how !== 'to' || isPartial)
     );
   },
+  // "Make an interval longer", "shorten one rest": which one is not said.
+  ([first], { clause }) =>
+    first.field !== 'count' &&
+    clause.says(
+      all(COUNTABLE, after('a')),
+      all(NUMBER, clause.before({ part: 'rests', lead: 'of' })),
+      all({ said: 'one' }, clause.before({ tag: 'subject', lead: undefined })),
+    ),
   // "3 times longer", "the two", "make tempo easier": a figure that is no new value.
   (_, { clause, directions }) =>
     clause.says(
@@ -85,7 +93,9 @@ const MISREADINGS: Misreading[] = [
     },
   ) => {
     const isMixed = subject.some(isEasyPart) && !isOfEasyPart;
-    const isOfFirst = opener?.isVerb ? isMixed : is(opener, 'direction');
+    const isOfFirst = opener?.isVerb
+      ? isMixed && is(opener, 'drop')
+      : is(opener, all('direction', not({ said: 'lower' })));
     return (
       subject.length > 1 && isOfFirst && changes.some(({ how }) => how === 'to' || how === 'by')
     );

@@ -3,7 +3,7 @@ import {
   changesOf,
   fieldOf,
   firstValue,
-  isEasyEffort,
+  isModest,
   isEasyPart,
   isEnd,
   isPicked,
@@ -11,7 +11,6 @@ import {
   isWholeRide,
   type Ask,
   type Change,
-  type Figure,
   type Selection,
 } from '../ask';
 import { after, is, TIME, type Word } from './word';
@@ -24,14 +23,6 @@ export interface Said {
   joint?: Word;
 }
 
-/** The most that a rest, warm-up or cool-down is likely to be given. */
-const MOST_FOR_EASY_PART: Partial<Record<Figure['unit'], number>> = {
-  time: 1200,
-  percent: 75,
-  number: 75,
-  watts: 160,
-};
-
 export const isPronoun = (one: Selection) =>
   (one.part === 'it' || one.part === 'them') && !isPicked(one);
 
@@ -40,12 +31,7 @@ const isSeveral = (subject: Selection[]) =>
 const isTarget = ({ how }: Change) => how === 'to';
 const unclear = ({ words }: Ask) => new Decline('edit.which', { words });
 
-function suitsEasyPart(change: Change) {
-  const { field, figure } = change;
-  const isModest =
-    isEasyEffort(figure.effort) || firstValue(figure) <= (MOST_FOR_EASY_PART[figure.unit] ?? -1);
-  return field === 'cadence' || (isTarget(change) && isModest);
-}
+const suitsEasyPart = (change: Change) => isTarget(change) && isModest(change.figure);
 
 /** "Rests 3 min and 5% harder" goes on about the rests, where "longer warm-up, 2% easier" does not. */
 function goesOnAboutEasyPart({ ask, words, joint }: Said, previous: Said) {
@@ -146,10 +132,19 @@ export function subjectOf(said: Said, previous?: Said): Selection[] {
   if (previous && ask.action !== 'add' && ask.subject.every(isPronoun)) {
     // "10 min at 55%, then 5 min at 70%" lists steps, and says nothing of the efforts.
     if (joint?.said.endsWith('then') && is(words[0], TIME)) throw unclear(ask);
+    // "As long as the efforts plus a minute" is one sum, and not two asks.
+    if (words[0]?.said === 'plus' && fieldOf(ask) === fieldOf(previous.ask)) throw unclear(ask);
     const { action } = previous.ask;
     const wasAddition = action === 'add' || (action === 'overlay' && ask.action === 'adjust');
     if (wasAddition || addedCount(previous.ask)) return afterAddition(said, previous.ask);
     if (goesOn(said, previous)) return previous.ask.subject;
   }
+  // "First set shorter, 6 reps" may be about that set or all of them.
+  const followsSet = previous?.ask.subject.some(
+    (one) => isPicked(one) && (one.part === 'sets' || one.part === 'blocks'),
+  );
+  const countsReps =
+    fieldOf(ask) === 'count' && ask.subject.some((one) => one.part === 'reps' && !one.within);
+  if (followsSet && countsReps && previous?.ask.action !== 'remove') throw unclear(ask);
   return ask.subject.map((one) => withKind(one, ask, previous?.ask));
 }

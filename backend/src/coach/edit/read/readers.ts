@@ -1,5 +1,5 @@
 import { add, addEasyPart, addOne, replace, surge } from './adding';
-import { adjust, adjustSlice, clearCadence, ditto, keep, matchRests } from './adjusting';
+import { adjust, adjustSlice, clearCadence, ditto, handOn, keep, matchRests } from './adjusting';
 import { keepOnly, lead, merge, move, remove, repeat, reverse, split, swap } from './arranging';
 import { Clause, WISH, type Reader } from './clause';
 import { toPhrases } from './phrases';
@@ -33,9 +33,17 @@ const remark: Reader = (clause) => {
   const isTooExact = clause.find(
     isStatement ? ({ values }) => !isStory && !!values?.length : RIDING,
   );
+  // In "rests 3 min I'm bored" the story begins after an ask.
+  const followsAsk = clause.says(
+    all(
+      'story',
+      (word) => is(word, after('speaker'), clause.behind('to')),
+      (word) => clause.says(all('figure', (figure) => clause.isEarlier(figure, word))),
+    ),
+  );
   const subject = clause.find('subject')?.subject ?? [];
   clause.use(...clause.left);
-  return isTalk && !asks && !isTooExact ? { action: 'remark', subject } : undefined;
+  return isTalk && !asks && !isTooExact && !followsAsk ? { action: 'remark', subject } : undefined;
 };
 
 const MOST_PHRASES = 10;
@@ -43,6 +51,7 @@ const MOST_PHRASES = 10;
 /** Each reader, with the words that give it cause to try. The first to use every phrase has read the clause. */
 const READERS: [Reader, Tag[]][] = [
   [ditto, ['same']],
+  [handOn, ['add']],
   [keep, ['keep', 'same', 'not', 'except']],
   [keepOnly, ['subject']],
   [clearCadence, ['field']],

@@ -1,4 +1,4 @@
-import { effortFigure, type Place, type Riding } from '../ask';
+import { effortFigure, isModest, type Place, type Riding } from '../ask';
 import { KIND, OLD, type Clause } from './clause';
 import {
   after,
@@ -41,13 +41,18 @@ function takeRest(clause: Clause): Pick<Riding, 'restTime' | 'restPower'> {
   const following = clause.phrases.filter((word) => clause.isEarlier(time, word));
   const end = following.findIndex(not(REST, POWER));
   const described = end < 0 ? following : following.slice(0, end);
-  const power = described.find(POWER);
+  // In "3x12 with 4 min rests at 95%" the power is the efforts'.
+  const power = described.find(all(POWER, (word) => isModest(figureOf(word))));
   clause.use(power, ...described.filter(REST));
   return { restTime: figureOf(time), restPower: figureOf(power) };
 }
 
-/** "3 sets of 6", "4x", "four sprints". */
+/** "3 x 6 x", "3 sets of 6", "4x", "four sprints". */
 function takeCounts(clause: Clause): Pick<Riding, 'sets' | 'count'> {
+  const outer = clause.take(
+    all({ unit: 'count' }, clause.before({ unit: 'count', lead: undefined })),
+  );
+  if (outer) return { sets: valueOf(outer), count: valueOf(clause.take({ unit: 'count' })) };
   const reps: Pattern = { unit: ['number', 'count'], lead: 'of' };
   const sets = clause.take(all(NUMBER, clause.before(all({ part: 'sets' }, clause.before(reps)))));
   if (sets) clause.take({ part: 'sets' });

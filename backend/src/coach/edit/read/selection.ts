@@ -1,6 +1,6 @@
 /**
  * subject   = selection (("and" | ",") selection)*
- * selection = "each"? total? picks? like? level? noun? numbers? beside? within? ("except" subject)?
+ * selection = "each"? total? picks? like? level? noun? (numbers | "at" like)? beside? within? ("except" subject)?
  * picks     = trait | ordinal number? ("and" ordinal)*      the last two, first and third
  * beside    = ("before" | "after" | "between") selection     the rest after the third
  * within    = ("of" | "in") selection                        of each set
@@ -47,7 +47,11 @@ function takeOrdinals(cursor: Cursor): number[] | undefined {
   if (place === undefined) return undefined;
   const several = Math.abs(place) === 1 && valueOf(cursor.take(SMALL_NUMBER));
   if (several) return place > 0 ? run(1, several) : run(-several, -1);
-  const others = cursor.attempt(() => cursor.take('and', 'comma') && takeOrdinals(cursor));
+  const others = cursor.attempt(() =>
+    cursor.take('and', 'comma') && !cursor.sees(0, after('make'))
+      ? takeOrdinals(cursor)
+      : undefined,
+  );
   return [place, ...(others ?? [])];
 }
 
@@ -67,7 +71,9 @@ function takeNumbers(cursor: Cursor, noun: Word) {
 function takeModifiers(cursor: Cursor, isEach: boolean) {
   const isDefinite = isEach || cursor.sees(0, after('the'));
   const describesName = () => cursor.sees(1, NAME) && !cursor.peek(1)?.after.length;
-  cursor.take(all({ part: ['it', 'them'] }, describesName, () => cursor.sees(1, 'noun')));
+  cursor.take(
+    all({ said: ['this', 'that', 'these', 'those'] }, describesName, () => cursor.sees(1, 'noun')),
+  );
   const isOther = !!cursor.take(all({ part: 'others' }, describesName));
   const isTotal = () => isDefinite && (describesName() || (isEach && !cursor.sees(1, 'direction')));
   const total = valueOf(cursor.take(all(SMALL_NUMBER, isTotal))) || undefined;
@@ -98,6 +104,14 @@ function takeModifiers(cursor: Cursor, isEach: boolean) {
   };
 }
 
+/** "The one at 100%", and "the efforts at 98% should be…". */
+function takeLikeness(cursor: Cursor, noun?: Word) {
+  const power =
+    is(noun, after('the')) && cursor.take('at') && cursor.take({ unit: ['percent', 'watts'] });
+  const describes = noun?.part === 'ones' || cursor.sees(0, after('be', 'make'));
+  return power && describes ? figureOf(power) : undefined;
+}
+
 export function takeSelection(cursor: Cursor): Selection | undefined {
   const start = cursor.index;
   const isEach = !!cursor.take('each');
@@ -112,6 +126,10 @@ export function takeSelection(cursor: Cursor): Selection | undefined {
   if (noun?.part === 'them') cursor.take('each');
   if (is(noun, { said: ['other', 'remaining'] })) cursor.take(SMALL_NUMBER);
 
+  if (!hasPicks && !picks.like) picks.like = cursor.attempt(() => takeLikeness(cursor, noun));
+  // "The one" with no more said of it could be any.
+  if (noun?.part === 'ones' && !isEach && !isModified && !picks.like) return undefined;
+
   const unnamed: Part = hasPicks ? 'ones' : 'them';
   const part = isOther ? 'others' : named ? 'reps' : (noun?.part ?? unnamed);
   const isPlural = noun?.isPlural ?? named?.isPlural;
@@ -125,7 +143,7 @@ function takeWithin(cursor: Cursor, { part }: Selection) {
   const whole = isPer || link ? takeSelection(cursor) : undefined;
   if (!whole || part === 'it' || part === 'ride' || whole.part === 'it') return undefined;
   // "Add 2 reps to each set" is within the sets, but "2 min to each rest" is not.
-  if (is(link, 'to', 'on', 'off'))
+  if (is(link, 'to', 'on', 'off') || (part === 'reps' && is(link, 'from')))
     return whole.part === 'sets' || whole.part === 'blocks' ? whole : undefined;
   return whole.part !== 'rests' || part === 'ones' ? whole : undefined;
 }

@@ -16,6 +16,8 @@ interface Sense {
   /** `opens` and `closes` stand for the start and the end of a clause. */
   before?: Pattern | 'opens';
   next?: Pattern | 'closes';
+  /** Only after "no" or "not". */
+  isDenied?: boolean;
   means: Meaning;
 }
 
@@ -33,6 +35,7 @@ const SENSES: Sense[] = [
   // "The last one", but "one more".
   { word: all('one', after('the')), means: ONES },
   { word: all('one', not(after('make', 'only'))), before: DESCRIBER, means: ONES },
+  { word: all({ said: 'ones' }, BARE), before: all('direction', BARE), means: { tag: 'noun', part: 'them', isPlural: true } },
   { word: 'one', means: { tag: 'figure', unit: 'number', values: [1] } },
   // "Set the rests to 3 min", "ride it at 160 W", "break it in two".
   { word: all({ said: ['set', 'ride'] }, BARE), before: 'opens', next: OBJECT, means: { tag: 'change' } },
@@ -54,9 +57,14 @@ const SENSES: Sense[] = [
   { word: { said: 'too' }, next: 'closes', means: IDLE },
   // "Make the rests last 3 min", "plus 10 min".
   { word: all({ said: 'last' }, BARE), before: 'noun', next: TIME, means: { tag: 'for' } },
-  { word: { said: 'plus' }, next: 'figure', means: { tag: 'add' } },
+  { word: { said: 'plus' }, next: (word) => is(word, 'figure', 'one', after('a')), means: { tag: 'add' } },
   // "Not so long" is one thought, where "so" usually begins another.
   { word: { said: 'so' }, next: (word) => is(word, 'adjective', { unit: 'effort' }), means: { tag: 'unknown' } },
+  // "No warm-up or cool-down" means both. Anywhere else "or" leaves the choice open.
+  { word: { said: 'or' }, isDenied: true, means: { tag: 'and' } },
+  // "No interval above 110%", "no rests longer than 2 min".
+  { word: all({ said: ['above', 'over'] }, BARE), isDenied: true, before: 'noun', next: 'figure', means: { tag: 'atMost' } },
+  { word: { said: 'than' }, isDenied: true, before: { tag: 'direction', sign: 1 }, next: 'figure', means: { tag: 'atMost' } },
   // "Without touching" and "no longer" deny, where "without a cool-down" removes.
   { word: 'unwanted', next: { tag: ['change', 'direction', 'remove', 'drop'] }, means: { tag: 'not' } },
 ];
@@ -65,12 +73,11 @@ function senseOf(word: Word, index: number, words: Word[]): Meaning | undefined 
   const [previous, following] = [words[index - 1], words[index + 1]];
   const opens = !previous || is(previous, JOINT) || is(word, after('speaker'));
   const closes = !following || is(following, JOINT);
-  // "No warm-up or cool-down" means both. Anywhere else "or" leaves the choice open.
-  const isDenied = words.slice(0, index).some((one) => is(one, 'not', 'unwanted'));
-  if (word.said === 'or' && isDenied) return { tag: 'and' };
+  const followsDenial = words.slice(0, index).some((one) => is(one, 'not', 'unwanted'));
   return SENSES.find(
-    ({ word: own, before, next }) =>
+    ({ word: own, before, next, isDenied }) =>
       is(word, own) &&
+      (!isDenied || followsDenial) &&
       (!before || (before === 'opens' ? opens : is(previous, before))) &&
       (!next || (next === 'closes' ? closes : is(following, next))),
   )?.means;

@@ -60,7 +60,10 @@ const direction = (sign: number, phrases: string, more: Partial<Meaning> = {}): 
 const comparisons = (sign: number, words: string, more: Partial<Meaning>): Entry[] => [
   direction(sign, joined('more', words), more),
   direction(-sign, joined('less|not so|not as|not quite so|not quite as', words), more),
-  direction(-sign, joined('too', words), { ...more, isComplaint: true }),
+  direction(-sign, joined('too|feel|feels|felt|seem|seems|is a bit|are a bit', words), {
+    ...more,
+    isComplaint: true,
+  }),
   direction(sign, joined('not|isnt|arent|wasnt', words, 'enough'), { ...more, isComplaint: true }),
 ];
 

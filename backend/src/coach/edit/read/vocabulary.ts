@@ -12,13 +12,13 @@ export const QUIET = {
   make: `make|making|made|do|doing|go|going|go with|go for|give|gimme|use|try|get|bring|want|wants|wanna
     |need|needs|like|prefer|rather|should|must|want to|need to|needs to|like to|have to|has to|got to
     |prefer to|gotta|become|set it up|run|ought to|happy with|like to have|love|wish|fancy|supposed to
-    |able to|try to|go ahead and`,
+    |able to|could do with|could use|try to|go ahead and`,
   polite: `me|us|you|u|can|could|would|will|shall|may|might|am|thanks|thank you|thanks a lot|thanks so much|thank you so much|thank you very much|many thanks
     |thx|cheers|ta|hi|hey
     |hello|yo|coach|mate|ok|okay|yes|yeah|sure|well|um|uh|er|erm|hmm|oh|really|very|pretty|quite|kinda
     |kind of|sort of|actually|honestly|basically|still|today|tonight|now|right now|this time|for me
     |for today|this morning|this evening|about|around|roughly|approx|approximately|ish|~|exactly|say
-    |or so|good|great|nice|perfect|cool|lovely|awesome|love it|think|reckon|guess|if possible|possible
+    |or so|good|great|nice|perfect|cool|lovely|awesome|love it|good start|think|reckon|guess|if possible|possible
     |if you can|possible to|it possible to|if thats ok|instead|there|here|right|straight|as well
     |possibly|probably|definitely|simply|just right|of ftp|of my ftp|of threshold|pace|worth|riding
     |active|morning|good morning|evening|any chance|any chance of|any way to|version|sorry|anyway|bro|dude|man|buddy|lol|haha|yep|alright|hmmm|umm|though|entirely|completely
@@ -28,7 +28,7 @@ export const QUIET = {
 /** The words that give an instruction its structure, by their job. */
 export const WORDS = {
   stop: '.|!|?|;|but|however|then|and then|also|and also|plus|while|so|because|since|cos|cause|coz|cuz|as im|as i|so that',
-  comma: ',|(|)|:|=|-|->|=>',
+  comma: ',|(|)|:|=|-|->|=>|→',
   and: 'and|&|as well as|nor',
   slash: '/',
   x: 'x|times|lots of',
@@ -51,19 +51,19 @@ export const WORDS = {
     'start|starts|starting|begin|begins|beginning|front|open|kick off|start off|up front|as the first interval|as the first effort|to start|to begin',
   end: 'end|ends|ending|finish|finishes|finishing|finish off|finish up|finisher|as the last interval|as the last effort|as a finisher|to finish|to end',
   spread: 'spread|spread out|throughout|scattered|evenly|evenly spaced|spaced out|along the way',
-  each: 'each|every|per|apiece|all|both|each and every|every single',
+  each: 'each|every|per|apiece|all|both|everywhere|each and every|every single',
   out: 'out|away',
   zone: 'zone|z',
   half: 'half',
   one: 'one',
 
-  change: `change|changing|adjust|modify|alter|tweak|touch|touching|mess with|edit|update|turn|convert
+  change: `change|changes|changing|adjust|modify|alter|tweak|touch|touching|mess with|edit|update|turn|convert
     |switch to|switch it to|hold|aim for|shoot for|dial|nudge`,
   /** Ends a clause, and adds nothing to it: "10 min is enough", "harder than the others". */
   idle: `is enough|is plenty|will do|than the others|than the rest|than now|than it is|than they are|than this
     |than that|than before|in length|in duration`,
   put: 'put|whack|bung|slap|take|taking|knock|stick|place|throw|chuck|pop|slot',
-  have: 'have|has|got|have got|available|to spare|to ride|to train|to play with|time for|free|left|spare',
+  have: 'all i have|all ive got|all i got|all i can do|have|has|got|have got|available|to spare|to ride|to train|to play with|time for|free|left|spare',
   add: `add|adding|insert|include|append|throw in|put in|chuck in|tack|tack on|stick in|squeeze in|toss in
     |add in|add on|sprinkle|sprinkle in|mix in|pop in|slot in|sneak in|tag on|bolt on|+|another|extra|additional`,
   remove: `remove|removing|delete|deleting|get rid of|getting rid of|take out|take away|cut out|leave out
@@ -91,7 +91,7 @@ export const WORDS = {
     |no longer than|not longer than|no higher than|not higher than|no harder than|not harder than|tops
     |nothing above|nothing over|nothing higher than|nothing harder than|not above|not over|never above
     |not exceed|dont exceed|dont go above|dont go over|do not go above|do not go over|never go above
-    |within|fit|fits|fit in|fit into|fits in|fits into|or less|done in|finished in|finish in|finish within|done within|leave in`,
+    |within|fit|fits|fit in|fit into|fits in|fits into|or less|done in|finished in|off the bike in|out of here in|finish in|finish within|done within|leave in`,
   atLeast: `at least|minimum|no less than|not less than|nothing below|nothing under|not below|or more
     |dont go below|dont go under|never below|no lower than|no shorter than`,
   total: 'total|in total|overall|altogether|in all|all in|all together|whole|entire',
@@ -110,8 +110,8 @@ export const WORDS = {
   story: `yesterday|last night|last week|last time|tomorrow|cant hold|cannot hold|couldnt hold|cant do
     |couldnt finish|cant finish|cant complete|cant manage|struggled|struggling|struggle|blew up|failed
     |killing me|killed me|kills me|died|boring|bored|already warm|warmed up|already warmed up|enough|plenty
-    |short on time|short of time|pressed for time|in a hurry|in a rush|hate|dread|long day|rough day|hard day|big day`,
+    |short on time|short of time|pressed for time|in a hurry|in a rush|ease in|ease into it|settle in|get going|not sure|hate|dread|long day|rough day|hard day|big day`,
   /** Makes what is asked depend on something that the coach cannot know. */
-  doubt: `or|if|unless|when|whenever|depending|either|otherwise|why|whether|i mean|wait
+  doubt: `some of|a few of|any of|most of|or|if|unless|when|whenever|depending|either|otherwise|why|whether|i mean|wait
     |never mind|nevermind|than|twice as|times as`,
 };
