@@ -15,7 +15,7 @@ const isAllEfforts = (one: Selection) => one.part === 'reps' && !one.level && !i
 
 /** "Drop the last one", "no cool-down", "leave the sprints out", "lose a rep". */
 export const remove: Reader = (clause) => {
-  const particle = clause.take('out', 'off');
+  const particle = clause.take('out', 'off') ?? clause.find({ tag: 'subject', lead: 'off' });
   const verb =
     clause.take('remove', 'drop', 'unwanted') ?? (particle && clause.take('keep', 'put'));
   const isIndefinite = clause.says(all('subject', after('a')));

@@ -89,7 +89,9 @@ const list: Rule = (cursor) => {
   const series = inSeries(members, 'list');
   const values = series?.values ?? [];
   // "Rests 3, 95%" and "at 95%, 12" are two things each.
-  const isOfOneKind = Math.max(...values) <= 3 * Math.min(...values) || values.length > 2;
+  const arePlaces = members.every((one) => is(one, NUMBER) && valueOf(one) <= MOST_REPS);
+  const isOfOneKind =
+    Math.max(...values) <= 3 * Math.min(...values) || values.length > 2 || arePlaces;
   return isOfOneKind ? series : undefined;
 };
 

@@ -51,7 +51,9 @@ export class Hints {
       takesAway,
     );
     this.fields = clause.takeAll('field');
-    this.general = this.directions.findLast(({ field }) => !field) ?? clause.phrases.find(takenOff);
+    this.general =
+      this.directions.findLast(({ field }) => !field) ??
+      clause.phrases.find((word) => is(word, takenOff, { lead: 'off' }));
     this.isOfEasyPart = subject.length > 0 && subject.every(isEasyPart);
     this.isOfRide = subject.every(isWholeRide);
   }

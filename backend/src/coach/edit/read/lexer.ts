@@ -62,6 +62,13 @@ function meaningOf(token: Token): Meaning | undefined {
   return unit && { tag: 'figure', unit, values, series: link && 'pair' };
 }
 
+/** In a request these are one term, and in an edit several words: "overs and unders", "warm-up only", "same time". */
+function isRequestTalk({ tag, from, to }: Token, text: string) {
+  const said = text.slice(from, to);
+  if (tag === 'ratio') return !/\d/.test(said);
+  return ['level', 'form', 'ordinal'].includes(tag) && /\b(and|only|just|before)\b/.test(said);
+}
+
 function longestPhrase(atoms: Atom[]) {
   for (let length = atoms.length; length > 0; length--) {
     const sense = SENSES.get(keyOf(atoms.slice(0, length)));
@@ -80,10 +87,7 @@ function senseAt(atoms: Atom[], text: string, tokens: Token[]): { sense: Sense; 
   if (isMinus(text, atom)) return { sense: { tag: 'drop', sign: -1, isVerb: true }, to: atom.to };
   const phrase = longestPhrase(atoms);
   const token = tokens.find(({ from }) => from === atom.from);
-  // "The overs and unders" are two parts, and no kind of session.
-  const isList = token?.tag === 'form' && text.slice(token.from, token.to).includes(' and ');
-  const isInWords = token?.tag === 'ratio' && !/\d/.test(atom.text);
-  const meaning = token && !isList && !isInWords && meaningOf(token);
+  const meaning = token && !isRequestTalk(token, text) && meaningOf(token);
   if (meaning && token.to > (phrase?.to ?? 0)) return { sense: meaning, to: token.to };
   const isEmoji = /\p{Extended_Pictographic}/u.test(atom.text);
   return phrase ?? { sense: isEmoji ? 'polite' : { tag: 'unknown' }, to: atom.to };

@@ -67,6 +67,8 @@ const MISREADINGS: Misreading[] = [
       all(NUMBER, clause.before({ part: 'rests', lead: 'of' })),
       all({ said: 'one' }, clause.before({ tag: 'subject', lead: undefined })),
     ),
+  // "30 minutes of endurance": a part, or new riding, and not the efforts.
+  (_, { clause, subject }) => subject.length === 0 && clause.says({ unit: 'effort', lead: 'of' }),
   // "3 times longer", "the two", "make tempo easier": a figure that is no new value.
   (_, { clause, directions }) =>
     clause.says(

@@ -55,7 +55,7 @@ const READERS: [Reader, Tag[]][] = [
   [keep, ['keep', 'same', 'not', 'except']],
   [keepOnly, ['subject']],
   [clearCadence, ['field']],
-  [remove, ['remove', 'drop', 'unwanted', 'out', 'off']],
+  [remove, ['remove', 'drop', 'unwanted', 'out', 'off', 'put']],
   [lead, ['subject']],
   [swap, ['swap', 'reverse']],
   [reverse, ['swap', 'reverse']],

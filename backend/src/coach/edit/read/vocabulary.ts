@@ -12,13 +12,13 @@ export const QUIET = {
   make: `make|making|made|do|doing|go|going|go with|go for|give|gimme|use|try|get|bring|want|wants|wanna
     |need|needs|like|prefer|rather|should|must|want to|need to|needs to|like to|have to|has to|got to
     |prefer to|gotta|become|set it up|run|ought to|happy with|like to have|love|wish|fancy|supposed to
-    |able to|could do with|could use|try to|go ahead and`,
+    |able to|pedal|to pedal|could do with|could use|try to|go ahead and`,
   polite: `me|us|you|u|can|could|would|will|shall|may|might|am|thanks|thank you|thanks a lot|thanks so much|thank you so much|thank you very much|many thanks
     |thx|cheers|ta|hi|hey
     |hello|yo|coach|mate|ok|okay|yes|yeah|sure|well|um|uh|er|erm|hmm|oh|really|very|pretty|quite|kinda
     |kind of|sort of|actually|honestly|basically|still|today|tonight|now|right now|this time|for me
     |for today|this morning|this evening|about|around|roughly|approx|approximately|ish|~|exactly|say
-    |or so|good|great|nice|perfect|cool|lovely|awesome|love it|good start|think|reckon|guess|if possible|possible
+    |or so|good|great|nice|perfect|cool|lovely|awesome|love it|nice one|good start|think|reckon|guess|if possible|possible
     |if you can|possible to|it possible to|if thats ok|instead|there|here|right|straight|as well
     |possibly|probably|definitely|simply|just right|of ftp|of my ftp|of threshold|pace|worth|riding
     |active|morning|good morning|evening|any chance|any chance of|any way to|version|sorry|anyway|bro|dude|man|buddy|lol|haha|yep|alright|hmmm|umm|though|entirely|completely
