@@ -3,19 +3,19 @@ import { wahooUpload } from '../backend/src/providers/testing/fakeWahoo';
 import { startUploadWorker } from '../backend/src/providers/uploadWorker';
 import { aRide } from '../core/src/testing/records';
 import { expectAccessible } from './support/access';
-import { openTab, signIn } from './support/account';
+import { openTab, postRide, signIn } from './support/account';
 import { expect, test as testWithoutProviders } from './support/fixtures';
 import { test } from './support/providers';
 
 const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
-async function connect(account, provider) {
-  const { url } = await (await account.api.post(`/api/connections/${provider}/start`)).json();
-  await fetch(url);
-}
+const approvalLink = async (account, provider) =>
+  (await (await account.api.post(`/api/connections/${provider}/start`)).json()).url;
+
+const connect = async (account, provider) => fetch(await approvalLink(account, provider));
 
 async function openRide(page, account, ride = aRide()) {
-  await account.api.post('/api/rides', { data: ride });
+  await postRide(account, ride);
   await signIn(page, account);
   await page.goto(`/summary/${ride.id}`);
   return ride;
@@ -28,7 +28,7 @@ test('acceptance 12: an upload to Strava goes from pending to done and stores a 
   strava,
 }) => {
   const ride = aRide();
-  await account.api.post('/api/rides', { data: ride });
+  await postRide(account, ride);
   await signIn(page, account);
   await openTab(page, 'Account');
   await press(page, 'Connect with Strava');
@@ -80,6 +80,26 @@ test('a refusal and a missing permission come back to Account in plain words', a
   await page.getByTestId('confirm').click();
   await expect(page.getByTestId('connection-wahoo')).toContainText('Not connected');
   expect(wahoo.liveGrants()).toBe(0);
+});
+
+test("a browser that opens someone's link is told whose it is, and decides", async ({
+  page,
+  account,
+  strava,
+}) => {
+  const status = async () =>
+    (await (await account.api.get('/api/entitlement')).json()).connections.strava;
+  await page.goto(await approvalLink(account, 'strava'));
+  await expect(page.getByRole('main')).toContainText(account.email);
+  await page.reload();
+  await expectAccessible(page);
+  await page.getByRole('link', { name: 'Cancel' }).click();
+  await expect(page).toHaveURL(/welcome/);
+  expect([await status(), strava.callsTo('token')]).toEqual(['disconnected', 0]);
+
+  await page.goto(await approvalLink(account, 'strava'));
+  await press(page, 'Connect Strava');
+  await expect.poll(status).toBe('connected');
 });
 
 test('a failed upload offers a retry, and a dead grant a reconnect', async ({

@@ -1,12 +1,17 @@
 import { PHONE_ACCOUNT_URL } from '@smart-trainer/core/account/uploads';
 import type { Request, RequestHandler } from 'express';
 import * as z from 'zod/mini';
+import { digestOf } from '../auth/keys';
+import { emailOfAsker } from '../models/approvals';
+import { confirmationPage } from '../providers/confirmationPage';
 import { disconnect } from '../providers/connections';
-import { beginApproval, finishApproval } from '../providers/oauth';
+import { beginApproval, finishApproval, STATE_LIFE_MIN } from '../providers/oauth';
 import { parse } from '../validation';
 import { providerOf } from './request';
 
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d{1,5})?$/;
+
+const STARTED_HERE = 'approval';
 
 const startSchema = z.optional(z.object({ returnTo: z.nullish(z.enum(['web', 'phone'])) }));
 
@@ -30,7 +35,31 @@ export const startConnection: RequestHandler = async (req, res) => {
   const key = { userId: req.userId, provider: providerOf(req) };
   const isPhone = parse(startSchema, req.body)?.returnTo === 'phone';
   const returnUrl = isPhone ? PHONE_ACCOUNT_URL : webAccountUrl(req);
-  res.json({ url: await beginApproval(req.context, key, returnUrl) });
+  const { state, url } = await beginApproval(req.context, key, returnUrl);
+  res.cookie(STARTED_HERE, digestOf(state), {
+    path: `/api/connections/${key.provider}`,
+    maxAge: STATE_LIFE_MIN * 60_000,
+    httpOnly: true,
+    sameSite: 'lax',
+    secure: req.secure,
+  });
+  res.json({ url });
+};
+
+/**
+ * A link can be passed to someone else, whose approval would connect their provider account to the
+ * sender. So a browser that did not ask for the link is told whose it is. A program is not asked:
+ * it holds the provider's code itself, and nobody can be lured into one.
+ */
+export const confirmInOtherBrowsers: RequestHandler = async (req, res, next) => {
+  const provider = providerOf(req);
+  const { state = '', code } = parse(callbackSchema, req.query);
+  const isBrowser = req.get('User-Agent')?.startsWith('Mozilla/');
+  const hasStartedHere = req.get('Cookie')?.includes(`${STARTED_HERE}=${digestOf(state)}`);
+  if (!code || !isBrowser || hasStartedHere) return next();
+  const email = await emailOfAsker(req.context.db, provider, state);
+  if (email === undefined) return next();
+  res.send(confirmationPage(provider, email, state));
 };
 
 export const finishConnection: RequestHandler = async (req, res) => {

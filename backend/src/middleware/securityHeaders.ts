@@ -26,8 +26,16 @@ export const securityHeaders = (publicUrl: string) =>
     originAgentCluster: false,
   });
 
+const loadsNothing = { defaultSrc: ["'none'"], frameAncestors: ["'none'"] };
+
 /** An API reply loads nothing, and the page's long policy would be a seventh of a quiet sync. */
 export const apiPolicy = helmet.contentSecurityPolicy({
   useDefaults: false,
-  directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+  directives: loadsNothing,
+});
+
+/** For the one page that the API itself serves. */
+export const confirmationPolicy = helmet.contentSecurityPolicy({
+  useDefaults: false,
+  directives: { ...loadsNothing, styleSrc: ["'unsafe-inline'"] },
 });

@@ -4,7 +4,7 @@ import { index, pgTable, text } from 'drizzle-orm/pg-core';
 import { digestOf } from '../auth/keys';
 import { moment } from '../database/columns';
 import type { Db } from '../database/database';
-import { ownerId } from './users';
+import { ownerId, users } from './users';
 
 /** A rider who has been sent to a provider's approval page, found again by the OAuth `state`. */
 export const approvals = pgTable(
@@ -27,11 +27,20 @@ export async function addApproval(db: Db, state: string, approval: Approval, now
   await db.insert(approvals).values({ ...approval, stateDigest: digestOf(state) });
 }
 
+const withState = (provider: Provider, state: string) =>
+  and(eq(approvals.stateDigest, digestOf(state)), eq(approvals.provider, provider));
+
+export async function emailOfAsker(db: Db, provider: Provider, state: string) {
+  const [asker] = await db
+    .select({ email: users.email })
+    .from(approvals)
+    .innerJoin(users, eq(users.id, approvals.userId))
+    .where(withState(provider, state));
+  return asker?.email;
+}
+
 /** Removes it in the same statement, so a state works once however many requests race. */
 export async function takeApproval(db: Db, provider: Provider, state: string) {
-  const [approval] = await db
-    .delete(approvals)
-    .where(and(eq(approvals.stateDigest, digestOf(state)), eq(approvals.provider, provider)))
-    .returning();
+  const [approval] = await db.delete(approvals).where(withState(provider, state)).returning();
   return approval;
 }

@@ -1,5 +1,6 @@
 import { PROVIDERS } from '@smart-trainer/core/account/uploads';
 import { describe, expect, test } from 'vitest';
+import { confirmationPage } from './confirmationPage';
 import { redirectFrom } from './testing/clients';
 import { TOO_MANY_TOKENS } from './testing/fakeWahoo';
 import { useScene } from './testing/scene';
@@ -8,6 +9,10 @@ const scene = useScene();
 
 const outcomeOf = async (callback: URL | string) =>
   (await redirectFrom(callback)).searchParams.get('outcome');
+
+test('the confirmation shows an email address and a state as text', () => {
+  expect(confirmationPage('strava', '<b>@example.com', '"><b>')).not.toContain('<b>');
+});
 
 describe.each(PROVIDERS)('connecting %s', (provider) => {
   test('an approval connects the rider who started it, and returns to Account', async () => {
@@ -19,6 +24,16 @@ describe.each(PROVIDERS)('connecting %s', (provider) => {
     expect(landing.href).toBe(`${servers[0].url}/account?provider=${provider}&outcome=connected`);
     expect(await rider.connectionTo(provider)).toBe('connected');
     expect(await other.connectionTo(provider)).toBe('disconnected');
+  });
+
+  test('another browser connects nothing until it has confirmed', async () => {
+    const callback = await scene.rider.approve(provider);
+    const headers = { 'User-Agent': 'Mozilla/5.0', Cookie: 'approval=of-an-earlier-link' };
+    const page = await fetch(callback, { headers });
+    expect(await page.text()).toContain('<form method="post">');
+    expect(await scene.rider.connectionTo(provider)).toBe('disconnected');
+    await fetch(callback, { headers, method: 'POST', redirect: 'manual' });
+    expect(await scene.rider.connectionTo(provider)).toBe('connected');
   });
 
   test('a state works once, even when callbacks race', async () => {

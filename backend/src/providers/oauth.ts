@@ -10,21 +10,21 @@ import { grantColumns, revokeTokens } from './connections';
 import { clientFor } from './providers';
 
 /** Time enough to find a password for the provider. */
-const STATE_LIFE_MIN = 15;
+export const STATE_LIFE_MIN = 15;
 
 type Callback = Partial<Record<'state' | 'code' | 'scope' | 'error', string>>;
 
 const callbackUrl = ({ publicUrl }: Context, provider: Provider) =>
   `${publicUrl}/api/connections/${provider}/callback`;
 
-/** The address of the approval page. */
+/** `url` is the address of the approval page. */
 export async function beginApproval(context: Context, key: ConnectionKey, returnUrl: string) {
   const client = clientFor(context, key.provider);
   const state = randomBytes(24).toString('base64url');
   const now = context.now();
   const expiresAt = addMinutes(now, STATE_LIFE_MIN);
   await addApproval(context.db, state, { ...key, returnUrl, expiresAt }, now);
-  return client.authorizeUrl(state, callbackUrl(context, key.provider));
+  return { state, url: client.authorizeUrl(state, callbackUrl(context, key.provider)) };
 }
 
 async function connect(context: Context, key: ConnectionKey, approval: Approval) {

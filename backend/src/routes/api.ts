@@ -5,7 +5,12 @@ import { deleteAccount, refresh, signIn, signOut, signUp } from '../controllers/
 import { purchase, showStanding } from '../controllers/billing';
 import { getChanges, listPlan, listRides, listWorkouts } from '../controllers/changes';
 import { countFreeEdits, edit, generate } from '../controllers/coach';
-import { deleteConnection, finishConnection, startConnection } from '../controllers/connections';
+import {
+  confirmInOtherBrowsers,
+  deleteConnection,
+  finishConnection,
+  startConnection,
+} from '../controllers/connections';
 import { getHealth } from '../controllers/health';
 import { deletePlanItem, putPlanItem } from '../controllers/plan';
 import { getProfile, putProfile } from '../controllers/profile';
@@ -14,6 +19,7 @@ import { postUpload } from '../controllers/uploads';
 import { deleteWorkout, getWorkout, putWorkout } from '../controllers/workouts';
 import { limitByAddress, requireRider, requireToken } from '../middleware/access';
 import { noSuchRoute } from '../middleware/errors';
+import { confirmationPolicy } from '../middleware/securityHeaders';
 
 const body = json({ limit: '256kb' });
 const rideBody = json({ limit: '16mb' });
@@ -31,7 +37,10 @@ api.post('/auth/signin', limitByAddress, body, signIn);
 api.post('/auth/refresh', body, refresh);
 api.post('/auth/signout', body, signOut);
 // The provider sends the rider's browser here, so `state` stands in for a token.
-api.get('/connections/:provider/callback', finishConnection);
+api
+  .route('/connections/:provider/callback')
+  .get(confirmationPolicy, confirmInOtherBrowsers, finishConnection)
+  .post(finishConnection);
 
 api.use(requireToken);
 
