@@ -70,8 +70,8 @@ export function isWrittenOut(blocks: Piece[], ends: Piece[], prefilledSec: numbe
   const endsEasy = !!cooldown || (isLone(last) && !isHard(last));
   if ((warmup || startsEasy) && endsEasy) return true;
   if (!blocks.every(isLone)) return false;
-  if (blocks.length > 1) return startsEasy || !!warmup;
-  const fillsTheRide =
-    statedPct(first) <= 90 && secondsIn(first) >= Math.min(2400, prefilledSec - 540);
+  const leastSec = Math.min(blocks.length > 1 ? Infinity : 2400, prefilledSec - 540);
+  const fillsTheRide = statedPct(first) <= 90 && lengthOf(...blocks) >= leastSec;
+  if (blocks.length > 1) return startsEasy || !!warmup || fillsTheRide;
   return ends.length === 0 ? startsEasy || fillsTheRide : !!warmup && !says(warmup, 'warmup');
 }
