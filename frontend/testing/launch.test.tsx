@@ -32,7 +32,7 @@ test("one tap after launch, a known trainer holds today's workout", async () => 
   await planWorkout(workout.id, dayKeyOf(new Date()));
 
   renderRouter(join(__dirname, '../app'));
-  await pass(8);
+  await pass(3);
   expect(screen.getByTestId('device-chip')).toHaveTextContent('Controlling');
   fireEvent.press(screen.getByTestId('ride-today'));
   await pass(15);

@@ -43,8 +43,9 @@ export async function rememberDevices() {
   const saved = await load();
   if (!radio.remembersDevices) useDevices.setState({ earlier: saved.devices });
   else if (saved.devices.length > 0) {
+    // An attempt made before the radio wakes is doomed, and the next would be 5 s later.
+    await radio.wake({ mayAsk: false });
     equipment.pairings.restore(saved);
-    void radio.wake({ mayAsk: false });
   }
 
   let stored = serialize();
