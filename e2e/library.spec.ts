@@ -1,6 +1,7 @@
 import { aRide, aWorkout } from '../core/src/testing/records';
 import { expectAccessible } from './support/access';
-import { openTab, signIn } from './support/account';
+import { openTab, postRide, signIn } from './support/account';
+import { putWorkout } from './support/editor';
 import { expect, test } from './support/fixtures';
 
 const itemsOf = async (account, list) =>
@@ -31,7 +32,7 @@ test('the Tab key stays out of the tabs that were left', async ({ page, account 
 
 test('a workout is renamed, duplicated and deleted', async ({ page, account }) => {
   const workout = aWorkout();
-  await account.api.put(`/api/workouts/${workout.id}`, { data: workout });
+  await putWorkout(account, workout);
   await signIn(page, account);
   await openTab(page, 'Library');
   const rows = page.getByTestId('workout-row');
@@ -60,8 +61,8 @@ test.describe('far from UTC', () => {
 
   test("the plan is kept in the rider's own days", async ({ page, account }) => {
     const workout = aWorkout();
-    await account.api.put(`/api/workouts/${workout.id}`, { data: workout });
-    await account.api.post('/api/rides', { data: aRide(120, { workoutId: workout.id }) });
+    await putWorkout(account, workout);
+    await postRide(account, aRide(120, { workoutId: workout.id }));
     // Late on Sunday in Auckland, and still Sunday morning in UTC.
     await page.clock.install({ time: '2027-01-10T23:00:00+13:00' });
     await signIn(page, account);
@@ -91,7 +92,7 @@ test.describe('far from UTC', () => {
 
 test("today's workout is ridden with one tap, and is then done", async ({ page, account }) => {
   const workout = aWorkout();
-  await account.api.put(`/api/workouts/${workout.id}`, { data: workout });
+  await putWorkout(account, workout);
   await page.clock.install({ time: '2027-01-06T12:00:00' });
   await signIn(page, account);
   await openTab(page, 'Plan');

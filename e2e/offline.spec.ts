@@ -6,6 +6,7 @@ import { aWorkout } from '../core/src/testing/records';
 import { writeServiceWorker } from '../scripts/build/serviceWorker';
 import { expectAccessible } from './support/access';
 import { createAccount, openTab, signIn } from './support/account';
+import { putWorkout } from './support/editor';
 import { expect, test } from './support/fixtures';
 
 const whenInstalled = (page: Page) =>
@@ -75,7 +76,7 @@ test('two tabs share their lists, their outbox and their session', async ({
   account,
 }) => {
   const workout = aWorkout();
-  await account.api.put(`/api/workouts/${workout.id}`, { data: workout });
+  await putWorkout(account, workout);
   await signIn(page, account);
   const other = await context.newPage();
   await other.goto('/library');
@@ -103,7 +104,7 @@ test('a refused record is shown with its reason, and can be sent again', async (
   account,
 }) => {
   const workout = aWorkout();
-  await account.api.put(`/api/workouts/${workout.id}`, { data: workout });
+  await putWorkout(account, workout);
   await signIn(page, account);
   await context.route('**/api/workouts/*', (route) =>
     route.fulfill({ status: 422, json: { code: 'invalid', message: 'name is not allowed.' } }),

@@ -3,8 +3,8 @@ import { addDays } from 'date-fns/addDays';
 import { decodeActivity } from '../backend/src/providers/testing/fakeProvider';
 import { aRide, aWorkout } from '../core/src/testing/records';
 import { expectAccessible } from './support/access';
-import { openTab, signIn } from './support/account';
-import { button } from './support/editor';
+import { openTab, postRide, signIn } from './support/account';
+import { button, putWorkout } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { planForToday } from './support/plan';
 
@@ -31,7 +31,7 @@ test('acceptance 9: after a lapse a Pro workout opens the Paywall, and export st
 }) => {
   await server.setPro(account.id);
   const workout = await planProWorkout(account);
-  await account.api.post('/api/rides', { data: aRide(300, { mode: 'structured', workout }) });
+  await postRide(account, aRide(300, { mode: 'structured', workout }));
   await server.setPro(account.id, 'expired');
 
   await signIn(page, account);
@@ -55,7 +55,7 @@ test('Pro locks alike from Home, Plan, Library and its address; copies too, free
 }) => {
   const workout = await planProWorkout(account);
   const free = aWorkout({ name: 'Free one', origin: 'free_coach' });
-  await account.api.put(`/api/workouts/${free.id}`, { data: free });
+  await putWorkout(account, free);
   await server.setPro(account.id, 'expired');
   await signIn(page, account);
 

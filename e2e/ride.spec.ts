@@ -1,12 +1,10 @@
-import type { Page } from '@playwright/test';
 import { THRESHOLD_INTERVALS } from '@smart-trainer/core/testing/records';
 import { expectAccessible } from './support/access';
 import { openTab, signIn } from './support/account';
 import { acceptedTargets, trainerState } from './support/bike';
+import { button } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { endAndSave, figure, FOUR_STEPS, pass, savedRide, startRiding } from './support/ride';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 test('acceptance 5: the trainer gets every target of a 45-minute ride, in order', async ({
   page,

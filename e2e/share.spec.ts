@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { aRide, THRESHOLD_INTERVALS } from '../core/src/testing/records';
 import { expectAccessible } from './support/access';
-import { signIn } from './support/account';
+import { postRide, signIn } from './support/account';
 import { expect, test } from './support/fixtures';
 
 const rideCalled = (name) =>
@@ -11,7 +11,7 @@ const rideCalled = (name) =>
   });
 
 async function openGraphic(page, account, ride) {
-  await account.api.post('/api/rides', { data: ride });
+  await postRide(account, ride);
   await signIn(page, account);
   await page.goto(`/summary/${ride.id}`);
   await page.getByTestId('share-graphic').click();

@@ -4,6 +4,7 @@ import { aWorkout, step } from '@smart-trainer/core/testing/records';
 import { toIntervals, type Step } from '@smart-trainer/core/workout/intervals';
 import { openTab, signIn, type Account } from './account';
 import { installBike, pairDevices, type VirtualDevice } from './bike';
+import { putWorkout } from './editor';
 
 /** At an FTP of 250: 200 W, 300 W, 100 W and 250 W, for two minutes each. */
 export const FOUR_STEPS = [
@@ -32,9 +33,7 @@ export async function getReady(
   devices: VirtualDevice[],
 ) {
   const workout = steps && aWorkout({ intervals: toIntervals(steps) });
-  if (workout) {
-    await account.api.put(`/api/workouts/${workout.id}`, { data: workout, failOnStatusCode: true });
-  }
+  if (workout) await putWorkout(account, workout);
   await installBike(page);
   await signIn(page, account);
   if (workout) {

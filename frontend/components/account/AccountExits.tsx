@@ -7,7 +7,7 @@ import { signOut } from '@/services/session';
 import { askToConfirm } from '@/stores/feedback';
 import { useSession } from '@/stores/session';
 import { useSync } from '@/stores/sync';
-import { attempt } from '@/utils/attempt';
+import { withToast } from '@/utils/withToast';
 import DeleteAccountDialog from './DeleteAccountDialog';
 
 export default function AccountExits() {
@@ -25,7 +25,7 @@ export default function AccountExits() {
         message: t('account.signOut.unsent', { count }),
         confirmLabel: t('account.signOut.action'),
       }));
-    if (isSure) await attempt(signOut());
+    if (isSure) await withToast(signOut());
   }
 
   return (

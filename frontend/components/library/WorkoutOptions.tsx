@@ -6,7 +6,7 @@ import type { Workout } from '@smart-trainer/core/workout/schema';
 import IconButton from '@/components/ui/IconButton';
 import { deleteWorkout, saveWorkout } from '@/services/records';
 import { askToChoose, askToConfirm } from '@/stores/feedback';
-import { attempt } from '@/utils/attempt';
+import { withToast } from '@/utils/withToast';
 import { newId } from '@/utils/newId';
 import RenameDialog from './RenameDialog';
 
@@ -23,7 +23,7 @@ export default function WorkoutOptions({ workout }: WorkoutOptionsProps) {
     const hasRoom = workout.name.length + suffix.length <= WORKOUT_LIMITS.nameLength;
     const name = hasRoom ? workout.name + suffix : workout.name;
     const copy = { ...workout, id: newId(), name, version: 0, createdAt: new Date().toISOString() };
-    return attempt(saveWorkout(copy), t('library.duplicate.done'));
+    return withToast(saveWorkout(copy), t('library.duplicate.done'));
   }
 
   async function remove() {
@@ -33,7 +33,7 @@ export default function WorkoutOptions({ workout }: WorkoutOptionsProps) {
       confirmLabel: t('common.delete'),
       destructive: true,
     });
-    if (isSure) await attempt(deleteWorkout(workout.id), t('library.remove.done'));
+    if (isSure) await withToast(deleteWorkout(workout.id), t('library.remove.done'));
   }
 
   async function offerOptions() {

@@ -12,7 +12,7 @@ import { GAP, PALETTE } from '@/constants/Theme';
 import { useIsWide } from '@/hooks/useIsWide';
 import { usePlannedWorkouts } from '@/hooks/usePlannedWorkouts';
 import { removePlanItem } from '@/services/records';
-import { attempt } from '@/utils/attempt';
+import { withToast } from '@/utils/withToast';
 import { formatDate } from '@/utils/format';
 
 interface PlanDayProps {
@@ -45,7 +45,7 @@ export default function PlanDay({ day, isToday, onAdd }: PlanDayProps) {
           icon={X}
           tone="muted"
           label={t('plan.remove', { name: workout.name, day: dayName })}
-          onPress={() => attempt(removePlanItem(item.id))}
+          onPress={() => withToast(removePlanItem(item.id))}
         />
       }
     />

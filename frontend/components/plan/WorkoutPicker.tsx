@@ -8,7 +8,7 @@ import Text from '@/components/ui/Text';
 import TextField from '@/components/ui/TextField';
 import { planWorkout } from '@/services/records';
 import { useRecords } from '@/stores/records';
-import { attempt } from '@/utils/attempt';
+import { withToast } from '@/utils/withToast';
 import { dayKeyOf } from '@/utils/calendar';
 import { formatDate } from '@/utils/format';
 
@@ -34,7 +34,7 @@ export default function WorkoutPicker({ day, onClose }: WorkoutPickerProps) {
 
   function plan(workoutId: string) {
     onClose();
-    void attempt(planWorkout(workoutId, dayKeyOf(day)));
+    void withToast(planWorkout(workoutId, dayKeyOf(day)));
   }
 
   if (workouts.length === 0) {

@@ -8,7 +8,7 @@ import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
 import FormField from '@/components/ui/FormField';
 import { saveProfile } from '@/services/records';
-import { attempt } from '@/utils/attempt';
+import { withToast } from '@/utils/withToast';
 import FocusChoice from './FocusChoice';
 
 interface ProfileFormProps {
@@ -38,7 +38,7 @@ export default function ProfileForm({ profile }: ProfileFormProps) {
 
   const save = handleSubmit(async (settings) => {
     const message = profile ? t('account.profile.saved') : undefined;
-    if (await attempt(saveProfile(settings), message))
+    if (await withToast(saveProfile(settings), message))
       reset(asText(settings), { keepDirtyValues: false });
   });
 

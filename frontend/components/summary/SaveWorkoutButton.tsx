@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '@/components/ui/Button';
 import { saveWorkout } from '@/services/records';
 import { useRecords } from '@/stores/records';
-import { attempt } from '@/utils/attempt';
+import { withToast } from '@/utils/withToast';
 import { newId } from '@/utils/newId';
 
 interface SaveWorkoutButtonProps {
@@ -36,7 +36,7 @@ export default function SaveWorkoutButton({ workout }: SaveWorkoutButtonProps) {
       updatedAt: now,
       version: 0,
     };
-    await attempt(saveWorkout(copy), t('summary.workoutSaved'));
+    await withToast(saveWorkout(copy), t('summary.workoutSaved'));
     setBusy(false);
   }
 
