@@ -19,7 +19,7 @@ export function confirmationPage(provider: Provider, email: string, state: strin
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${say('title')}</title>
 <style>
-  :root { color-scheme: dark; font: 17px/1.5 system-ui, sans-serif; overflow-wrap: anywhere }
+  :root { color-scheme: dark; background: Canvas; font: 17px/1.5 system-ui, sans-serif; overflow-wrap: anywhere }
   main { max-width: 450px; margin: 15vh auto; padding: 0 20px }
   button, a { display: block; box-sizing: border-box; width: 100%; padding: 14px; font: inherit; text-align: center }
   button { border: 0; border-radius: 28px; background: CanvasText; color: Canvas; font-weight: 700 }
