@@ -14,6 +14,9 @@ import {
 } from './support/editor';
 import { expect, test } from './support/fixtures';
 
+// Playwright cannot be relied on to route the requests of a page that a service worker controls.
+test.use({ serviceWorkers: 'block' });
+
 const EDIT = '**/api/coach/edit';
 const withSet = (set: string) => ['Warm-up, 10 min at 138 W', set, 'Cool-down, 5 min at 113 W'];
 const THREE_ROUNDS = withSet('Set, 3 × 8 min at 250 W, 3 min at 125 W between');
@@ -45,9 +48,10 @@ test('a coach that fails keeps the instruction, and the rows hold still while it
   account,
 }) => {
   await openSaved(page, account, aWorkout());
-  const held = new Promise((resolve) => page.route(EDIT, resolve, { times: 1 }));
+  let route;
+  await page.route(EDIT, (held) => (route = held), { times: 1 });
   await askCoach(page, 'one more rep');
-  const route = await held;
+  await expect.poll(() => route).toBeDefined();
   await rowsOn(page).first().getByRole('button').press('Enter');
   await expect(field(page, 'Target')).toBeHidden();
   await expect(page.getByTestId('add-interval')).toBeDisabled();

@@ -12,6 +12,9 @@ import {
 } from './support/editor';
 import { expect, test } from './support/fixtures';
 
+// Playwright cannot be relied on to route the requests of a page that a service worker controls.
+test.use({ serviceWorkers: 'block' });
+
 const GENERATE = '**/api/coach/generate';
 const DAY_MS = 24 * 3600 * 1000;
 

@@ -81,7 +81,10 @@ test('a set is changed once or by the round, offline, and each step can be undon
   await context.setOffline(true);
   await toggleRow(page, 1);
   await expectAccessible(page);
-  await field(page, 'Rounds').fill('');
+  await field(page, 'Rounds').focus();
+  // The field selects its text a moment after it gets the focus.
+  await expect.poll(() => page.evaluate(() => String(getSelection()))).toBe('3');
+  await page.keyboard.press('Backspace');
   await page.keyboard.type('12');
   await expect(field(page, 'Rounds')).toBeFocused();
   await field(page, 'Duration').first().fill('1,5 min');
