@@ -6,6 +6,7 @@ import { expect, test } from 'vitest';
 import { BASES, change, request } from './testing/ask';
 import { CASES } from './testing/cases';
 import { failedClaims } from './testing/labels';
+import { differenceFrom, phrasedRequest } from './testing/phrasings';
 import unmet from './testing/unmet.json' with { type: 'json' };
 
 test.each(CASES.filter(({ text }) => !unmet.includes(text)))(
@@ -47,6 +48,21 @@ test.each(['zorblax', 'unless', 'backwards', '±'])(
     );
   },
 );
+
+test('gives a known workout however it is worded, or else owns up', async () => {
+  const phrased = fc
+    .gen()
+    .map((draw) => phrasedRequest((...all) => all[draw(fc.nat, all.length - 1)]));
+  const outcomes = { right: 0, doubted: 0, silent: [] };
+  for (const asked of fc.sample(phrased, 2000)) {
+    const answer = await request(asked.text);
+    if (!answer.declined && !differenceFrom(asked, answer.intervals)) outcomes.right++;
+    else if (failedClaims('doubted', answer).length === 0) outcomes.doubted++;
+    else outcomes.silent.push(asked.text);
+  }
+  expect(outcomes.silent).toEqual([]);
+  expect(outcomes.doubted).toBeLessThan(outcomes.right / 50);
+});
 
 const SPELLINGS = {
   capitals: (text) => text.toUpperCase(),

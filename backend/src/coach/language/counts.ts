@@ -1,6 +1,7 @@
 import {
   CLAUSE_ENDS,
   fuse,
+  has,
   is,
   skipPast,
   valueOf,
@@ -48,6 +49,16 @@ function countsWhatFollows(near: Near) {
   return isFew && (isPluralName(counted) || !isMinutes);
 }
 
+/** Whether all that follows "4 times" is a rest, so that the count is of what came before. */
+function precedesRest(near: Near) {
+  const start = near(2)?.inner;
+  const length = skipPast(near, 3, ['at', 'percent', 'watts', 'easy', 'spin', 'of', 'in']) - 1;
+  const clause = start ?? Array.from({ length }, (_, at) => near(at + 2) ?? []).flat();
+  const times = clause.filter((word) => is(word, 'time', 'number'));
+  const isRest = has(clause, 'rest', 'rests', 'recovery', 'off', 'between', 'after');
+  return is(near(-1), 'comma') && times.length === 1 && isRest;
+}
+
 /** Finds the numbers that say how many: 4x, x4, four times, 3 sets, six sprints. */
 export const findCount: Rule = (token, near) => {
   const [before, next, further] = [near(-1), near(1), near(2)];
@@ -62,13 +73,20 @@ export const findCount: Rule = (token, near) => {
       : [[], 1];
   if (is(token, 'x', 'repeat') && isWhole(next) && !is(further, 'x', 'times', 'more'))
     return is(before, 'reps', 'sets') ? [[], 1] : count(2, true, valueOf(next));
+  // "Reps: 4", as on a form.
+  const at = is(next, 'colon') ? 2 : 1;
+  const isField = [before, near(at + 1)].every((edge) => !edge || is(edge, ...CLAUSE_ENDS));
+  const isFew = isWhole(near(at)) && !near(at)?.link && valueOf(near(at)) < MOST_COUNTED_BY_NAME;
+  if (is(token, 'reps', 'sets') && isField && isFew)
+    return [[{ ...token, tag: 'count', values: [valueOf(near(at))] }, token], at + 1];
   const isPower = is(before, 'at') && valueOf(token) >= 30;
   if (!isWhole(token) || isPower) return undefined;
   // "Between the two sets" counts nothing again.
   if (is(before, 'between') && is(next, 'sets', 'reps')) return [[], 1];
   if (is(next, 'x') || (is(next, 'by', 'length') && is(further, 'time', 'number')))
     return count(2, false);
-  if (is(next, 'times')) return count(2, !is(further, 'time', 'number', 'group'));
+  if (is(next, 'times'))
+    return count(2, !is(further, 'time', 'number', 'group') || precedesRest(near));
   if (is(next, 'more') && is(further, 'times')) return count(3, true, valueOf(token) + 1);
   // In "50 min, 20 of them at tempo" the twenty is minutes.
   const isShare = is(near(3), 'warmup', 'cooldown') || (is(near(3), 'at') && valueOf(token) >= 15);

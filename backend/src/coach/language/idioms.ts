@@ -4,6 +4,7 @@ export const IDIOMS = {
   'warm up only|warmup only|only a warm up|just a warm up': 'openers',
   'cool down only|cooldown only|only a cool down|just a cool down': 'recovery ride',
   'each hour': 'every hour',
+  'before and after|on either side|either side': 'warm up and cool down',
   emom: 'every minute',
   'every other minute': 'every 2 min',
   'full recovery|full recoveries|full rest|complete recovery|fully recover': 'long rests',

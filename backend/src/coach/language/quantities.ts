@@ -59,8 +59,8 @@ export const spotLookalike: Rule = (token, near) => {
   }
   if (token.link === 'slash' && areWithin(token, 70, 150)) return fuse(near, 1, { tag: 'percent' });
   // "Half the effort", said of a rest.
-  if (valueOf(token) === 0.5 && is(near(1), 'rep', 'length', 'main'))
-    return fuse(near, 2, { tag: 'ratio' });
+  if (valueOf(token) === 0.5 && is(noun, 'rep', 'length', 'main'))
+    return fuse(near, length, { tag: 'ratio' });
   // "100+ rpm" leaves its unit behind the plus.
   return is(near(1), 'plus') && is(near(2), 'cadence') ? fuse(near, 3, { tag: 'rpm' }) : undefined;
 };

@@ -23,7 +23,8 @@ function membersAfter(first: Token, near: Near) {
     if (!isJoined || !member || !is(member, ...LISTABLE, ...ENDING)) return members;
     const previous = members.at(-1) ?? first;
     const isTight = previous.to + 1 === member.from;
-    const startsAStep = is(after, 'x', 'times', 'sets', 'reps') && !isTight;
+    const isCounted = is(after, 'x', 'times', 'sets') && !is(member, 'percent', 'watts');
+    const startsAStep = (isCounted || (is(after, 'reps') && is(member, 'number'))) && !isTight;
     const isSameMeasure = previous.tag === 'number' || previous.tag === member.tag;
     const isShortZone = is(first, 'zoneNumber') && is(member, 'number') && valueOf(member) <= 7;
     const isCadence = is(first, 'rpm') && !is(joint, 'dash', 'slash') && valueOf(member) >= 40;
@@ -42,10 +43,15 @@ function areStrangers(first: Token, last: Token, near: Near) {
     return true;
   if (is(first, 'number') && is(near(-1), 'x') && !is(last, 'number', 'time')) return true;
   if (!is(last, 'time')) return false;
+  const isOfWarmup = is(near(is(near(-1), 'colon', 'for') ? -2 : -1), 'warmup');
+  if (isOfWarmup && is(first, 'time') && is(near(1), 'comma')) return true;
   const isPower = is(near(-1), 'at') || (is(near(-1), 'time') && valueOf(first) >= 40);
   if (is(first, 'number') && isPower) return isSpaced || !is(near(1), 'slash');
-  const isFalling = valueOf(first) * (is(first, 'number') ? 60 : 1) > valueOf(last);
-  return is(near(1), 'dash') && near(2) === last && isSpaced && isFalling;
+  const isRising = valueOf(first) * (is(first, 'number') ? 60 : 1) < valueOf(last);
+  const endsStep =
+    (is(near(-1), 'x') && (is(first, 'time') || !is(near(-2), 'number'))) ||
+    (is(first, 'time') && is(near(3), 'rest', 'rests', 'recovery', 'easy', 'off', 'between'));
+  return is(near(1), 'dash') && near(2) === last && isSpaced && (!isRising || endsStep);
 }
 
 function belongTogether(members: Token[], near: Near) {

@@ -167,6 +167,7 @@ export const WORDS = {
   /** Grammar and courtesy. None of these can change a workout, so they alone go without a note. */
   filler: `a|an|the|i|im|id|ill be|ive|me|my|we|u|you|your|us|its|is|are|am|be|been|being|was|were|do
     |does|doing|done|go|going|get|getting|give|gimme|make|making|create|build|generate|design|plan
+    |to do|want to|like to|need to|have to|going to|trying to
     |write|want|wanna|wants|need|needs|like|love|would|could|can|should|will|shall|must|may|might
     |lets|let|have|has|had|having|put|use|using|try|trying|bring|come up with|put together|set up
     |set it|set them|set the|set my|set all|think|guess|reckon|know|prefer|rather|wish|hoping|fancy
@@ -186,7 +187,7 @@ export const WORDS = {
   /** The rider's life, which is no part of the ride either. */
   smallTalk: `today|todays|tonight|now|morning|evening|afternoon|night|day|month|next month|next week|next year|week|weekend|season|winter
     |january|february|march|april|june|july|august|september|october|november|december
-    |summer|spring|autumn|monday|tuesday|wednesday|thursday|friday|saturday|sunday|lunch|lunchtime
+    |summer|spring|autumn|monday|tuesday|wednesday|thursday|friday|saturday|sunday|saturdays|sundays|lunch|lunchtime
     |lunch break|breakfast|dinner|coffee|bed|before work|after work|from work|meeting|meetings|office
     |job|school|home|house|garage|shed|basement|pain cave|outside|rain|raining|snow|snowing|kid|kids
     |baby|wife|husband|partner|family|friend|friends|buddy|club|coach|says|said|told|football|wrote|gave|prescribed|suggested|wanted|man|woman|guy|lady|rider|riders|cyclist|cyclists|racer|team|teammate|hot|humid|freezing|dark|windy

@@ -7,7 +7,7 @@ import { flatten, rewrite } from '../language/token';
 import { compose } from '../outline/compose';
 import { nameOf } from '../outline/name';
 import { unhonoured } from './audit/audit';
-import { noteGuesses } from './audit/guesses';
+import { noteGuesses, noteOverlong } from './audit/guesses';
 import { plan } from './build/plan';
 import { readPhrases } from './phrases/phrases';
 import { layOut } from './structure/layout';
@@ -33,6 +33,7 @@ export function generate({ prompt, focus, minutes, ftpWatts }: GenerateTask, not
   if (phrases.some(({ form }) => form?.style === 'ftpTest' || form?.style === 'rampTest'))
     notes.add('note.test');
   noteGuesses(phrases, intervals, reading);
+  noteOverlong(bounds, intervals, reading);
   reading.leaveOut(...unhonoured(phrases, wishes, intervals));
   reading.reportUnused();
   return { name: nameOf(intervals, style), intervals };

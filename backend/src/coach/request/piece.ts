@@ -1,7 +1,7 @@
 import { is, middleOf, valueOf, type Tag, type Token } from '../language/token';
 import { ENDURANCE_TOP_PCT } from '../outline/anatomy';
 import { EASY_PCT } from '../outline/outline';
-import { targetFor } from '../sessions/levels';
+import { isTooLongToHold, SHORTEST_BLOCK_SEC, targetFor } from '../sessions/levels';
 
 export type Role = 'warmup' | 'cooldown' | 'rest' | 'on' | 'over' | 'under';
 
@@ -99,7 +99,9 @@ export const isEnd = (piece?: Piece) => piece?.role === 'warmup' || piece?.role 
 export const isRest = (piece?: Piece) => piece?.role === 'rest';
 export const isWork = (piece: Piece) => !isEnd(piece) && !isRest(piece);
 export const isCounted = (piece?: Piece) => !!piece && piece.counts.length > 0;
+export const hasTrailingCount = (piece: Piece) => piece.tokens.some((token) => token.isTrailing);
 export const isPair = ({ time }: Piece) => time?.link === 'slash' && time.values.length === 2;
+export const isBrief = (piece: Piece) => piece.level?.level === 'sprint' || says(piece, 'surge');
 export const isOverUnder = (piece: Piece) => piece.form?.style === 'overUnder';
 
 /** Something to ride, as against a remark about something else. */
@@ -116,6 +118,23 @@ export const isCountOnly = (piece: Piece) =>
 /** Whether it says what kind of riding, and not only how much. */
 export const namesSession = (piece: Piece) =>
   hasIntensity(piece) || !!(piece.form ?? piece.goal ?? piece.cadence) || says(piece, 'surge');
+
+const LONGEST_REP_SEC = 1200;
+
+/** "30 min of intervals" is a time to fill, and so is "20 min of sprints", since nobody can hold that. */
+export function isBlockOfIntervals(piece: Piece) {
+  const { time, power, form, tokens } = piece;
+  const seconds = secondsIn(piece);
+  if (!time || seconds < SHORTEST_BLOCK_SEC || (piece.parts ?? piece.role ?? piece.surge))
+    return false;
+  if (form) return form.style === 'tabata';
+  const level = power ? undefined : piece.level?.level;
+  if (level && isTooLongToHold(level, seconds)) return true;
+  const followsTime = (tag: Tag) => tokens.some((word) => is(word, tag) && word.from >= time.to);
+  return (
+    !says(piece, 'count') && followsTime('reps') && (followsTime('of') || seconds > LONGEST_REP_SEC)
+  );
+}
 
 /** How the legs feel, or a race tomorrow, outranks what the rider trains for. */
 export const isAboutToday = (goal?: Token) =>

@@ -65,3 +65,9 @@ export function usualRestSec(effortSec: number, pct: number) {
   if (level === 'vo2max') return Math.min(240, effortSec);
   return Math.min(300, Math.max(60, Math.round((effortSec * 0.4) / 60) * 60));
 }
+
+export const SHORTEST_BLOCK_SEC = 480;
+
+export const isTooLongToHold = (level: Level, seconds: number) =>
+  LEVELS[level].topPct > LEVELS.threshold.topPct &&
+  seconds >= Math.max(SHORTEST_BLOCK_SEC, 1.5 * LEVELS[level].effortSec.max);

@@ -3,6 +3,7 @@ import { Decline } from '../../answer';
 import { drawBookend, usualBookendSec, type End } from '../../outline/bookends';
 import { shareOut } from '../../outline/expand';
 import { recovery } from '../../outline/outline';
+import { isTooLongToHold } from '../../sessions/levels';
 import {
   effortFigure,
   firstValue,
@@ -75,7 +76,9 @@ export function add({ riding: said, place }: Pick<Ask<'add'>, 'riding' | 'place'
   const riding = isPlain ? { ...said, power: effortFigure('endurance') } : said;
   const { count: saidCount, isPlural, time, style, restTime, words } = riding;
   // "10 min of sprints" is not sprints of 10 min.
-  if (isPlural && !saidCount && time && words.includes(' of '))
+  const level = levelIn(riding.power);
+  const isTooLong = !!level && !!time && isTooLongToHold(level, secondsIn(time));
+  if (isTooLong || (isPlural && !saidCount && time && words.includes(' of ')))
     throw new Decline('edit.needsTime', { words });
 
   const model = modelFor(riding, draft);

@@ -101,7 +101,8 @@ function changeKind({ changes: [change, ...others], subject, words }: Ask<'adjus
     draft.anatomy.reps.every((rep) => isWithin(totalSeconds(rep), LEVELS[level].effortSec))
   )
     return false;
-  replace({ riding: { power: change.figure, isPlural: true, words }, subject: [], words }, draft);
+  const riding = { power: change.figure, isPlural: true, words: say(`effort.${level}`) };
+  replace({ riding, subject: [], words }, draft);
   return true;
 }
 

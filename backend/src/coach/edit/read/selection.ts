@@ -114,6 +114,7 @@ function takeLikeness(cursor: Cursor, noun?: Word) {
 
 export function takeSelection(cursor: Cursor): Selection | undefined {
   const start = cursor.index;
+  const isDefinite = cursor.sees(0, after('the'));
   const isEach = !!cursor.take('each');
   if (isEach) cursor.take('of');
   const { isOther, named, picks } = takeModifiers(cursor, isEach);
@@ -133,7 +134,10 @@ export function takeSelection(cursor: Cursor): Selection | undefined {
   const unnamed: Part = hasPicks ? 'ones' : 'them';
   const part = isOther ? 'others' : named ? 'reps' : (noun?.part ?? unnamed);
   const isPlural = noun?.isPlural ?? named?.isPlural;
-  const selection = qualified(cursor, { part, isPlural, isEach, ...picks, words: '' });
+  const plain = { part, isPlural, isEach, ...picks, words: '' };
+  // "Add three sprints in the middle" says where they go, and "the sprints in the middle" which.
+  const saysWhere = !isDefinite && cursor.sees(0, 'in') && cursor.sees(1, { trait: 'middle' });
+  const selection = saysWhere && isPlural ? plain : qualified(cursor, plain);
   return { ...selection, words: quote(cursor.since(start)) };
 }
 

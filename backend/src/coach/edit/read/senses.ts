@@ -1,3 +1,4 @@
+import { SHORTEST_RIDE_SEC } from '../../language/bounds';
 import {
   is,
   after,
@@ -6,6 +7,7 @@ import {
   NUMBER,
   TIME,
   not,
+  valueOf,
   type Meaning,
   type Pattern,
   type Word,
@@ -43,6 +45,7 @@ const SENSES: Sense[] = [
   { word: all({ said: 'break' }, BARE), before: 'opens', next: OBJECT, means: { tag: 'split' } },
   // "Keep it under 70 min", but "1 min under".
   { word: all({ said: 'under' }, BARE), before: not('figure', 'comma'), next: 'figure', means: { tag: 'atMost' } },
+  { word: all({ said: 'under' }, BARE), before: 'opens', next: all(TIME, (time) => valueOf(time) >= SHORTEST_RIDE_SEC), means: { tag: 'atMost' } },
   // "On at 130%, off at 45%".
   { word: 'on', before: not(TIME, NUMBER), next: 'at', means: REPS },
   { word: 'off', before: not(TIME, NUMBER), next: 'at', means: RESTS },

@@ -3,11 +3,22 @@ import type { Token } from '../../language/token';
 import { ENDURANCE_TOP_PCT } from '../../outline/anatomy';
 import { levelOf } from '../../sessions/levels';
 import type { Wishes } from '../build/setting';
-import { isHard, isLedBy, isWork, says, saysFirst, saysLast, type Piece } from '../piece';
+import {
+  hasIntensity,
+  isHard,
+  isLedBy,
+  isWork,
+  says,
+  saysFirst,
+  saysLast,
+  secondsIn,
+  type Piece,
+} from '../piece';
 import type { Unwanted } from '../wording/refusals';
 import { isHonoured } from './cues';
 import { figuresHold, toClaims, type Claim } from './figures';
 import { Ridden } from './ridden';
+import { mainOf } from './scene';
 
 /** Steps must be ridden in the order written, unless their words put them somewhere else. */
 function outOfOrder(claims: Claim[], ridden: Ridden) {
@@ -20,8 +31,14 @@ function outOfOrder(claims: Claim[], ridden: Ridden) {
   return claims.filter(({ phrase, stretches, isTotal }, index) => {
     const isInSequence = [phrase, claims[index + 1]?.phrase].some((one) => isLedBy(one, 'then'));
     const isStep = phrase.time ? !isTotal : isInSequence && isHard(phrase);
-    const isInWarmup = stretches.every(([step]) => step?.kind === 'warmup');
-    if (!isStep || !isWork(phrase) || isPlaced(phrase) || isInWarmup) return false;
+    const isInWarmup =
+      stretches.every(([step]) => step?.kind === 'warmup') ||
+      (index === 0 &&
+        !isHard(phrase) &&
+        secondsIn(phrase) === ridden.secondsBefore(mainOf(ridden)[0]));
+    const isFilledByNext = !hasIntensity(phrase) && says(claims[index + 1]?.phrase, 'of');
+    if (!isStep || isFilledByNext || !isWork(phrase) || isPlaced(phrase) || isInWarmup)
+      return false;
     const spans = stretches.map((stretch) =>
       [0, -1].map((edge) => ridden.indexOf(stretch.at(edge))),
     );

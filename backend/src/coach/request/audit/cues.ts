@@ -2,7 +2,7 @@ import { clamp } from '@smart-trainer/core/range';
 import { totalSeconds, type Step } from '@smart-trainer/core/workout/intervals';
 import { WORKOUT_LIMITS } from '@smart-trainer/core/workout/limits';
 import { is, valueOf, type Tag, type Token } from '../../language/token';
-import { levelOf, LEVELS } from '../../sessions/levels';
+import { levelOf, LEVELS, rangeOf } from '../../sessions/levels';
 import { ON_OFF } from '../../sessions/patterns';
 import {
   hasIntensity,
@@ -23,10 +23,12 @@ import { isHardStep, mainOf, type Check, type Scene } from './scene';
 // prettier-ignore
 const ALWAYS: Tag[] = [
   'of', 'for', 'in', 'by', 'bike', 'workout', 'main', 'add', 'rep', 'set', 'on',
-  'spin', 'steady', 'after', 'goal', 'warmup', 'cooldown',
-  'number', 'time', 'percent', 'watts', 'rpm', 'count', 'group', 'level', 'ftp', 'easy', 'moderate',
+  'spin', 'steady', 'after', 'warmup', 'cooldown',
+  'number', 'time', 'percent', 'watts', 'rpm', 'count', 'group', 'ftp', 'easy', 'moderate',
   'hard', 'allOut', 'pick', 'odd', 'even',
 ];
+
+const FAR_PCT = 15;
 
 /** The steps that a phrase is about: its own, or for a remark the efforts. */
 function subjectOf({ phrase, stretches, isTotal, ridden }: Scene) {
@@ -84,10 +86,13 @@ const isOfEach: Check = ({ phrase, stretches, ridden, claims }) => {
   return isOfTwo || ridden.anatomy.efforts.length <= 2 || ridden.anatomy.sets.length === 2;
 };
 
+const isInMain = ({ stretches, ridden }: Scene) =>
+  stretches.flat().some((step) => mainOf(ridden).includes(step));
+
 /** Only a rest comes between efforts, unless two steps take turns. */
 const isBetween: Check = (scene, word) =>
   isRest(scene.phrase)
-    ? isOfEach(scene, word) && repeats(scene, word)
+    ? isOfEach(scene, word) && repeats(scene, word) && isInMain(scene)
     : says(scene.phrase, 'alternate');
 
 /** "Short" and "long" add nothing to a time. Without one they are said of the efforts or the ride. */
@@ -127,6 +132,13 @@ const reachesBothEnds: Check = ({ phrase, ridden }) =>
       (step) => Math.abs(step.targetPct - clamp(pct, WORKOUT_LIMITS.targetPct)) < 1,
     ),
   );
+
+/** A figure outranks a level, which has then gone unused if the two are far apart. */
+const agreesWithPower: Check = ({ phrase }, { level }) => {
+  if (!level || !phrase.power || isRise(phrase)) return true;
+  const { min, max } = rangeOf(level);
+  return phrase.power.values.some((pct) => pct >= min - FAR_PCT && pct <= max + FAR_PCT);
+};
 
 const hasForm: Check = (scene, word) => {
   const { efforts, reps } = scene.ridden.anatomy;
@@ -209,6 +221,10 @@ const CHECKS: Partial<Record<Tag, Check>> = {
     ),
   cadence: ({ ridden }) => ridden.steps.some((step) => step.cadenceRpm),
   power: ({ claims }) => claims.some(({ phrase }) => hasIntensity(phrase)),
+  // A goal gives way to any intensity, but "45 min of climbing" is not ridden easy.
+  goal: ({ phrase, ridden }, { style }) =>
+    style !== 'climb' || !phrase.time || hasIntensity(phrase) || ridden.steps.some(isHardStep),
+  level: agreesWithPower,
   form: hasForm,
   ratio: isShareOfEffort,
   rest: hasRests,

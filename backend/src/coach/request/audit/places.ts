@@ -26,7 +26,9 @@ export const isAt =
   };
 
 export const isMidway: Check = ({ phrase, stretches, ridden }) => {
-  const own = stretches.flat().filter((step) => isRest(phrase) || isHardStep(step));
+  const said = stretches.flat().filter((step) => isRest(phrase) || isHardStep(step));
+  // After the easy step that ends a round, it is said of the whole set.
+  const own = said.length === 0 && stretches.length > 1 ? stretches.flat() : said;
   const [first, last] = [own[0], own.at(-1)];
   if (!first || !last) return false;
   if (says(phrase, 'each'))

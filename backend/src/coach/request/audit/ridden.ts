@@ -4,7 +4,17 @@ import { WORKOUT_LIMITS } from '@smart-trainer/core/workout/limits';
 import type { Tag, Token } from '../../language/token';
 import { anatomyOf, ENDURANCE_TOP_PCT, type Anatomy } from '../../outline/anatomy';
 import { rangeOf } from '../../sessions/levels';
-import { hasIntensity, isEnd, isGentle, isHard, isRest, isRise, says, type Piece } from '../piece';
+import {
+  hasIntensity,
+  isEnd,
+  isGentle,
+  isHard,
+  isRest,
+  isRise,
+  isBlockOfIntervals,
+  says,
+  type Piece,
+} from '../piece';
 
 const { intervalSec, targetPct, cadenceRpm } = WORKOUT_LIMITS;
 const TOTAL_SLACK_SEC = 30;
@@ -99,7 +109,8 @@ export class Ridden {
         seconds += this.steps[end]?.durationSec ?? 0;
         suitedSec += suiting[end] ?? 0;
       }
-      if (!isWithin(seconds, { min, max }) || suitedSec < seconds / 3) continue;
+      const leastSec = isRest(phrase) ? seconds : isBlockOfIntervals(phrase) ? 1 : seconds / 3;
+      if (!isWithin(seconds, { min, max }) || suitedSec < leastSec) continue;
       found.push(this.steps.slice(start, end));
       start = end - 1;
     }

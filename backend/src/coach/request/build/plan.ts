@@ -21,6 +21,7 @@ import {
   isCounted,
   isGentle,
   isLedBy,
+  isOverUnder,
   isRest,
   isRidden,
   roundsOf,
@@ -121,7 +122,7 @@ function ownUpToRamps(blocks: Piece[], reading: Reading) {
   for (const effort of blocks
     .filter((set) => isCounted(set) && !set.risePct && roundsOf(set) > 1)
     .map(firstLeaf))
-    if (effort.power && isRamp(effort) && effort.power.link !== 'slash')
+    if (effort.power && isRamp(effort) && !isOverUnder(effort))
       reading.notes.add('note.readAsRamp', { words: reading.quote([effort.power]) });
 }
 

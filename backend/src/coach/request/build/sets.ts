@@ -1,10 +1,12 @@
 import { clamp } from '@smart-trainer/core/range';
+import { WORKOUT_LIMITS } from '@smart-trainer/core/workout/limits';
 import { Decline } from '../../answer';
 import { valueOf } from '../../language/token';
 import { sayDuration } from '../../messages';
 import { ENDURANCE_TOP_PCT, RESTFUL_PCT } from '../../outline/anatomy';
 import { refuseTooMany } from '../../outline/expand';
 import {
+  ENDURANCE_PCT,
   isSet,
   mapSteps,
   recovery,
@@ -12,6 +14,7 @@ import {
   secondsOf,
   stepsIn,
   sumOver,
+  work,
   type OutlineStep,
   type Part,
 } from '../../outline/outline';
@@ -23,6 +26,7 @@ import {
   emptyPiece,
   firstLeaf,
   hasIntensity,
+  isBlockOfIntervals,
   isCounted,
   isGentle,
   isPicked,
@@ -35,6 +39,7 @@ import {
   type Piece,
 } from '../piece';
 import { hasOwnRest } from '../structure/rests';
+import { chooseStyle, toSession } from './choose';
 import type { Setting } from './setting';
 import { restWish, styleOf, toRest, toSteps } from './steps';
 
@@ -172,18 +177,30 @@ function toRepeats(set: Piece, setting: Setting): Part[] {
   refuseTooMany(rounds * countOf(round));
   const needsRest = !!set.between || isOfSets || !(hasOwnRest(set) || isContinuous(round));
   const between = rounds > 1 && needsRest ? restAfter(round, set, setting) : undefined;
-  if (isOfSets || (!set.risePct && exceptions.length === 0))
+  const listedRests = set.between?.parts?.map((rest) => toRest(rest, 0, setting));
+  if (isOfSets || (!set.risePct && exceptions.length === 0 && !listedRests))
     return [repeat(rounds, round, between)];
-  return Array.from({ length: rounds }, (_, index) => [
-    ...(index > 0 && between ? [between] : []),
-    ...toVariedRound(set, index, setting),
-  ]).flat();
+  return Array.from({ length: rounds }, (_, index) => {
+    const rest = index > 0 && (listedRests?.[index - 1] ?? listedRests?.at(-1) ?? between);
+    return [...(rest ? [rest] : []), ...toVariedRound(set, index, setting)];
+  }).flat();
+}
+
+/** The coach's own session for a time that the rider gave, with steady riding for what is left of it. */
+function toBlock(piece: Piece, setting: Setting): Part[] {
+  const seconds = Math.round(secondsIn(piece));
+  const session = toSession(chooseStyle(piece, setting, seconds), piece, setting, seconds);
+  const leftSec = seconds - secondsOf(session);
+  setting.notes.add('note.asIntervals', { time: sayDuration(seconds) });
+  if (leftSec < WORKOUT_LIMITS.intervalSec.min) return session;
+  return [...session, leftSec > SET_REST_SEC ? work(leftSec, ENDURANCE_PCT) : recovery(leftSec)];
 }
 
 /** A piece as ridden. `restSec` is the rest that follows it, where that is known. */
 export function toParts(piece: Piece, setting: Setting, restSec?: number): Part[] {
   if (isCounted(piece) && piece.parts) return toRepeats(piece, setting);
   if (piece.isLadder) return toLadder(piece, setting);
+  if (isBlockOfIntervals(piece)) return toBlock(piece, setting);
   const members = piece.parts ?? namedRound(piece);
   if (!members) return toSteps(piece, setting, restSec);
   const round = toRound(members, setting);

@@ -1,7 +1,18 @@
 import { inPercent } from '../../language/power';
 import type { Reading } from '../../language/reading';
 import { is, valueOf, type Near, type Tag, type Token } from '../../language/token';
-import { emptyPiece, isCounted, isPair, secondsIn, type Piece } from '../piece';
+import {
+  emptyPiece,
+  hasTrailingCount,
+  hasIntensity,
+  isCounted,
+  isLone,
+  isPair,
+  says,
+  secondsIn,
+  type Piece,
+} from '../piece';
+import { absorb } from '../structure/remarks';
 import { plainly } from '../wording/plainly';
 import { nameRests, settleRoles } from './roles';
 import { fill, roleOf, slotOf, startsWithRole, startsWithSlot } from './slots';
@@ -28,6 +39,9 @@ function startsWithCount(count: Token, piece: Piece) {
   if (count.isTrailing && isPair(piece) && !isCounted(piece)) return false;
   return !!(piece.time ?? piece.parts ?? piece.role) || (!!count.isTrailing && isCounted(piece));
 }
+
+/** In "1 min on 1 off x5 10 min easy" the count is not the ten minutes'. */
+const looksBack = (piece: Piece) => hasTrailingCount(piece) && !(piece.level ?? piece.form);
 
 /** Cuts tokens into phrases: at punctuation, and wherever a phrase would say a thing twice. */
 function cut(words: Token[], reading: Reading): Piece[] {
@@ -60,16 +74,15 @@ function cut(words: Token[], reading: Reading): Piece[] {
       piece.role = role;
       take(token);
     } else if (slot) {
-      if (startsWithSlot(slot, token, piece, pending)) close();
+      const endsCount = slot === 'time' && pieces.length > 0 && looksBack(piece);
+      if (endsCount || startsWithSlot(slot, token, piece, pending)) close();
       fill(piece, slot, token);
       take(token);
     } else if (is(token, 'count')) {
       if (startsWithCount(token, piece)) close();
       piece.counts.push(valueOf(token));
       take(token);
-      // In "1 min on 1 off x5 10 min easy" the count is not the ten minutes'.
-      const looksBack = token.isTrailing && pieces.length > 0 && !(piece.level ?? piece.form);
-      if (looksBack && is(near(1), 'time', 'rest', 'cooldown')) close();
+      if (pieces.length > 0 && looksBack(piece) && is(near(1), 'rest', 'cooldown')) close();
     } else if (token.inner) {
       if (piece.time ?? piece.parts) close();
       piece.parts = cut(token.inner, reading);
@@ -83,7 +96,24 @@ function cut(words: Token[], reading: Reading): Piece[] {
   return pieces;
 }
 
-function settle(phrases: Piece[], reading: Reading): Piece[] {
+/** "3 sets of over-unders, 12 min each" is one phrase, as "3 x 12 min over-unders" is. */
+function joinLengths(phrases: Piece[]) {
+  return phrases.filter((length, index) => {
+    const set = phrases[index - 1];
+    const isLength = isLone(length) && says(length, 'each') && !length.role && !length.pick;
+    const isPlain = !says(length, 'between', 'after', 'ordinal', 'start', 'end', 'in', 'surge');
+    if (!set || !isLength || !isPlain || length.every || length.time?.link) return true;
+    if (!isCounted(set) || hasTrailingCount(set) || (set.time ?? set.parts ?? set.role))
+      return true;
+    if (hasIntensity(set) && hasIntensity(length)) return true;
+    set.time = length.time;
+    absorb(set, length);
+    return false;
+  });
+}
+
+function settle(said: Piece[], reading: Reading): Piece[] {
+  const phrases = joinLengths(said);
   for (const phrase of phrases) {
     phrase.power &&= inPercent(phrase.power, secondsIn(phrase), reading);
     phrase.parts &&= settle(phrase.parts, reading);

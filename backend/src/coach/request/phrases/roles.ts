@@ -1,4 +1,6 @@
+import { SHORTEST_RIDE_SEC } from '../../language/bounds';
 import type { Reading } from '../../language/reading';
+import { is } from '../../language/token';
 import {
   hasIntensity,
   isCounted,
@@ -67,7 +69,8 @@ const isEffort = (piece: Piece) =>
 
 /** "Recovery" is a rest after an effort, and a kind of ride anywhere else. */
 function readRecoveryRide(phrase: Piece, index: number, phrases: Piece[]) {
-  const word = phrase.tokens.find(({ tag }) => tag === 'recovery');
+  const isWhole = phrases.length === 1;
+  const word = phrase.tokens.find(({ tag }) => tag === 'recovery' || (isWhole && tag === 'rest'));
   if (!word || !isRest(phrase) || says(phrase, 'between')) return;
   const firstEffort = phrases.findIndex(isEffort);
   if (firstEffort >= 0 && (firstEffort < index || secondsIn(phrase) < 900)) return;
@@ -103,10 +106,10 @@ function readRaceWarmup(phrases: Piece[]) {
 }
 
 /** "Warm-up and cool-down 10 min each". */
-function shareEndTime(phrase: Piece, before?: Piece) {
+function shareEndTime(phrase: Piece, before?: Piece, next?: Piece) {
   if (!before || !isEnd(before) || !isEnd(phrase) || !isLedBy(phrase, 'and', 'slash')) return;
   if (says(phrase, 'each') || isLedBy(phrase, 'slash')) before.time ??= phrase.time;
-  if (!namesSession(phrase)) phrase.time ??= before.time;
+  if (!namesSession(phrase) && !isLedBy(next, 'colon')) phrase.time ??= before.time;
 }
 
 /** After a set, "repeat" is twice. After loose steps it is as often as fits. */
@@ -116,15 +119,22 @@ function readRepeat(phrase: Piece, index: number, phrases: Piece[]) {
   if (isAlone && phrases.slice(0, index).some(isCounted)) phrase.counts = [2];
 }
 
-/** A hard figure at the end of "30 s on, 30 s off at 120%" is the effort's, not the rest's. */
-function handBack(rest: Piece, index: number, phrases: Piece[]) {
-  const effort = phrases
-    .slice(0, index)
-    .findLast((piece) => isRiddenWork(piece) && !isCountOnly(piece));
-  if (!rest.role || !effort || effort.power) return;
-  const [first, second] = rest.power?.link === 'slash' ? rest.power.values : [];
-  if (first && second) [effort.power, rest.power] = [powerOf(first), powerOf(second)];
-  if (!isRest(rest) || !isHard(rest) || statedPct(rest) < statedPct(effort) - 15) return;
+/** What stands beside a rest may be the effort's, as the 120% of "30 s on, 30 s off at 120%" is. */
+function handBack(phrase: Piece, index: number, phrases: Piece[]) {
+  const earlier = phrases.slice(0, index);
+  const effort = earlier.findLast((piece) => isRiddenWork(piece) && !isCountOnly(piece));
+  if (!effort) return;
+  // "5x3, 60 rpm 2 min rest" lacks a comma.
+  const [opening, following] = phrase.tokens;
+  if (isRest(phrase) && is(opening, 'rpm') && is(following, 'time', 'rest', 'recovery')) {
+    if (!effort.cadence) [effort.cadence, phrase.cadence] = [phrase.cadence, undefined];
+  }
+  const rest = isCountOnly(phrase) ? earlier.at(-1) : phrase;
+  if (!rest?.role || effort.power) return;
+  const [first, second] = phrase.power?.link === 'slash' ? phrase.power.values : [];
+  if (first && second)
+    [effort.power, phrase.power, rest.power] = [powerOf(first), undefined, powerOf(second)];
+  if (!isRest(phrase) || !isHard(rest) || statedPct(rest) < statedPct(effort) - 15) return;
   for (const slot of ['power', 'level', 'feel', 'form', 'cadence'] as const) {
     effort[slot] ??= rest[slot];
     rest[slot] = undefined;
@@ -138,7 +148,8 @@ function sectionUnder(heading: Piece, [first, ...following]: Piece[]) {
   const end = following.findIndex(
     (piece) => isLedBy(piece, 'blank') || says(piece, 'main') || isEnd(piece) || leavesList(piece),
   );
-  if (heading.role === 'cooldown') return end < 0 ? following : [];
+  const isOfRide = (piece: Piece) => says(piece, 'total') || secondsIn(piece) >= SHORTEST_RIDE_SEC;
+  if (heading.role === 'cooldown') return end < 0 && !following.some(isOfRide) ? following : [];
   return heading.role === 'warmup' && end >= 0 && !isEnd(following[end])
     ? following.slice(0, end)
     : [];
@@ -182,7 +193,7 @@ export function settleRoles(phrases: Piece[], reading: Reading): Piece[] {
   phrases.forEach((phrase, index) => {
     readRecoveryRide(phrase, index, phrases);
     readRemainder(phrase);
-    shareEndTime(phrase, phrases[index - 1]);
+    shareEndTime(phrase, phrases[index - 1], phrases[index + 1]);
     readRepeat(phrase, index, phrases);
   });
   readRaceWarmup(phrases);

@@ -12,9 +12,11 @@ import {
   hasIntensity,
   isAboutToday,
   isCounted,
+  isCountOnly,
   isGentle,
   isHard,
   isWork,
+  says,
   statedPct,
   type Piece,
   type Role,
@@ -60,8 +62,10 @@ function isBarePower(number: Token, near: Near, piece: Piece, pending: Token[]) 
   const isLabelled =
     is(near(is(near(-1), 'colon') ? -2 : -1), 'power') ||
     (is(near(-1), 'colon') && is(near(-2), 'on', 'off', 'overs', 'unders'));
+  const precedesTime = is(near(1), 'for') && is(near(2), 'time', 'number');
   return (
-    valueOf(number) >= 30 && (followsTime || isLabelled || has(pending, 'at', 'from', 'to', 'ramp'))
+    valueOf(number) >= 30 &&
+    (followsTime || precedesTime || isLabelled || has(pending, 'at', 'from', 'to', 'ramp'))
   );
 }
 
@@ -95,8 +99,10 @@ export function startsWithSlot(slot: Slot, token: Token, piece: Piece, pending: 
   const said = emptyPiece({ [slot]: token });
   if (slot === 'pick') return isCounted(piece) || !has(pending, 'for');
   if (slot === 'goal') return false;
-  if (slot === 'time')
-    return !!(piece.time ?? piece.parts ?? piece.ratio ?? (piece.every && has(pending, 'in')));
+  // The "zone 2" of "20 min at 90% during a zone 2 ride" is the ride's.
+  if (has(pending, 'in') && isGentle(said) && (isHard(piece) || isCounted(piece))) return true;
+  const isOfRide = has(pending, 'in') && (!!(piece.every ?? piece.pick) || isCountOnly(piece));
+  if (slot === 'time') return isOfRide || !!(piece.time ?? piece.parts ?? piece.ratio);
   if (slot === 'ratio') return !!piece.time || isCounted(piece);
   if (slot === 'cadence') return !!piece.cadence && !piece.cadence.style && !token.style;
   if (slot === 'feel' && piece.feel) return isHard(said) !== isHard(piece);
@@ -113,7 +119,9 @@ export function startsWithRole(role: Role, near: Near, piece: Piece) {
   if (isCounted(piece) || piece.parts || piece.form || (isHard(piece) && !isRamp)) return true;
   // In "20 min z2 cool down 5 min" the cool-down has a time of its own.
   const at = is(near(1), 'for') ? 2 : 1;
-  const endsThere = !near(at + 1) || is(near(at + 1), ...CLAUSE_ENDS, 'between');
-  const isComplete = !!piece.time && (role !== 'rest' || hasIntensity(piece));
+  const endsThere =
+    !near(at + 1) || is(near(at + 1), ...CLAUSE_ENDS, 'between') || says(piece, 'each');
+  const isComplete =
+    !!piece.time && (role !== 'rest' || hasIntensity(piece) || says(piece, 'each'));
   return isComplete && is(near(at), 'time', 'number') && endsThere;
 }

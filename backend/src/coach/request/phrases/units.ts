@@ -6,6 +6,7 @@ import {
   isCounted,
   isEnd,
   isLedBy,
+  isLone,
   isPair,
   isRest,
   isWork,
@@ -16,6 +17,8 @@ import {
   statedPct,
   type Piece,
 } from '../piece';
+
+const SHORT_ROUND_SEC = 120;
 
 const scaled = (time: Token, factor: number): Token => ({
   ...time,
@@ -30,7 +33,8 @@ function isSeconds(piece: Piece, before?: Piece, after?: Piece) {
   const count = piece.counts.at(-1) ?? 1;
   const pct = statedPct(piece);
   if (least < 10 || isEnd(piece)) return false;
-  if (isRest(piece)) return least >= 20 || (!!before && secondsIn(before) <= 90);
+  if (isRest(piece))
+    return !!(before ?? after) && (least >= 20 || (!!before && secondsIn(before) <= 90));
   if (isPair(piece))
     return !(piece.counts.length === 1 && count <= 3 && least === 10 && pct <= 105);
   if (numbers.length > 2) return least >= 15 && count < numbers.length && (pct === 0 || pct > 105);
@@ -59,6 +63,7 @@ function isPluralMinutes(piece: Piece) {
 function isHours(piece: Piece, timed: Piece[]) {
   const { time } = piece;
   if (time?.doubt !== 'clock' || time.link || isCounted(piece) || says(piece, 'reps')) return false;
+  if (piece.power && statedPct(piece) > 100) return false;
   const holdsOthers = piece === timed[0] && isLedBy(timed[1], 'with');
   const isWhole =
     timed.length === 1 ||
@@ -85,25 +90,62 @@ function countsPattern(piece: Piece, first: Piece, second?: Piece) {
   if (says(piece, 'sets') && isRepLength) return true;
   const isOnOff = first.role === 'on' && !!second;
   const roundSec = isOnOff ? lengthOf(first, second) : isPair(first) ? 2 * secondsIn(first) : 0;
-  return roundSec > 0 && (roundSec < 120 || secondsIn(piece) % roundSec !== 0);
+  return roundSec > 0 && (roundSec < SHORT_ROUND_SEC || secondsIn(piece) % roundSec !== 0);
+}
+
+/** The 10 of "30 s at 120%, 15 s easy, 3 sets of 10" counts the short round before it. */
+function countsRoundBefore(piece: Piece, earlier: Piece[]) {
+  const [effort, last] = [earlier.at(-2), earlier.at(-1)];
+  const isBareSet = piece.time?.doubt === 'bare' && says(piece, 'sets') && !hasIntensity(piece);
+  if (!isBareSet || !last || !isCounted(piece) || isCounted(last)) return false;
+  if (last.parts) return lengthOf(last) <= SHORT_ROUND_SEC;
+  return !!effort && isLone(effort) && isWork(effort) && lengthOf(effort, last) <= SHORT_ROUND_SEC;
+}
+
+/** "0-10 min easy, 10-30 min at 90%" goes by the clock: each step starts where the last one ended. */
+function readTimeline(timed: Piece[]) {
+  const spans = timed.map(({ time }) => (time?.values.length === 2 ? time.values : []));
+  const followsOn = ([from]: number[], index: number) => from === (spans[index - 1]?.[1] ?? 0);
+  if (timed.length < 2 || !spans.every(followsOn)) return;
+  for (const piece of timed) {
+    const [from = 0, to = 0] = piece.time?.values ?? [];
+    piece.time &&= { ...piece.time, values: [to - from], link: undefined, doubt: undefined };
+  }
 }
 
 /** Settles the times that can be read two ways, and says so where the reading is a guess. */
 export function settleUnits(pieces: Piece[], reading: Reading) {
   const timed = pieces.filter((piece) => piece.time);
+  readTimeline(timed);
   timed.forEach((piece, index) => {
     const [before, after] = [timed[index - 1], timed[index + 1]];
     const { time } = piece;
     if (!time) return;
-    const holdsPattern = isCounted(piece) && !!after && (isPair(after) || after.role === 'on');
+    const holdsPattern =
+      isCounted(piece) && !isPair(piece) && !!after && (isPair(after) || after.role === 'on');
     const isBare = time.doubt === 'bare';
     const isLarger = isPluralMinutes(piece) || isHours(piece, timed);
+    const isSmaller = isBare && !holdsPattern && isSeconds(piece, before, after);
     if (isLarger) piece.time = scaled(time, 60);
-    else if (isBare && !holdsPattern && isSeconds(piece, before, after))
-      piece.time = scaled(time, 1 / 60);
+    else if (isSmaller) piece.time = scaled(time, 1 / 60);
+    // "2x15 VO2" is odd in either unit.
+    const isTooLittle =
+      isSmaller &&
+      isCounted(piece) &&
+      !isPair(piece) &&
+      !piece.role &&
+      statedPct(piece) <= 125 &&
+      roundsOf(piece) <= 5;
     const isUnsure = isBare
-      ? valueOf(time) < 60 || !isSurelyTime(piece)
+      ? valueOf(time) < 60 || !isSurelyTime(piece) || isTooLittle
       : mayBePlural(piece) && !hasIntensity(piece) && !piece.role;
+    // "20-40 s" could as well be an effort and its rest.
+    const [least = 0, most = 0] = time.link === 'dash' && !piece.role ? time.values : [];
+    if (time.values.length === 2 && most <= 60 && least > 0 && most >= 2 * least)
+      reading.notes.add('note.readAs', {
+        words: reading.quote([time]),
+        time: sayDuration(secondsIn(piece)),
+      });
     if (isLarger || isUnsure)
       reading.notes.add('note.readAs', {
         words: reading.quote([time]),
@@ -114,9 +156,11 @@ export function settleUnits(pieces: Piece[], reading: Reading) {
     const [next, rest] = timed.slice(index + 1);
     const pattern =
       says(piece, 'sets') && timed[index - 1]?.time?.link === 'slash' ? timed[index - 1] : next;
-    if (!pattern || !countsPattern(piece, pattern, rest)) return;
+    const earlier = pieces.slice(0, pieces.indexOf(piece)).filter((one) => one.time ?? one.parts);
+    const isOfPattern = !!pattern && countsPattern(piece, pattern, rest);
+    if (!isOfPattern && !countsRoundBefore(piece, earlier)) return;
     piece.counts.push(Math.round(secondsIn(piece) / 60));
-    pattern.form ??= piece.form;
+    if (isOfPattern) pattern.form ??= piece.form;
     piece.time = piece.form = undefined;
   });
 }

@@ -4,6 +4,8 @@ import {
   emptyPiece,
   firstLeaf,
   hasIntensity,
+  hasTrailingCount,
+  isBrief,
   isCounted,
   isCountOnly,
   isGentle,
@@ -29,7 +31,6 @@ import { unfold } from './shorthand';
 import { attachVariations } from './variations';
 
 const isEffort = (piece: Piece) => isWork(piece) && !isGentle(piece);
-const hasTrailingCount = (piece: Piece) => piece.tokens.some((token) => token.isTrailing);
 
 function describeAll(members: Piece[], remark: Piece) {
   for (const member of members) describe(firstLeaf(member), remark);
@@ -66,17 +67,23 @@ function ownUpToRound(members: Piece[], reading: Reading, isInDoubt = false) {
 }
 
 /** Whether a count, as in "repeat 4 times", is of the steps before it and not of those after. */
-function countsBack(count: Piece, last?: Piece, next?: Piece) {
+function countsBack(count: Piece, done: Piece[], next?: Piece) {
+  const [before, last] = [done.at(-2), done.at(-1)];
   if (!isCountOnly(count) || !last || !isRidden(last) || says(count, 'surge')) return false;
   if (last.role === 'warmup' || last.role === 'cooldown') return false;
-  const namesOwnEfforts = !!(count.level ?? count.goal) && !hasTrailingCount(count);
+  const isNamed = !!(count.level ?? count.goal) || (!!count.feel && isLedBy(count, 'then', 'and'));
+  const namesOwnEfforts = isNamed && !hasTrailingCount(count);
   if (namesOwnEfforts && (count.lead.join() !== 'comma' || hasIntensity(firstLeaf(last))))
     return false;
   if (!next || !isRiddenWork(next) || isCountOnly(next)) return true;
+  const endsRound = isStep(last) && (!!last.parts || (isStep(before) && isHard(before)));
+  const endsPart = next.lead[0] === 'line' || next.lead[0] === 'plus';
+  if (endsRound && endsPart && !isLedBy(count, 'line', 'blank', 'then')) return true;
   if (isLedBy(next, 'colon') || says(count, 'of', 'main') || isLedBy(count, 'blank')) return false;
   return (
     count.lead.length === 0 ||
     isLedBy(next, 'then', 'blank', 'stop') ||
+    says(next, 'end') ||
     (hasTrailingCount(count) && !isGentle(last))
   );
 }
@@ -98,7 +105,9 @@ function repeatRun(count: Piece, done: Piece[], reading: Reading) {
   const leavesEffort =
     done.slice(-2).some((piece) => isStep(piece) && isHard(piece)) &&
     !isLedBy(run[0], 'then', 'blank');
-  ownUpToRound(run, reading, leavesEffort && !isCounted(run[0]));
+  // After "2 rounds of A, rest, then B" the count could be of B alone.
+  const endsInOwnStep = !!run[0]?.parts?.slice(2).some((step) => isLedBy(step, 'then'));
+  ownUpToRound(run, reading, isCounted(run[0]) ? endsInOwnStep : leavesEffort);
   done.push({ ...nest(count, run), lead: run[0]?.lead ?? [], between: rest });
 }
 
@@ -142,6 +151,7 @@ function takeSet(head: Piece, queue: Piece[], reading: Reading): Piece {
     !!next &&
     isRiddenWork(next) &&
     !next.every &&
+    !(isBrief(head) && secondsIn(next) > 60 && !isLedBy(next, 'colon')) &&
     !isLedBy(next, 'then', 'and', 'plus');
   const inner = isHeading && isCounted(next) ? queue.shift() : undefined;
   const own = { ...head, counts: [], risePct: undefined, exceptions: undefined };
@@ -188,7 +198,7 @@ export function gather(phrases: Piece[], reading: Reading): Piece[] {
   for (let piece = queue.shift(); piece; piece = queue.shift()) {
     const host = done.findLast(isRiddenWork);
     const mayBeSurge = isWork(piece) && (isCounted(host) || !!piece.every);
-    if (countsBack(piece, done.at(-1), queue[0])) repeatRun(piece, done, reading);
+    if (countsBack(piece, done, queue[0])) repeatRun(piece, done, reading);
     else if (host?.every && !isCounted(host) && isLone(piece) && says(piece, 'for'))
       done.splice(done.indexOf(host), 1, {
         ...piece,

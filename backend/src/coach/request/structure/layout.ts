@@ -31,6 +31,7 @@ import { isSpacer } from './rests';
 import { findRide } from './ride';
 import { spreadEfforts, spreadSurges } from './spread';
 import { unfoldStaircase } from './staircase';
+import { ownUpToStrays } from './strays';
 import { isRideLength, mergeWishes, openRound } from './unspecified';
 
 /** A request sorted into the parts of a ride. */
@@ -148,16 +149,20 @@ export function layOut(
   let main = pieces.filter((piece) => !isEnd(piece) && !isDefault(piece) && piece !== remainder);
 
   const [only, another] = main.filter(isRidden);
-  const followsTimedEnd =
-    !!only &&
-    pieces.slice(0, pieces.indexOf(only)).some((piece) => isEnd(piece) && isRidden(piece));
+  // A timed end before it, or after a "then", is no part of its time.
+  const isBesideTimedEnd = pieces.some(
+    (piece, index) =>
+      isEnd(piece) &&
+      isRidden(piece) &&
+      ((!!only && index < pieces.indexOf(only)) || isLedBy(piece, 'then', 'plus')),
+  );
   if (
     !ride &&
     only &&
     !another &&
     isLone(only) &&
     isWork(only) &&
-    !followsTimedEnd &&
+    !isBesideTimedEnd &&
     isRideLength(only, prefilledSec)
   ) {
     ride = only;
@@ -178,10 +183,7 @@ export function layOut(
   );
   const blocks = inOrder(spreadEfforts(sorted, steady, seconds));
 
-  for (const piece of blocks.filter(
-    (block) => isLone(block) && !block.role && !hasIntensity(block) && !block.form,
-  ))
-    reading.notes.add('note.readAsEffort', { words: reading.quote(piece.tokens) });
+  ownUpToStrays(blocks, reading);
   if (
     main.some((piece) => piece.every && !isCounted(piece) && !piece.parts) &&
     blocks.some((piece) => piece.surge)

@@ -8,6 +8,7 @@ import {
   isLedBy,
   isRest,
   isRidden,
+  isRiddenWork,
   isWork,
   leavesOf,
   says,
@@ -65,6 +66,8 @@ const isNamedBy = (remark: Piece, piece: Piece) =>
     ? piece.role === remark.role
     : !!remark.power && !!remark.feel && remark.feel.tag === piece.feel?.tag;
 
+const namesShape = (remark: Piece) => says(remark, 'ladder') || remark.form?.style === 'pyramid';
+
 /** The piece that a remark is about, among those ridden before and after it. */
 function subjectOf(remark: Piece, earlier: Piece[], later: Piece[], next?: Piece) {
   const [host, last] = [earlier.at(-2), earlier.at(-1)];
@@ -73,7 +76,11 @@ function subjectOf(remark: Piece, earlier: Piece[], later: Piece[], next?: Piece
     earlier.findLast((piece) => !isBreak(piece) && !isCountOnly(piece)) ?? earlier.findLast(isWork);
   // "First 45 s at 140%, then 105%" goes back to the effort that the 45 s are part of.
   if (last && saysFirst(last) && isCounted(host) && !host?.power && remark.power) return host;
-  if (isOwnBlock(remark, effort)) return undefined;
+  // "Then a VO2 pyramid: 1-2-3-2-1 min" says what the steps after it are.
+  const isTitle =
+    !!next?.time && !hasIntensity(next) && isWork(next) && isLedBy(next, 'colon', 'comma', 'dash');
+  if (isOwnBlock(remark, effort) || (isTitle && namesShape(remark)))
+    return isTitle ? next : undefined;
   const isHeading = isLedBy(next, 'colon') || isLedBy(remark, 'line', 'blank', 'stop');
   if (!last || (isHeading && later.some(isWork))) return later.find(isWork);
   const suitsRest = isGentle(remark) ? !last.power : !hasIntensity(remark) && !!effort?.cadence;
@@ -100,6 +107,15 @@ export function attachRemarks(pieces: Piece[]): Piece[] {
       (piece) => canAbsorb(piece, remark),
     );
     for (const piece of subjects) absorb(piece, remark);
+    // The steps under a title stand where it stood.
+    if (
+      subject &&
+      subjects[0] === later[0] &&
+      isLedBy(remark, 'then', 'plus', 'line') &&
+      isRiddenWork(subject) &&
+      subject.time
+    )
+      subject.lead = remark.lead;
     const isOutside = !later.some(isWork) || earlier.length === 0;
     if (named.length === 0 && isOutside && subjects.some(isWork)) general.push(remark);
     // What is said of rests also holds of those that are still inside "30/30", or not yet chosen.

@@ -5,10 +5,12 @@ import {
   isCounted,
   isEnd,
   isGentle,
+  isHard,
   isLedBy,
   isLone,
   isRest,
   isRiddenWork,
+  leavesOf,
   says,
   secondsIn,
   statedPct,
@@ -64,7 +66,12 @@ function setFor(rest: Piece, last: Piece, done: Piece[]) {
       : undefined;
   }
   const isNextStep = !isRest(rest) && isLedBy(rest, 'then') && secondsIn(rest) >= LONG_REST_SEC;
-  return isNextStep && !isNested ? undefined : sets.findLast((set) => !hasOwnRest(set));
+  // The overs and unders of "3 sets of 4 x (2 min at 95%, 1 min at 105%)" follow straight on.
+  const isUnbroken = (steps: Piece[]) =>
+    steps.length > 1 && steps.every(isHard) && !says(rest, 'rep', 'reps');
+  const isOpen = (set: Piece) =>
+    !hasOwnRest(set) && (set === sets[0] || set.isLadder || !isUnbroken(leavesOf(set)));
+  return isNextStep && !isNested ? undefined : sets.findLast(isOpen);
 }
 
 /** "10 min at 92, 8 at 96, 6 at 100, 3 min rests" makes a ladder of the efforts before it. */

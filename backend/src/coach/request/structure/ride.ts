@@ -66,8 +66,12 @@ function isPatternBlock({ piece, seconds, before, next }: Candidate) {
   return (spansNext || spansBefore) && !isCounted(next) && seconds <= LONGEST_BLOCK_SEC;
 }
 
-const isOnlyATime = ({ piece, next }: Candidate) =>
-  !hasIntensity(piece) && !(piece.form ?? piece.cadence ?? next?.every) && !isLedBy(piece, 'then');
+function isOnlyATime({ piece, before, next }: Candidate) {
+  const isBetweenEnds = before?.role === 'warmup' && next?.role === 'cooldown';
+  const isStep = isBetweenEnds || (isLedBy(next, 'then') && says(piece, 'goal', 'ramp', 'reps'));
+  const saysMore = hasIntensity(piece) || !!(piece.form ?? piece.cadence ?? next?.every);
+  return !saysMore && !isStep && !isLedBy(piece, 'then');
+}
 
 function isInSequence({ piece, next }: Candidate) {
   const isLineOfList =
@@ -86,7 +90,7 @@ const isCalledRide = ({ piece, before }: Candidate) =>
 function holdsTheOthers({ piece, seconds, before, next, others }: Candidate) {
   const isHeld =
     !!(piece.power ?? next?.every) ||
-    says(piece, 'at') ||
+    says(piece, 'at', 'for', 'unbroken') ||
     (!!piece.form && seconds <= LONGEST_BLOCK_SEC);
   if (before || (isHard(piece) && isHeld && seconds < 45 * MIN)) return false;
   if (isLedBy(next, 'with', 'colon') || next?.every) return true;

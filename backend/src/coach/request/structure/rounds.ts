@@ -10,6 +10,7 @@ import {
   isRidden,
   isWork,
   lengthOf,
+  roundsOf,
   says,
   saysFirst,
   saysLast,
@@ -96,6 +97,8 @@ export function joinsRound(head: Piece, members: Piece[], queue: Piece[]) {
   if (!isStep(next) || isSpacer(next) || says(next, 'main', 'ordinal', 'end')) return false;
   if (!last) return true;
   if (isLedBy(next, 'blank', 'stop', 'precededBy') || last.parts) return false;
+  const standsAlone = next.isLadder || roundsOf(head) === 1;
+  if (standsAlone && isLedBy(next, 'then', 'plus', 'line')) return false;
   if (isListedUnder(head, members[0], queue)) return true;
   if (members.length > 1 && isRestOf(last, members[0]))
     return (isCountOnly(head) || says(head, 'sets')) && goesOnAlike(members, next);
@@ -104,7 +107,10 @@ export function joinsRound(head: Piece, members: Piece[], queue: Piece[]) {
     const isBetweenRounds = isRest(next) && !isCountOnly(head) && !isOfSets;
     return isBetweenRounds ? says(next, 'off') : !isLedBy(next, 'with');
   }
-  if (next.role || isLedBy(next, 'slash', 'into') || isCountOnly(head)) return true;
+  // "5 sprints and 10 min of threshold" counts only the sprints.
+  const isHeading = isCountOnly(head) && !!(members[0]?.time ?? members[0]?.parts);
+  if (next.role || isLedBy(next, 'slash', 'into') || isHeading) return true;
+  if (isCountOnly(head)) return false;
   if (!isHard(next) || isLedBy(next, 'line')) return false;
 
   const { steps, after } = looseSteps(queue);
@@ -125,6 +131,10 @@ function isEarlierRiding(piece: Piece, run: Piece[]) {
   return hasEffort && (isRest(piece) || (isGentle(piece) && (isLong || hasEasyStep)));
 }
 
+/** A long effort is no part of the short effort and rest that follow it. */
+const dwarfs = (piece: Piece, run: Piece[]) =>
+  run.length > 1 && isShortEffort(run[0]) && secondsIn(piece) >= 3 * SHORT_STEP_SEC;
+
 /** Takes the latest loose steps: what "repeat 4 times" or "for 10 min" is said of. */
 export function takeRun(done: Piece[], isTight: boolean): Piece[] {
   const last = done.at(-1);
@@ -134,7 +144,9 @@ export function takeRun(done: Piece[], isTight: boolean): Piece[] {
   const isOfOneEffort = isTight && isWork(last) && !isGentle(last);
   for (let piece = done.at(-1); isStep(piece) && !piece.parts; piece = done.at(-1)) {
     const isOwnBlock =
-      isOfOneEffort && isLedBy(run[0], 'then', 'line', 'stop') && secondsIn(piece) > SHORT_STEP_SEC;
+      secondsIn(piece) > SHORT_STEP_SEC &&
+      (run[0]?.role === 'on' ||
+        (isLedBy(run[0], 'then', 'line', 'stop') && (isOfOneEffort || dwarfs(piece, run))));
     const isInnerRest =
       isShortEffort(done.at(-2)) &&
       isLedBy(run[0], 'comma', 'plus', 'slash') &&

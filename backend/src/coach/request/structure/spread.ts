@@ -5,6 +5,7 @@ import {
   emptyPiece,
   ENDURANCE,
   firstLeaf,
+  isBrief,
   isCounted,
   lengthOf,
   roundsOf,
@@ -37,8 +38,7 @@ export function spreadSurges(blocks: Piece[], background: Piece | undefined, rid
 /** Efforts "spread through" a steady ride, or "every 10 min" of it, have that riding between them, in equal shares. */
 export function spreadEfforts(blocks: Piece[], steady: Piece | undefined, rideSec: number) {
   return blocks.map((piece) => {
-    const isBrief = piece.level?.level === 'sprint' || says(piece, 'surge');
-    const isOpen = isCounted(piece) ? !hasOwnRest(piece) : isBrief && !isRidden(piece);
+    const isOpen = isCounted(piece) ? !hasOwnRest(piece) : isBrief(piece) && !isRidden(piece);
     const { every } = firstLeaf(piece);
     if (!steady || !(every || says(piece, 'spread')) || !isOpen) return piece;
     const set = piece.parts

@@ -27,7 +27,9 @@ export function unfoldStaircase(phrases: Piece[]): Piece[] {
     phrases.slice(0, at).findLast(isStart) ??
     phrases.find((piece) => isStart(piece) && says(piece, 'from', 'start'));
   const last = phrases.slice(at + 1).find((piece) => isFigure(piece) && says(piece, 'to'));
-  const span = phrases.find((piece) => piece !== rise && !!piece.time && says(piece, 'for'));
+  const span = phrases.find(
+    (piece) => (piece !== rise || !!rise.every) && !!piece.time && says(piece, 'for'),
+  );
 
   const stairSec = valueOf(rise.every ?? rise.time);
   const fromPct = first ? valueOf(first.power) : EASY_PCT;

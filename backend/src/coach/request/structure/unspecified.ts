@@ -3,6 +3,7 @@ import { levelOf, LEVELS } from '../../sessions/levels';
 import {
   emptyPiece,
   isAboutToday,
+  isBlockOfIntervals,
   isCounted,
   isGentle,
   isHard,
@@ -24,7 +25,10 @@ import { isRestOf } from './rests';
 const MIN = 60;
 
 const saysHowMuch = (piece: Piece) =>
-  isCounted(piece) || !!(piece.isLadder ?? piece.surge) || (!!piece.parts && !!piece.time);
+  isCounted(piece) ||
+  isBlockOfIntervals(piece) ||
+  !!(piece.isLadder ?? piece.surge) ||
+  (!!piece.parts && !!piece.time);
 
 /**
  * "4 min efforts" and "1 min on, 1 min off" say what a round is, and leave how many to the coach.
@@ -60,8 +64,14 @@ function isOneEffort(piece: Piece, prefilledSec: number) {
   if (piece.form) return isOverUnder(piece) && !!piece.power && secondsIn(piece) <= 30 * MIN;
   if (piece.power) return !(says(piece, 'reps', 'workout') && isHard(piece));
   const isHeld =
-    says(piece, 'at', 'steady') || (is(piece.feel, 'allOut') && secondsIn(piece) <= 20 * MIN);
-  return isHard(piece) && isHeld && secondsIn(piece) <= Math.min(30 * MIN, prefilledSec - 10 * MIN);
+    says(piece, 'at', 'steady') ||
+    (says(piece, 'for') && !!piece.level) ||
+    (is(piece.feel, 'allOut') && secondsIn(piece) <= 20 * MIN);
+  const longestSec = piece.level && statedPct(piece) < 95 ? 45 * MIN : 30 * MIN;
+  if (isBlockOfIntervals(piece)) return false;
+  return (
+    isHard(piece) && isHeld && secondsIn(piece) <= Math.min(longestSec, prefilledSec - 10 * MIN)
+  );
 }
 
 /** Whether the only time in a request is the length of the ride. */

@@ -94,13 +94,11 @@ const halfOf =
   (rideSec: number): Rule =>
   (token, near) => {
     const next = near(1);
-    if (
-      is(token, 'number') &&
-      valueOf(token) < 1 &&
-      is(next, 'of') &&
-      is(near(2), 'it', 'bike', 'workout')
-    )
-      return fuse(near, 3, { tag: 'time', values: [rideSec * valueOf(token)] });
+    const isShare = is(token, 'number') && valueOf(token) < 1;
+    const share: Partial<Token> = { tag: 'time', values: [rideSec * valueOf(token)] };
+    if (isShare && is(next, 'of') && is(near(2), 'it', 'bike', 'workout'))
+      return fuse(near, 3, share);
+    if (isShare && is(next, 'level') && !is(near(-1), 'count')) return fuse(near, 1, share);
     const isHalf = is(next, 'number') && valueOf(next) === 0.5;
     const isHour = is(next, 'time') && valueOf(next) === 3600 && rideSec === 7200;
     if (!next || !is(token, 'ordinal') || !(isHalf || isHour)) return undefined;

@@ -65,7 +65,9 @@ const glue: Rule = (token, near) => {
 
 /** "The same again" repeats what came before it. */
 const again: Rule = (token, near) => {
-  const isAgain = is(token, 'ratio') && valueOf(token) === 1 && is(near(-1), 'then', 'and');
+  const followsRest = is(near(-1), 'comma') && is(near(-2), ...RESTS, 'easy');
+  const isAgain =
+    is(token, 'ratio') && valueOf(token) === 1 && (followsRest || is(near(-1), 'then', 'and'));
   if (!isAgain || (near(1) && !is(near(1), ...CLAUSE_ENDS, 'then'))) return undefined;
   return fuse(near, 1, { tag: 'count', values: [2], isTrailing: true });
 };
