@@ -5,7 +5,7 @@ export const IDIOMS = {
   'cool down only|cooldown only|only a cool down|just a cool down': 'recovery ride',
   'each hour': 'every hour',
   'before and after|on either side|either side': 'warm up and cool down',
-  emom: 'every minute',
+  'emom|each minute': 'every minute',
   'every other minute': 'every 2 min',
   'full recovery|full recoveries|full rest|complete recovery|fully recover': 'long rests',
   'little rest|minimal rest|little recovery|minimal recovery': 'short rests',

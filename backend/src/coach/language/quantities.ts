@@ -57,7 +57,10 @@ export const spotLookalike: Rule = (token, near) => {
     // The "IF" of "0.85 IF" is no condition.
     return fuse(near, is(near(1), 'condition') ? 2 : 1, { tag: 'percent', values });
   }
-  if (token.link === 'slash' && areWithin(token, 70, 150)) return fuse(near, 1, { tag: 'percent' });
+  const isOfStep =
+    is(near(-1), 'number', 'time') && valueOf(token) >= 100 && areWithin(token, 40, 200);
+  if (token.link === 'slash' && (isOfStep || areWithin(token, 70, 150)))
+    return fuse(near, 1, { tag: 'percent' });
   // "Half the effort", said of a rest.
   if (valueOf(token) === 0.5 && is(noun, 'rep', 'length', 'main'))
     return fuse(near, length, { tag: 'ratio' });

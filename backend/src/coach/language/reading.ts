@@ -2,9 +2,9 @@ import type { Notes } from '../answer';
 import { parse } from './grammar';
 import { joinNumberWords } from './numberWords';
 import { compareWithLast, labelNumber, readZone, relateToFtp, spotLookalike } from './quantities';
-import { joinSeries, punctuateList } from './series';
+import { dropDirection, joinSeries, punctuateList } from './series';
 import { tidy } from './tidy';
-import { flatten, is, rewrite, type Rule, type Token } from './token';
+import { flatten, is, rewrite, valueOf, type Rule, type Token } from './token';
 import { tokenize } from './tokenize';
 
 const dropFiller: Rule = (token) => (is(token, 'filler') ? [[], 1] : undefined);
@@ -14,6 +14,17 @@ const dropSmallTalk: Rule = (token, near) => {
   if (is(token, 'before', 'after', 'at') && is(near(1), 'smallTalk')) return [[], 2];
   return is(token, 'smallTalk') ? [[], 1] : undefined;
 };
+
+/** The numbers of "I'm 67" and "week 4, day 2" are no figures of the ride. */
+const dropAside =
+  (text: string): Rule =>
+  (token, near) => {
+    if (!is(token, 'number', 'otherUnit') || is(near(1), 'x', 'times', 'reps', 'sets'))
+      return undefined;
+    const before = text.slice(Math.max(0, token.from - 6), token.from);
+    const isDate = valueOf(token) < 20 && /\b(week|day) $/.test(before) && !is(near(1), 'level');
+    return isDate || /\b(im|i am|aged) $/.test(before) ? [[], 1] : undefined;
+  };
 
 const LONGEST_QUOTE = 60;
 
@@ -32,10 +43,12 @@ export class Reading {
     const parsed = parse(rewrite(tokenize(this.text, notes), joinNumberWords(this.text)));
     // Each stage sees what the one before it made.
     const stages = [
+      dropAside(this.text),
       dropFiller,
       dropSmallTalk,
       labelNumber,
       punctuateList,
+      dropDirection,
       joinSeries(this.text),
       spotLookalike,
       readZone,

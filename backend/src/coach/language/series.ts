@@ -77,6 +77,12 @@ export const punctuateList: Rule = (token, near) => {
   return [numbers.flatMap((number) => [number, { ...number, tag: 'comma', values: [] }]), length];
 };
 
+/** "From 1 min up to 5 min" is a range like any other. */
+export const dropDirection: Rule = (token, near) =>
+  is(token, 'raise', 'lower') && is(near(-1), 'time') && is(near(1), 'to') && is(near(2), 'time')
+    ? [[], 1]
+    : undefined;
+
 /** Ranges, pairs and lists become one token: 88-94%, 40/20s, 1-2-3-2-1 min, 90, 95 and 100%. */
 export const joinSeries =
   (text: string): Rule =>

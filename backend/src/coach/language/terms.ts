@@ -47,15 +47,16 @@ export const TERMS: Entry[] = [
     |heavy|trashed|smashed|drained|hungover|hangover|stiff|loosen up|loosen
     |slept badly|not feeling great|not feeling good|not feeling it|first ride back|no sleep|no energy|low energy|worn out|unwind|destroyed|shot|run down|sleepy`),
   goal('steady', `lose weight|lose some weight|weight loss|burn fat|fat burning|fat burn|fat burner|fat loss|film|movie
-    |netflix|tv|podcast|beginner|new to cycling|out of shape|unfit|novice|starting out|getting back|coming back|week off|time off|comeback|fasted|stamina`),
+    |netflix|tv|podcast|beginner|new to cycling|out of shape|unfit|novice|starting out|getting back|coming back|week off|time off|comeback|fasted|stamina
+    |heart rate low|low heart rate|havent ridden|no idea what im doing`),
   goal('sweetSpot', 'gran fondo|fondo|sportive|century|gravel|fitness|fitter|muscular endurance'),
   goal('tempo', 'triathlon|triathlete|ironman|half ironman|70.3|tri'),
-  goal('threshold', 'time trial|time trials|tt|time trialling|breakaway'),
-  goal('climb', `climb|climbs|climbing|climber|hill|hills|hilly|rolling hills|mountain|mountains|alpine|alps|alpe
+  goal('threshold', 'time trial|time trials|tt|time trialling|breakaway|sprint tri|sprint triathlon'),
+  goal('climb', `climb|climbs|climbing|climber|hill|hills|hilly|mountain|mountains|alpine|alps|alpe
     |alpe dhuez|ventoux|uphill|ascent`),
   goal('race', `group surges|keep getting dropped|getting dropped|get dropped|race|races|racing|crit|crits|criterium|cyclocross|cx|mtb|xc|attack|attacks|punchy|event
-    |race simulation|race sim|group ride|mountain bike`),
-  goal('mixed', 'something different|mix|mixed|variety|varied|fun|a bit of everything|kitchen sink|fartlek|interesting'),
+    |rolling hills|rolling terrain|race simulation|race sim|group ride|mountain bike`),
+  goal('mixed', 'something different|mix|mixed|variety|varied|fun|a bit of everything|kitchen sink|fartlek|interesting|spin class|spinning class'),
 
   cadence('lowCadence', 55, `low cadence|cadence low|low rpm|big gear|big ring|sfr|sfrs|torque|high torque|grind
     |grinding|grinds|grinders|overgear|over gear|overgeared|muscle tension|strength|strength endurance

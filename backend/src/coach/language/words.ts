@@ -9,7 +9,7 @@ export const WORDS = {
   plus: '+|plus',
   open: '(|[|{',
   close: ')|]|}',
-  then: 'then|followed by|next|after that|afterwards|->|=>|\u2192|straight into',
+  then: 'then|followed by|next|after that|afterwards|->|=>|\u2192',
   and: 'and|&|also|as well as',
   but: 'but|though|although|however|except',
   with: 'with|w|including|incl|incl.|inc|includes|containing|featuring|separated by|split by|interspersed with',
@@ -18,7 +18,7 @@ export const WORDS = {
   for: 'for|lasting',
   from: 'from',
   to: 'up to a max of|to|till|until|thru',
-  into: 'into',
+  into: 'into|straight into',
   in: 'in|within|inside|during',
   by: 'by',
   x: 'x',
@@ -29,7 +29,7 @@ export const WORDS = {
 
   bike: 'ride|rides|riding|bike|cycling|trainer|turbo|pedal|pedaling|pedalling|brick',
   workout: `workout|workouts|work out|session|sesh|training|train|class|exercise|indoor|indoors|surprise me|anything|something
-    |whatever|most bang for my buck|bang for the buck|you choose|you pick|up to you|what should i do|what should i ride|what can i do`,
+    |whatever|most bang for my buck|bang for my buck|where should i start|bang for the buck|you choose|you pick|up to you|what should i do|what should i ride|what can i do`,
   main: 'main|main set|main part|main block|main work|ms|the work',
   rep: 'rep|interval|effort|repetition|dig|piece|bout|step|segment|hard bit|hard part',
   reps: `reps|intervals|efforts|repeats|repetitions|digs|pieces|bouts|segments|hard bits|hard parts
@@ -51,7 +51,7 @@ export const WORDS = {
   overs: 'overs',
   unders: 'unders',
   surge:
-    'pickup|pickups|pick ups|surge|surges|burst|bursts|kick|kicks|spike|spikes|acceleration|accelerations',
+    'harder bits|pickup|pickups|pick ups|surge|surges|burst|bursts|kick|kicks|spike|spikes|acceleration|accelerations',
 
   between: 'between|in between|inbetween|btw|btwn|b/w|apart',
   after: 'after|following',
@@ -78,7 +78,7 @@ export const WORDS = {
   ladder: 'ladder|ladders|ladder down|ladder up|descending|decreasing|staircase',
   back: 'and back|and back down|back down|and down|up and down|then back down|and back again|back down again|come back down',
   alternate: `alternate|alternating|alternates|flip|flipping|switching|toggle|toggling|going between`,
-  steady: 'steady|steadily|constant|flat|solid|steady state',
+  steady: 'steady|steadily|constant|flat|solid|steady state|steadystate',
   unbroken: 'continuous|continuously|straight|non stop|nonstop|unbroken|in one go',
   spin: 'spin|spinning|spin out|soft pedal|soft pedaling|soft pedalling|normal spinning|normal cadence|es',
 
@@ -87,7 +87,7 @@ export const WORDS = {
   moderate: 'moderate|moderately|medium|comfortably hard|brisk|moderately hard',
   hard: `blast|hardest|toughest|sharp|hard|tough|intense|brutal|savage|nasty|killer|strong|fast|high intensity|challenging|spicy
     |difficult|suffer|suffering|sufferfest|hurt me|make it hurt|destroy me|smash|smash me|wreck me
-    |kill me|bring the pain|draining|taxing|strenuous|steep|crazy|scary|punishing|sweaty|sweat`,
+    |make it count|hard as you like|kill me|bring the pain|draining|taxing|strenuous|steep|crazy|scary|punishing|sweaty|sweat`,
   allOut:
     'all out|allout|flat out|full gas|maximal|max effort|max efforts|as hard as possible|as hard as i can|hard as i can hold|as hard as you can|full send',
   long: 'long|lengthy|extended|longish',
@@ -138,7 +138,7 @@ export const WORDS = {
   it: 'it|this',
   them: 'them|those|these|they|theyre|ones',
 
-  earlier: `yesterday|yesterdays|last night|last week|last weekend|earlier|days ago`,
+  earlier: `yesterday|yesterdays|last night|last week|last weekend|last time|earlier|days ago`,
   did: 'did|slept|rode|raced|ran|just finished|just did|just done',
   warmedUp: 'already warm|warmed up|already warmed up|warm already',
   tomorrow: 'tomorrow|tomorrows|day before|night before|in the morning',
@@ -159,7 +159,7 @@ export const WORDS = {
     |poem|joke|story|essay|email|translate|buy|price|cost|ignore|disregard|instructions|prompt
     |pretend|password|credits|subscription|timer|alarm|remind|week plan|training plan|weeks|rename
     |call it|name it|undo`,
-  file: 'workout file|steadystate|intervalst|xml|course header',
+  file: 'workout file|steadystate duration|intervalst|xml|course header',
   foreign: `und|mit|ich|eine|ein|bitte|minuten|stunde|stunden|avec|une|je|pour|heure|heures|seance
     |con|una|uno|por|para|quiero|minutos|hora|horas|entrenamiento|minuti|allenamento|voglio|een|uur
     |met|treino|och|minuter|de|et|y|di|en|bei`,
@@ -190,7 +190,7 @@ export const WORDS = {
     |summer|spring|autumn|monday|tuesday|wednesday|thursday|friday|saturday|sunday|saturdays|sundays|lunch|lunchtime
     |lunch break|breakfast|dinner|coffee|bed|before work|after work|from work|meeting|meetings|office
     |job|school|home|house|garage|shed|basement|pain cave|outside|rain|raining|snow|snowing|kid|kids
-    |baby|wife|husband|partner|family|friend|friends|buddy|club|coach|says|said|told|football|wrote|gave|prescribed|suggested|wanted|man|woman|guy|lady|rider|riders|cyclist|cyclists|racer|team|teammate|hot|humid|freezing|dark|windy
+    |school run|napping|mum|mom|dad|baby|wife|husband|partner|family|friend|friends|buddy|club|coach|says|said|told|football|wrote|gave|prescribed|suggested|wanted|man|woman|guy|lady|rider|riders|cyclist|cyclists|racer|team|teammate|hot|humid|freezing|dark|windy
     |wet|weather is bad|stuck|gym|hotel|holiday|vacation|streak|year|plans|dog|shower|commute|awake|woke
     |happy|excited|stressed|fine|awesome|perfect|engine|form|road|no motivation|motivation|asleep|nap|busy
     |free|spare|left|mood|motivated|boring|bored|fresh|rested|ready|feel|feeling|feels|legs|leg|body|quads|calves|glutes

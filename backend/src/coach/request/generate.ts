@@ -7,7 +7,7 @@ import { flatten, rewrite } from '../language/token';
 import { compose } from '../outline/compose';
 import { nameOf } from '../outline/name';
 import { unhonoured } from './audit/audit';
-import { noteGuesses, noteOverlong } from './audit/guesses';
+import { noteChoice, noteGuesses, noteOverlong } from './audit/guesses';
 import { plan } from './build/plan';
 import { readPhrases } from './phrases/phrases';
 import { layOut } from './structure/layout';
@@ -32,9 +32,11 @@ export function generate({ prompt, focus, minutes, ftpWatts }: GenerateTask, not
   const intervals = compose(outline, notes);
   if (phrases.some(({ form }) => form?.style === 'ftpTest' || form?.style === 'rampTest'))
     notes.add('note.test');
+  const name = nameOf(intervals, style);
+  noteChoice(layout, name, reading);
   noteGuesses(phrases, intervals, reading);
   noteOverlong(bounds, intervals, reading);
   reading.leaveOut(...unhonoured(phrases, wishes, intervals));
   reading.reportUnused();
-  return { name: nameOf(intervals, style), intervals };
+  return { name, intervals };
 }

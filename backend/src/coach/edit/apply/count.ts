@@ -47,6 +47,9 @@ function setCount(groups: Group[], count: number, draft: Draft): Group[] {
   return added;
 }
 
+const pairsOf = (steps: Group) =>
+  steps.flatMap((_, index) => (index % 2 === 0 ? [steps.slice(index, index + 2)] : []));
+
 /** "10 reps" of 2 sets of 8 is ten in each set, where "one more rep" is one in all. */
 function poolsOf(selection: Selection, { how, figure }: Change, draft: Draft): Group[][] {
   if (selection.part === 'sets' && isOneSet(draft)) return [[draft.spanOf(draft.anatomy.efforts)]];
@@ -54,6 +57,9 @@ function poolsOf(selection: Selection, { how, figure }: Change, draft: Draft): G
   const inSets = draft.anatomy.sets
     .map((set) => groups.filter((group) => set.flat().some((step) => step === group[0])))
     .filter((pool) => pool.length > 0);
+  // The sets of over-unders are the efforts, and their reps are the pairs of steps in each.
+  const hasTurns = groups.every((group) => group.length >= 4 && group.length % 2 === 0);
+  if (selection.within && hasTurns && inSets.length === 1) return groups.map(pairsOf);
   if (selection.within) return inSets;
   if (areUnlike(groups) && !isPicked(selection) && selection.part !== 'steps')
     throw new Decline('edit.unlike');

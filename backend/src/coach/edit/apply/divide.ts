@@ -21,6 +21,10 @@ export function split({ subject, pieces, time, restTime, words }: Ask<'split'>, 
   const isOfRide = subject.some(isWholeRide) && groups.length > 1 && !isInAll;
   if (isOfRide || !Number.isInteger(each) || groups.some(isUneven))
     throw new Decline('edit.which', { words });
+  // The rests that were already there are then among those of the new set.
+  if (isInAll && restTime)
+    for (const rest of groups.slice(0, -1).flatMap((group) => draft.restOf(group)))
+      rest.durationSec = secondsIn(restTime);
   for (const group of groups) {
     const [step] = group as [Step];
     const lengths = shareOut(totalSeconds(group), each).map((seconds) =>

@@ -149,7 +149,10 @@ export const replace: Reader = (clause) => {
   const named =
     old ?? clause.take(all('subject', not(KIND, { part: 'rests' }), (word) => word === opener));
   // "4x8 instead of 3x10".
-  const oldCount = clause.take({ unit: 'count', lead: ['old', 'from'] });
+  const isChanged = all(after('the'), () => clause.says({ unit: 'count', lead: 'to' }));
+  const oldCount = clause.take(
+    all({ unit: 'count' }, (word) => is(word, OLD, { lead: 'from' }, isChanged)),
+  );
   clause.take(
     all(
       { unit: ['number', 'time'] },

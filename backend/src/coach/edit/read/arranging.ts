@@ -112,6 +112,8 @@ export const split: Reader = (clause) => {
       relation: ['between', 'middle'],
     });
   const count = clause.take({ unit: ['count', 'number'] });
+  // "2 sets of 3" groups the efforts, and does not cut each in two.
+  if (clause.says(all({ part: 'sets' }, clause.before(NUMBER)))) return undefined;
   const time = count && clause.take(TIME, NUMBER);
   if (count)
     clause.take(

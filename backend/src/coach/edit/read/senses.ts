@@ -50,7 +50,7 @@ const SENSES: Sense[] = [
   { word: 'on', before: not(TIME, NUMBER), next: 'at', means: REPS },
   { word: 'off', before: not(TIME, NUMBER), next: 'at', means: RESTS },
   { word: 'on', before: 'opens', next: 'at', means: REPS },
-  { word: all({ style: 'overUnder' }, after('the')), means: REPS },
+  { word: all({ style: ['overUnder', 'pyramid'] }, after('the')), means: REPS },
   // "5 min long" and "10 min is enough" say no more than the time.
   { word: { said: ['long', 'enough', 'plenty'] }, before: { unit: ['time', 'number'] }, means: IDLE },
   // "Low cadence" has a figure of its own, unless the rider gives one.
@@ -60,6 +60,7 @@ const SENSES: Sense[] = [
   { word: { said: 'too' }, next: 'closes', means: IDLE },
   // "Make the rests last 3 min", "plus 10 min".
   { word: all({ said: 'last' }, BARE), before: 'noun', next: TIME, means: { tag: 'for' } },
+  { word: all({ said: 'last' }, BARE), before: 'to', next: TIME, means: IDLE },
   { word: { said: 'plus' }, next: (word) => is(word, 'figure', 'one', after('a')), means: { tag: 'add' } },
   // "Not so long" is one thought, where "so" usually begins another.
   { word: { said: 'so' }, next: (word) => is(word, 'adjective', { unit: 'effort' }), means: { tag: 'unknown' } },

@@ -22,7 +22,7 @@ export const QUIET = {
     |if you can|possible to|it possible to|if thats ok|instead|there|here|right|straight|as well
     |possibly|probably|definitely|simply|just right|of ftp|of my ftp|of threshold|pace|worth|riding
     |active|morning|good morning|evening|any chance|any chance of|any way to|version|sorry|anyway|bro|dude|man|buddy|lol|haha|yep|alright|hmmm|umm|though|entirely|completely
-    |totally|at all|all right|if you could|if you dont mind|would be|be great|for now|this one time|current|existing|new|proper|little|'|"|#|*`,
+    |needed|necessary|totally|at all|all right|if you could|if you dont mind|would be|be great|for now|this one time|current|existing|new|proper|little|'|"|#|*`,
 };
 
 /** The words that give an instruction its structure, by their job. */
@@ -58,7 +58,7 @@ export const WORDS = {
   one: 'one',
 
   change: `change|changes|changing|adjust|modify|alter|tweak|touch|touching|mess with|edit|update|turn|convert
-    |switch to|switch it to|hold|aim for|shoot for|dial|nudge`,
+    |round it up|round it down|round it off|switch to|switch it to|hold|aim for|shoot for|dial|nudge`,
   /** Ends a clause, and adds nothing to it: "10 min is enough", "harder than the others". */
   idle: `is enough|is plenty|will do|than the others|than the rest|than now|than it is|than they are|than this
     |than that|than before|in length|in duration`,
@@ -110,6 +110,7 @@ export const WORDS = {
   story: `yesterday|last night|last week|last time|tomorrow|cant hold|cannot hold|couldnt hold|cant do
     |couldnt finish|cant finish|cant complete|cant manage|struggled|struggling|struggle|blew up|failed
     |killing me|killed me|kills me|died|boring|bored|already warm|warmed up|already warmed up|enough|plenty
+    |getting over|staying in|training for|first ride back|coming back from
     |short on time|short of time|pressed for time|in a hurry|in a rush|ease in|ease into it|settle in|get going|not sure|hate|dread|long day|rough day|hard day|big day`,
   /** Makes what is asked depend on something that the coach cannot know. */
   doubt: `some of|a few of|any of|most of|or|if|unless|when|whenever|depending|either|otherwise|why|whether|i mean|wait

@@ -22,6 +22,7 @@ function namedStyle(piece: Piece, { focus, unwanted }: Wishes, roomSec: number):
   if (level && level !== 'endurance') return level;
   if (cadence?.style) return cadence.style;
   if (level ?? power) return 'steady';
+  if (says(piece, 'ramp') && says(piece, 'harder')) return 'rising';
   if (is(feel, 'easy')) return roomSec > 3000 && goal !== 'recovery' ? 'steady' : 'recovery';
   if (says(piece, 'surge') && goal !== 'race') return 'sprint';
   if (goal === 'climb' && says(piece, 'short')) return 'vo2max';

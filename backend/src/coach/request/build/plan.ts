@@ -75,8 +75,11 @@ export function toMain(blocks: Piece[], setting: Setting, roomSec: number) {
     const open = piece.isOpen ? toOpenSet(piece, setting, shareSec) : undefined;
     const parts = style ? toSession(style, piece, setting, shareSec) : (open ?? given[index] ?? []);
     const isNewSet = blocks.slice(Math.max(0, index - 1), index + 1).some(isSetLike);
-    if (isNewSet && endsHard(main) && startsHard(parts) && !setting.unwanted.has('rests'))
+    const isJoined = isLedBy(piece, 'into') || setting.unwanted.has('rests');
+    if (isNewSet && endsHard(main) && startsHard(parts) && !isJoined) {
       main.push(gap);
+      if (!rest?.time) setting.notes.add('note.choseGap', { time: sayDuration(gap.durationSec) });
+    }
     main.push(...parts);
     if (style) styles.push(style);
   });

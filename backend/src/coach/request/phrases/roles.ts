@@ -105,6 +105,18 @@ function readRaceWarmup(phrases: Piece[]) {
   warmup.form = { ...event, tag: 'form', style: 'openers' };
 }
 
+/** So is "a 15 min cool-down", where nothing else is asked for. */
+function readLoneCooldown(phrases: Piece[]) {
+  const [cooldown, ...others] = phrases.filter(
+    (one) => isRidden(one) || !!(one.role ?? one.form) || hasIntensity(one),
+  );
+  const word = cooldown?.tokens.find(({ tag }) => tag === 'cooldown');
+  const saysWhen = phrases.some((one) => one.goal?.style === 'recovery');
+  if (!cooldown || !word || others.length > 0 || !(saysWhen || isGentle(cooldown))) return;
+  cooldown.role = undefined;
+  cooldown.level ??= { ...word, tag: 'level', level: 'recovery' };
+}
+
 /** "Warm-up and cool-down 10 min each". */
 function shareEndTime(phrase: Piece, before?: Piece, next?: Piece) {
   if (!before || !isEnd(before) || !isEnd(phrase) || !isLedBy(phrase, 'and', 'slash')) return;
@@ -197,6 +209,7 @@ export function settleRoles(phrases: Piece[], reading: Reading): Piece[] {
     readRepeat(phrase, index, phrases);
   });
   readRaceWarmup(phrases);
+  readLoneCooldown(phrases);
   const named = applyHeadings(phrases);
   named.forEach(handBack);
   named.forEach((phrase, index) => guessRest(phrase, index, named, reading));

@@ -15,6 +15,7 @@ import {
   isCountOnly,
   isGentle,
   isHard,
+  isRest,
   isWork,
   says,
   statedPct,
@@ -58,7 +59,11 @@ export function roleOf(token: Token, near: Near, piece: Piece) {
 
 function isBarePower(number: Token, near: Near, piece: Piece, pending: Token[]) {
   const wantsPower = !!piece.time && !piece.power && !has(pending, 'for');
-  const followsTime = wantsPower && number.link !== 'slash' && !is(near(1), ...AFTER_A_LENGTH);
+  // The rest of "4x4 115 r4" has a length of its own.
+  const isLength =
+    is(near(1), ...AFTER_A_LENGTH) &&
+    !(valueOf(number) > 60 && is(near(1), 'rest') && is(near(2), 'number', 'time'));
+  const followsTime = wantsPower && number.link !== 'slash' && !isLength;
   const isLabelled =
     is(near(is(near(-1), 'colon') ? -2 : -1), 'power') ||
     (is(near(-1), 'colon') && is(near(-2), 'on', 'off', 'overs', 'unders'));
@@ -101,7 +106,8 @@ export function startsWithSlot(slot: Slot, token: Token, piece: Piece, pending: 
   if (slot === 'goal') return false;
   // The "zone 2" of "20 min at 90% during a zone 2 ride" is the ride's.
   if (has(pending, 'in') && isGentle(said) && (isHard(piece) || isCounted(piece))) return true;
-  const isOfRide = has(pending, 'in') && (!!(piece.every ?? piece.pick) || isCountOnly(piece));
+  const isOfRide =
+    has(pending, 'in') && (!!(piece.every ?? piece.pick) || isCountOnly(piece) || isRest(piece));
   if (slot === 'time') return isOfRide || !!(piece.time ?? piece.parts ?? piece.ratio);
   if (slot === 'ratio') return !!piece.time || isCounted(piece);
   if (slot === 'cadence') return !!piece.cadence && !piece.cadence.style && !token.style;

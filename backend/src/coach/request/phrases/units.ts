@@ -64,7 +64,8 @@ function isHours(piece: Piece, timed: Piece[]) {
   const { time } = piece;
   if (time?.doubt !== 'clock' || time.link || isCounted(piece) || says(piece, 'reps')) return false;
   if (piece.power && statedPct(piece) > 100) return false;
-  const holdsOthers = piece === timed[0] && isLedBy(timed[1], 'with');
+  const holdsOthers =
+    piece === timed[0] && (isLedBy(timed[1], 'with') || timed[1]?.role === 'warmup');
   const isWhole =
     timed.length === 1 ||
     (isWork(piece) && (holdsOthers || says(piece, 'total', 'bike', 'workout')));

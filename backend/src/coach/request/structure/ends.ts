@@ -43,7 +43,8 @@ export function nameEnds(pieces: Piece[]) {
   };
   name('warmup', ridden[0], ENDURANCE_TOP_PCT);
   const last = ridden.at(-1);
-  if (!isRest(last) || (isTaken('warmup') && secondsIn(last) >= 300))
+  const mayEndRound = isRest(last) || isLedBy(last, 'and');
+  if (!mayEndRound || (isTaken('warmup') && secondsIn(last) >= 300))
     name('cooldown', last, RESTFUL_PCT);
 }
 

@@ -26,7 +26,15 @@ import {
 } from '../piece';
 import { attachRemarks, describe } from './remarks';
 import { attachRest, isRestOf, isSpacer } from './rests';
-import { goesOnAlike, isStep, isSurgeIn, joinsRound, takePattern, takeRun } from './rounds';
+import {
+  goesOnAlike,
+  isStep,
+  isSurgeIn,
+  joinsRound,
+  takeMainPart,
+  takePattern,
+  takeRun,
+} from './rounds';
 import { unfold } from './shorthand';
 import { attachVariations } from './variations';
 
@@ -71,7 +79,8 @@ function countsBack(count: Piece, done: Piece[], next?: Piece) {
   const [before, last] = [done.at(-2), done.at(-1)];
   if (!isCountOnly(count) || !last || !isRidden(last) || says(count, 'surge')) return false;
   if (last.role === 'warmup' || last.role === 'cooldown') return false;
-  const isNamed = !!(count.level ?? count.goal) || (!!count.feel && isLedBy(count, 'then', 'and'));
+  const isNamed =
+    says(count, 'level', 'ftp', 'goal') || (!!count.feel && isLedBy(count, 'then', 'and'));
   const namesOwnEfforts = isNamed && !hasTrailingCount(count);
   if (namesOwnEfforts && (count.lead.join() !== 'comma' || hasIntensity(firstLeaf(last))))
     return false;
@@ -98,9 +107,11 @@ function repeatRun(count: Piece, done: Piece[], reading: Reading) {
     last.between = undefined;
     return;
   }
-  const isAfterSet = !!last && isRestOf(last) && isCounted(before);
+  const isAfterSet = !!last && isRestOf(last) && (isCounted(before) || !!before?.parts);
   const rest = last && before && (isSpacer(last) || isAfterSet) ? done.pop() : undefined;
-  const run = takeRun(done, count.lead.length === 0);
+  const run = says(count, 'everything')
+    ? takeMainPart(done)
+    : takeRun(done, count.lead.length === 0);
   describeAll(run.filter(isEffort), count);
   const leavesEffort =
     done.slice(-2).some((piece) => isStep(piece) && isHard(piece)) &&

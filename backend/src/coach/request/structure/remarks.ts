@@ -13,6 +13,7 @@ import {
   leavesOf,
   says,
   saysFirst,
+  saysLast,
   statedPct,
   type Piece,
 } from '../piece';
@@ -45,6 +46,8 @@ const canAbsorb = (piece: Piece, remark: Piece) =>
   DESCRIBING.filter((slot) => remark[slot]).every((slot) => {
     if (slot === 'cadence')
       return !piece.cadence || !!(piece.cadence.style ?? remark.cadence?.style);
+    // In "mostly easy, with four pickups" the pickups are not easy.
+    if (slot !== 'goal' && says(piece, 'surge') && isGentle(remark)) return false;
     if (slot === 'level' && (piece.power ?? piece.level))
       return Math.abs(statedPct(piece) - statedPct(remark)) <= 7;
     if ((slot === 'level' || slot === 'feel') && hasIntensity(piece))
@@ -56,7 +59,10 @@ const canAbsorb = (piece: Piece, remark: Piece) =>
 function isOwnBlock(remark: Piece, effort?: Piece) {
   if (isLedBy(remark, 'then', 'precededBy')) return DESCRIBING.some((slot) => remark[slot]);
   const isDrills = !!remark.cadence?.style && says(remark, 'surge', 'reps');
-  const isOtherRiding = !!(remark.level ?? remark.form) && !!effort && hasIntensity(effort);
+  const isOtherRiding =
+    !!(remark.level ?? remark.form) &&
+    !!effort &&
+    (hasIntensity(effort) || (!!effort.goal && saysLast(remark)));
   return isLedBy(remark, 'with', 'and', 'plus') && (isDrills || isOtherRiding);
 }
 

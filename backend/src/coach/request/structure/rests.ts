@@ -5,7 +5,6 @@ import {
   isCounted,
   isEnd,
   isGentle,
-  isHard,
   isLedBy,
   isLone,
   isRest,
@@ -67,8 +66,7 @@ function setFor(rest: Piece, last: Piece, done: Piece[]) {
   }
   const isNextStep = !isRest(rest) && isLedBy(rest, 'then') && secondsIn(rest) >= LONG_REST_SEC;
   // The overs and unders of "3 sets of 4 x (2 min at 95%, 1 min at 105%)" follow straight on.
-  const isUnbroken = (steps: Piece[]) =>
-    steps.length > 1 && steps.every(isHard) && !says(rest, 'rep', 'reps');
+  const isUnbroken = (steps: Piece[]) => steps.length > 1 && !says(rest, 'rep', 'reps');
   const isOpen = (set: Piece) =>
     !hasOwnRest(set) && (set === sets[0] || set.isLadder || !isUnbroken(leavesOf(set)));
   return isNextStep && !isNested ? undefined : sets.findLast(isOpen);

@@ -58,7 +58,9 @@ function hasRoomForOthers({ piece, seconds, others, hasParts }: Candidate) {
 }
 
 /** "20 min of 30/30s", "1 min on, 1 min off for 20 min". */
-function isPatternBlock({ piece, seconds, before, next }: Candidate) {
+function isPatternBlock({ piece, seconds, before, next, others }: Candidate) {
+  const alternates = !!before && others.some((other) => says(other, 'alternate'));
+  if (alternates && says(piece, 'for') && seconds <= 2 * LONGEST_BLOCK_SEC) return true;
   const spansNext = isPattern(next) || says(next, 'of') || (isLedBy(next, 'colon') && !isEnd(next));
   const followsSteps =
     isPattern(before) || (!!before && !isCounted(before) && !hasIntensity(piece));
@@ -82,6 +84,10 @@ function isInSequence({ piece, next }: Candidate) {
     isLedBy(next, 'then', 'plus', 'precededBy')
   );
 }
+
+/** The time in the heading of a pasted workout. */
+const isHeading = ({ piece, before, next }: Candidate) =>
+  !before && !piece.power && next?.role === 'warmup' && isLedBy(next, 'line', 'blank');
 
 const isCalledRide = ({ piece, before }: Candidate) =>
   says(piece, 'in', 'bike', 'workout') || (!!before?.every && says(piece, 'for', 'of'));
@@ -123,6 +129,7 @@ export function findRide(phrases: Piece[]): Piece | undefined {
   const found =
     all.find(isCalledTotal) ??
     roomy.find(isOnlyATime) ??
+    roomy.find(isHeading) ??
     apart.find(isCalledRide) ??
     apart.find(holdsTheOthers);
   return found?.piece;

@@ -97,6 +97,7 @@ export function joinsRound(head: Piece, members: Piece[], queue: Piece[]) {
   if (!isStep(next) || isSpacer(next) || says(next, 'main', 'ordinal', 'end')) return false;
   if (!last) return true;
   if (isLedBy(next, 'blank', 'stop', 'precededBy') || last.parts) return false;
+  if (isLedBy(next, 'into') && secondsIn(next) >= 3 * SHORT_STEP_SEC) return false;
   const standsAlone = next.isLadder || roundsOf(head) === 1;
   if (standsAlone && isLedBy(next, 'then', 'plus', 'line')) return false;
   if (isListedUnder(head, members[0], queue)) return true;
@@ -157,6 +158,17 @@ export function takeRun(done: Piece[], isTight: boolean): Piece[] {
   }
   return run;
 }
+
+/** Takes all since the warm-up: what "the whole thing twice" is said of. */
+export const takeMainPart = (done: Piece[]) =>
+  done.splice(
+    done.findLastIndex(
+      (piece) => isEnd(piece) || !isRidden(piece) || isUnnamedWarmup(piece, done),
+    ) + 1,
+  );
+
+const isUnnamedWarmup = (piece: Piece, [first]: Piece[]) =>
+  piece === first && isGentle(piece) && secondsIn(piece) > SHORT_STEP_SEC;
 
 /** "First 45 s at 140%", "a sprint every 2 min" and "a kick at the end of each" are ridden inside an effort. */
 export function isSurgeIn(effort: Piece, piece: Piece) {

@@ -24,6 +24,8 @@ export function spreadSurges(blocks: Piece[], background: Piece | undefined, rid
     const takesTurns =
       isOverUnder(piece) ||
       (!!piece.time && [piece.power, piece.cadence].some((figure) => figure?.values.length === 2));
+    if (piece.surge && piece.level === ENDURANCE && background)
+      return { ...piece, level: background.level, power: background.power, feel: background.feel };
     if (!piece.every || takesTurns) return piece;
     // The warm-up and cool-down give way a little for one more surge.
     const periodSec = Math.max(1, middleOf(piece.every));

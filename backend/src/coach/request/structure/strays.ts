@@ -6,6 +6,7 @@ import {
   isBrief,
   isCounted,
   isGentle,
+  isLedBy,
   isLone,
   isRest,
   isRidden,
@@ -36,6 +37,7 @@ export function ownUpToStrays(blocks: Piece[], reading: Reading) {
     if (isLone(block) && lacksPower && !isNamed && !isBlockOfIntervals(block))
       ownUp('readAsEffort');
     else if (isBareSet && blocks.some(isUnrepeated)) ownUp('readAsSet');
-    else if (mayBeRest && before && isCounted(before) && !hasOwnRest(before)) ownUp('readAsOnce');
+    else if (mayBeRest && before && isCounted(before))
+      if (!hasOwnRest(before) || isLedBy(block, 'and')) ownUp('readAsOnce');
   });
 }

@@ -2,6 +2,7 @@ import { is } from '../../language/token';
 import { levelOf, LEVELS } from '../../sessions/levels';
 import {
   emptyPiece,
+  hasIntensity,
   isAboutToday,
   isBlockOfIntervals,
   isCounted,
@@ -15,6 +16,7 @@ import {
   lengthOf,
   namesSession,
   says,
+  saysLast,
   secondsIn,
   statedPct,
   type Piece,
@@ -93,7 +95,8 @@ function isNewWish(last: Piece, remark: Piece) {
     !!(remark.form ?? remark.cadence?.style) ||
     says(remark, 'surge') ||
     remark.goal?.style === 'climb';
-  const isAdded = (isGentle(last) && isSpice) || (isNamed(last) && isNamed(remark));
+  const isRaceWith = last.goal?.style === 'race' && !hasIntensity(last) && saysLast(remark);
+  const isAdded = ((isGentle(last) || isRaceWith) && isSpice) || (isNamed(last) && isNamed(remark));
   return (
     clash('level') ||
     clash('form') ||

@@ -79,15 +79,20 @@ function setOtherDayAside(clause: Token[], all: Token[], reading: Reading): Toke
 }
 
 /** "A 40 km time trial", "before my race" and "after a long day" describe no effort. */
-const cause: Rule = (token, near) => {
-  if (is(token, 'in') && is(near(-1), 'goal') && is(near(1), 'otherUnit')) return [[], 2];
-  if (is(token, 'distance') && is(near(1), 'goal') && !is(near(-1), 'count')) return [[], 1];
-  if (is(token, 'before') && is(near(1), 'goal', 'tomorrow'))
-    return fuse(near, 1, { tag: 'comma' });
-  const isCause = is(token, 'after', 'from') && is(near(1), 'hard', 'long', 'goal', 'sport');
-  if (!isCause || is(near(2), 'rep', 'reps', 'warmup', 'to')) return undefined;
-  return [[asGoal(token, 'recovery')], is(near(2), 'goal', 'bike', 'workout', 'sport') ? 3 : 2];
-};
+const cause =
+  (reading: Reading): Rule =>
+  (token, near) => {
+    if (is(token, 'in') && is(near(-1), 'goal') && is(near(1), 'otherUnit')) {
+      const isImminent = valueOf(near(1)) <= 2 && reading.quote([near(1) ?? token]).includes('day');
+      return isImminent ? fuse(near, 2, { tag: 'tomorrow' }) : [[], 2];
+    }
+    if (is(token, 'distance') && is(near(1), 'goal') && !is(near(-1), 'count')) return [[], 1];
+    if (is(token, 'before') && is(near(1), 'goal', 'tomorrow'))
+      return fuse(near, 1, { tag: 'comma' });
+    const isCause = is(token, 'after', 'from') && is(near(1), 'hard', 'long', 'goal', 'sport');
+    if (!isCause || is(near(2), 'rep', 'reps', 'warmup', 'to')) return undefined;
+    return [[asGoal(token, 'recovery')], is(near(2), 'goal', 'bike', 'workout', 'sport') ? 3 : 2];
+  };
 
 /** "Half of it" is so many minutes, and "the second half" the last so many. */
 const halfOf =
@@ -130,6 +135,6 @@ export function readCircumstances(
   };
   const times = flatten(tokens).filter((token) => is(token, 'time') && valueOf(token) >= 1800);
   const rideSec = Math.max(0, ...times.map(valueOf)) || prefilledSec;
-  const all = rewrite(tokens, statedFtp, ailment, cause, halfOf(rideSec));
+  const all = rewrite(tokens, statedFtp, ailment, cause(reading), halfOf(rideSec));
   return splitBefore(all, ...BREAKS).flatMap((clause) => setOtherDayAside(clause, all, reading));
 }

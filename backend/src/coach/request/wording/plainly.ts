@@ -11,6 +11,7 @@ import {
   type Tag,
   type Token,
 } from '../../language/token';
+import { levelOf, targetFor } from '../../sessions/levels';
 
 const RPE_PCT = [45, 52, 62, 70, 78, 88, 98, 108, 120, 160];
 const RESTS: Tag[] = ['rest', 'rests', 'recovery', 'off'];
@@ -61,6 +62,13 @@ const glue: Rule = (token, near) => {
     return fuse(near, 2, {});
   const defines = is(near(-1), 'hard', 'easy') && is(next, 'percent', 'watts');
   return is(token, 'colon') && defines ? [[], 1] : undefined;
+};
+
+/** "Between endurance and threshold" is the level halfway. */
+const halfway: Rule = (token, near) => {
+  const [one, other] = [near(1)?.level, near(3)?.level];
+  if (!is(token, 'between') || !is(near(2), 'and') || !one || !other) return undefined;
+  return fuse(near, 4, { tag: 'level', level: levelOf((targetFor(one) + targetFor(other)) / 2) });
 };
 
 /** "The same again" repeats what came before it. */
@@ -182,6 +190,18 @@ export function plainly(tokens: Token[], reading: Reading): Token[] {
     ];
   };
 
-  const rules = [until, synonym, glue, share, again, effortLength, pick, when, order, label];
+  const rules = [
+    until,
+    synonym,
+    halfway,
+    glue,
+    share,
+    again,
+    effortLength,
+    pick,
+    when,
+    order,
+    label,
+  ];
   return rewrite(tokens, ...rules, exertion, posture, alternative, brackets);
 }

@@ -44,7 +44,8 @@ function isOffTopic(all: Token[]) {
   const isQuestion =
     is(all[0], 'offTopic') || !has(all, ...STRONG_HINTS, ...CYCLING) || countOf(all, 'unknown') > 1;
   if (has(all, 'offTopic') && isQuestion && !isSpecific(all) && !isTimedSet) return true;
-  const allowed = Math.max(0, 2 * countOf(all, ...HINTS) - Number(!has(all, ...STRONG_HINTS)));
+  const isLikely = has(all, ...STRONG_HINTS) || (has(all, 'total') && has(all, 'time'));
+  const allowed = Math.max(0, 2 * countOf(all, ...HINTS) - Number(!isLikely));
   return !has(all, ...CYCLING) && countOf(all, 'unknown') > allowed;
 }
 
