@@ -93,6 +93,11 @@ export function takeBounds(tokens: Token[], { ftpWatts }: Reading) {
     if (rests && figure && is(rests, 'rests', 'recovery') && isPower(figure))
       return [[rests, figure], 4];
     const at = skipPast(near, is(near(1), 'surge') ? 2 : 1, [...BEFORE_FIGURE, 'drop']);
+    const cap = near(at + 1);
+    const followsRests =
+      is(near(-1), 'comma') && [near(-2), near(-3)].some((word) => is(word, 'rests'));
+    if (followsRests && is(near(at), 'above', 'over') && cap && isPower(cap))
+      return [[cap], at + 2];
     if (is(near(at), 'above', 'over', 'longerThan')) return limit('max', near, at + 1);
     return is(near(at), 'below', 'under') ? limit('min', near, at + 1) : undefined;
   };

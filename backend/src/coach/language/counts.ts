@@ -71,7 +71,10 @@ export const findCount: Rule = (token, near) => {
     return is(before, ...CLAUSE_ENDS, 'it', 'them', 'and', 'then', 'repeat', 'everything')
       ? count(1, true, 2)
       : [[], 1];
-  if (is(token, 'x', 'repeat') && isWhole(next) && !is(further, 'x', 'times', 'more'))
+  // Both counts of "30/15 x 12 x 3" follow what they repeat.
+  const isTwice =
+    (before?.link === 'slash' || is(before, 'group')) && isWhole(near(3)) && is(further, 'x');
+  if (is(token, 'x', 'repeat') && isWhole(next) && (isTwice || !is(further, 'x', 'times', 'more')))
     return is(before, 'reps', 'sets') ? [[], 1] : count(2, true, valueOf(next));
   // "Reps: 4", as on a form.
   const at = is(next, 'colon') ? 2 : 1;

@@ -141,7 +141,8 @@ class Grammar extends EmbeddedActionsParser {
       const isSmaller = next?.measure === 'time' && valueOf(next) * 60 === valueOf(unit);
       const isRest = is(further, 'rest', 'rests', 'recovery', 'off', 'easy', 'between');
       const isAnotherStep =
-        is(further, 'reps', 'warmup', 'cooldown') || (isRest && is(this.peek(-2), 'x'));
+        is(further, 'reps', 'warmup', 'cooldown') ||
+        ((isRest || is(further, 'on')) && is(this.peek(-2), 'x'));
       return isSmaller && (isTight || !isAnotherStep);
     }
     if (is(next, 'x', 'times', 'slash', 'reps', 'sets', 'number', 'on')) return false;

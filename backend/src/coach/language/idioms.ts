@@ -14,6 +14,20 @@ export const IDIOMS = {
   'get shorter|gets shorter|getting shorter|get longer|gets longer|getting longer': 'ladder',
   'start with|starting with|begin with|start off with|kick off with|open with': ', start',
   'finish with|finishing with|end with|ending with|finish off with|close with': ', finish',
+  'fill to|fill up to|fill it to|pad to|pad it to|top up to': ', total',
+  ...Object.fromEntries(
+    Object.entries({
+      threes: 3,
+      fours: 4,
+      fives: 5,
+      sixes: 6,
+      eights: 8,
+      tens: 10,
+      twelves: 12,
+      fifteens: 15,
+      twenties: 20,
+    }).map(([plural, minutes]) => [plural, `${minutes} min`]),
+  ),
   // As dictation writes them.
   'for by': '4 by',
   'to by|too by': '2 by',

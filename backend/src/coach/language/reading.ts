@@ -31,7 +31,7 @@ const LONGEST_QUOTE = 60;
 /** A rider's text as tokens, with an account of those that went unused. */
 export class Reading {
   readonly tokens: Token[];
-  private readonly text: string;
+  readonly text: string;
   private readonly unused: Token[] = [];
 
   constructor(

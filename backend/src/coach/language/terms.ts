@@ -18,8 +18,8 @@ const cadence = (style: Style, rpm: number, phrases: string): Entry => [
 export const TERMS: Entry[] = [
   level('recovery', `active recovery|recovery ride|recovery spin|recovery day|recovery session|recovery pace
     |recovery workout|rest day|flush|shakeout|shake out|coffee ride|cafe ride|leg loosener`),
-  level('endurance', 'endurance|aerobic|base|base miles|lsd|conversational|fatmax|lt1|all day pace'),
-  level('tempo', 'tempo|ironman pace|70.3 pace|half ironman pace|half ironman effort|ironman effort'),
+  level('endurance', 'endurance|aerobic|base|base miles|lsd|conversational|fatmax|lt1|all day pace|ironman pace|ironman effort'),
+  level('tempo', 'tempo|70.3 pace|half ironman pace|half ironman effort'),
   level('sweetSpot', 'sweet spot|sweetspot|sst|ss|subthreshold|sub threshold'),
   level('threshold', `threshold|thresh|tresh|thr|lactate threshold|anaerobic threshold|lt|lt2|tt pace
     |time trial pace|race pace|hour power|raise my ftp|increase my ftp|boost my ftp|ftp builder`),
@@ -48,10 +48,10 @@ export const TERMS: Entry[] = [
     |slept badly|not feeling great|not feeling good|not feeling it|first ride back|no sleep|no energy|low energy|worn out|unwind|destroyed|shot|run down|sleepy`),
   goal('steady', `lose weight|lose some weight|weight loss|burn fat|fat burning|fat burn|fat burner|fat loss|film|movie
     |netflix|tv|podcast|beginner|new to cycling|out of shape|unfit|novice|starting out|getting back|coming back|week off|time off|comeback|fasted|stamina
-    |heart rate low|low heart rate|havent ridden|no idea what im doing`),
+    |heart healthy|heart rate low|low heart rate|havent ridden|no idea what im doing`),
   goal('sweetSpot', 'gran fondo|fondo|sportive|century|gravel|fitness|fitter|muscular endurance'),
   goal('tempo', 'triathlon|triathlete|ironman|half ironman|70.3|tri'),
-  goal('threshold', 'time trial|time trials|tt|time trialling|breakaway|sprint tri|sprint triathlon'),
+  goal('threshold', 'time trial|time trials|tt|time trialling|breakaway|get faster|sprint tri|sprint triathlon'),
   goal('climb', `climb|climbs|climbing|climber|hill|hills|hilly|mountain|mountains|alpine|alps|alpe
     |alpe dhuez|ventoux|uphill|ascent`),
   goal('race', `group surges|keep getting dropped|getting dropped|get dropped|race|races|racing|crit|crits|criterium|cyclocross|cx|mtb|xc|attack|attacks|punchy|event
@@ -129,6 +129,6 @@ export const UNITS: Entry[] = [
   unit(
     'otherUnit',
     `w/kg|wkg|watts/kg|watts per kilo|watts per kg|tss|kj|kcal|cal|calories|kph|km/h
-    |mph|kg|lbs|am|pm|oclock|day|days|week|weeks|month|months|year|years|yo|degrees`,
+    |mph|kg|lbs|am|pm|oclock|day|days|rest days|week|weeks|month|months|year|years|yo|degrees`,
   ),
 ];

@@ -17,7 +17,7 @@ const SPELLINGS: [RegExp, string][] = [
   [/(?<=\d\d),(?=\d+ ?(?:min|m|') ?(?:rest|rec|easy|off|between))/g, ', '],
   [/(?<![\d.]|\d,)(\d+),(\d{1,2})(?!,?\d)/g, '$1.$2'],
   [/(?:(\d) )?1(?:⁄2|\/2(?= ?h))/g, '$1.5'],
-  [/(?<![\d ] |\d)w\/(?!kg|[ou]\b)|(?<= )w\/(?= )|(?<=\D\d{1,2} )w\/(?!kg|[ou]\b)/g, 'with '],
+  [/(?<![\d ] |\d)w\/(?!kg|[ou]\b)|(?<= )w\/(?=[ \d])|(?<=\D\d{1,2} )w\/(?!kg|[ou]\b)/g, 'with '],
   // In "3x10 w 5 min rest" it is no unit.
   [/(?<=\d ?x ?\d{1,2} )w(?= \d)/g, 'with'],
 ];

@@ -40,7 +40,7 @@ export const WORDS = {
     |w up|to warm up|as a warm up|as warm up`,
   cooldown: `cooldown|cool down|cooldowns|cool downs|cooling down|cool|cool off|warm down|warmdown
     |cooling off|cd|c/d|wd|wind down|spin down|to cool down|as a cool down|as cool down`,
-  rest: 'r|recup|recuperation|rest|resting|rec|recov|break|roll down|descend|descent|descents|relax|catch my breath|breather|pause|pauses|float|rest interval',
+  rest: 'rec.|r|recup|recuperation|rest|resting|rec|recov|break|roll down|descend|descent|descents|relax|catch my breath|breather|pause|pauses|float|rest interval',
   rests: `rests|recoveries|breaks|breathers|gaps|rbi|ri|rest intervals|recovery intervals|rest periods|valleys
     |recovery periods|easy bits|easy parts|offs|floats`,
   recovery: 'recovery|recover|recovering|recovery interval|recovery period',
@@ -87,7 +87,7 @@ export const WORDS = {
   moderate: 'moderate|moderately|medium|comfortably hard|brisk|moderately hard',
   hard: `blast|hardest|toughest|sharp|hard|tough|intense|brutal|savage|nasty|killer|strong|fast|high intensity|challenging|spicy
     |difficult|suffer|suffering|sufferfest|hurt me|make it hurt|destroy me|smash|smash me|wreck me
-    |make it count|hard as you like|kill me|bring the pain|draining|taxing|strenuous|steep|crazy|scary|punishing|sweaty|sweat`,
+    |challenge|make it count|hard as you like|kill me|bring the pain|draining|taxing|strenuous|steep|crazy|scary|punishing|sweaty|sweat`,
   allOut:
     'all out|allout|flat out|full gas|maximal|max effort|max efforts|as hard as possible|as hard as i can|hard as i can hold|as hard as you can|full send',
   long: 'long|lengthy|extended|longish',
@@ -146,12 +146,15 @@ export const WORDS = {
     |blacking out|collapsed|dizzy|dizziness|lightheaded|light headed|palpitations|palpitation|afib
     |arrhythmia|irregular heartbeat|irregular heart|heart attack|heart condition|heart problem|angina
     |heart problems|heart surgery|heart pain|heart hurts|heart is racing|heart racing|heart skipping
-    |heart is skipping|heart keeps|heart flutter|heart fluttering|myocarditis|cant breathe|stroke symptoms
+    |heart is skipping|heart keeps|flutter|flutters|fluttering|fluttered
+    |heart was racing|heart was pounding|heart was skipping|heart skipped|skipped beats|skipping beats|missed beats
+    |hit my head|banged my head|knocked my head|head injury|concussed|myocarditis|cant breathe|stroke symptoms
     |cannot breathe|trouble breathing|difficulty breathing|short of breath|shortness of breath|seizure
     |struggling to breathe|hard to breathe|concussion|fever|unconscious|lost consciousness|arm is numb`,
   ailment: `pain|painful|injury|injured|hurts|hurting|knee|knees|achilles|hamstring|tendonitis|rehab
     |surgery|sick|ill|illness|flu|covid|a cold|cough|pregnant|pregnancy|physio|sprained|bad back
-    |sore throat|temperature|lower back|unwell|asthma`,
+    |sore throat|temperature|lower back|unwell|asthma|blood pressure|hypertension|beta blockers
+    |pacemaker|stent|diabetes|diabetic|crashed`,
   sport: `run|running|jog|jogging|treadmill|marathon|swim|swimming|pool|rowing|rower|yoga|pilates
     |squats|deadlifts|deadlift|pushups|push ups|pull ups|burpees|bench press|dumbbell|dumbbells|abs
     |kettlebell|weights|weightlifting|upper body|elliptical|walk|walking|hike|skiing|stretching|plank`,
@@ -193,7 +196,7 @@ export const WORDS = {
     |school run|napping|mum|mom|dad|baby|wife|husband|partner|family|friend|friends|buddy|club|coach|says|said|told|football|wrote|gave|prescribed|suggested|wanted|man|woman|guy|lady|rider|riders|cyclist|cyclists|racer|team|teammate|hot|humid|freezing|dark|windy
     |wet|weather is bad|stuck|gym|hotel|holiday|vacation|streak|year|plans|dog|shower|commute|awake|woke
     |happy|excited|stressed|fine|awesome|perfect|engine|form|road|no motivation|motivation|asleep|nap|busy
-    |free|spare|left|mood|motivated|boring|bored|fresh|rested|ready|feel|feeling|feels|legs|leg|body|quads|calves|glutes
+    |free|spare|left|mood|motivated|boring|bored|bored easily|easily bored|terrible at|awful at|bad at|fresh|rested|ready|feel|feeling|feels|legs|leg|body|quads|calves|glutes
     |benefit|gains|raising|improve|improving|develop|prepare|prep|preparing|practice|practise|intro|introduction|first time
     |watch|watching|music|chest strap|sit|sitting|zwift|trainerroad|coming up|soon|upcoming`,
 };

@@ -1,10 +1,11 @@
 import { totalSeconds, type Interval } from '@smart-trainer/core/workout/intervals';
-import type { Bounds } from '../../language/bounds';
 import type { Reading } from '../../language/reading';
 import { is, valueOf, type Tag } from '../../language/token';
 import { sayDuration } from '../../messages';
 import {
+  isEnd,
   isHard,
+  isRest,
   isLone,
   isRidden,
   leavesOf,
@@ -14,7 +15,6 @@ import {
   type Piece,
 } from '../piece';
 import type { Layout } from '../structure/layout';
-import { isHardStep } from './scene';
 
 // prettier-ignore
 const CUES: Tag[] = [
@@ -25,6 +25,7 @@ const CUES: Tag[] = [
 export function noteGuesses(phrases: Piece[], intervals: Interval[], reading: Reading) {
   const leaves = phrases.flatMap(leavesOf);
   const statesCadence = leaves.some(({ cadence, role }) => cadence && !cadence.style && !role);
+  const hasTimedEnd = leaves.some((leaf) => isEnd(leaf) && !!leaf.time);
   for (const phrase of leaves) {
     const { time, power, level, cadence } = phrase;
     const isWholeRide = isLone(phrase) && secondsIn(phrase) === totalSeconds(intervals);
@@ -36,8 +37,14 @@ export function noteGuesses(phrases: Piece[], intervals: Interval[], reading: Re
           time: sayDuration(totalSeconds(held)),
         });
     }
-    if (time && isWholeRide && says(phrase, 'for') && leaves.filter(isRidden).length > 2)
+    const mayBeMain = says(phrase, 'for')
+      ? leaves.filter(isRidden).length > 2
+      : hasTimedEnd && !!level && !says(phrase, 'total', 'bike', 'workout');
+    if (time && isWholeRide && mayBeMain)
       reading.notes.add('note.readAsRide', { words: reading.quote([time]) });
+    const isOnRestsAlone = intervals.every((step) => !step.cadenceRpm || step.kind === 'recovery');
+    if (cadence && isRest(phrase) && isOnRestsAlone && !says(phrase, 'at'))
+      reading.notes.add('note.readAsRestCadence', { words: reading.quote([cadence]) });
     // The pace of a race depends on the race.
     if (
       level?.level &&
@@ -52,18 +59,11 @@ export function noteGuesses(phrases: Piece[], intervals: Interval[], reading: Re
   }
 }
 
-/** "No effort longer than 3 min" gives way to a stated length, and to a session with no such efforts. */
-export function noteOverlong({ longestEffortSec }: Bounds, steps: Interval[], { notes }: Reading) {
-  const efforts = steps.filter((step) => step.kind === 'work' && isHardStep(step));
-  if (longestEffortSec && efforts.some(({ durationSec }) => durationSec > longestEffortSec))
-    notes.add('note.overlong', { time: sayDuration(longestEffortSec) });
-}
-
 /** Says what a session was chosen by, where the rider named no kind of riding. */
 export function noteChoice({ blocks }: Layout, name: string, reading: Reading) {
   const isOpen = (block: Piece) =>
     !isRidden(block) && !(block.level ?? block.form ?? block.power ?? block.cadence);
-  if (reading.tokens.length === 0 || !blocks.every(isOpen)) return;
+  if (!reading.text || !blocks.every(isOpen)) return;
   const cues = blocks.flatMap(({ tokens }) => tokens.filter((word) => is(word, ...CUES)));
   const words = [...new Set(cues.map((cue) => `“${reading.quote([cue])}”`))].join(', ');
   reading.notes.add(words ? 'note.choseSession' : 'note.choseByFocus', { words, name });

@@ -14,12 +14,15 @@ import {
   type Outline,
   type Part,
 } from '../../outline/outline';
+import { LEVELS } from '../../sessions/levels';
 import type { Style } from '../../sessions/mainSets';
 import { fillerFor, usualRoomSec } from '../../sessions/session';
 import {
+  emptyPiece,
   firstLeaf,
   isCounted,
   isGentle,
+  isHard,
   isLedBy,
   isOverUnder,
   isRest,
@@ -129,9 +132,22 @@ function ownUpToRamps(blocks: Piece[], reading: Reading) {
       reading.notes.add('note.readAsRamp', { words: reading.quote([effort.power]) });
 }
 
+/** The coach's own sessions have few efforts shorter than the usual, so a lower limit is their length. */
+function withinLongest(piece: Piece, { bounds: { longestEffortSec = Infinity } }: Wishes): Piece {
+  const level = isRidden(piece) || piece.form ? undefined : piece.level?.level;
+  if (!level || !isHard(piece) || longestEffortSec >= LEVELS[level].effortSec.usual / 2)
+    return piece;
+  return emptyPiece({
+    parts: [{ ...piece, time: timeOf(longestEffortSec) }],
+    isOpen: true,
+    tokens: piece.tokens,
+  });
+}
+
 /** Decides the outline of a request that has been laid out. */
 export function plan(layout: Layout, wishes: Wishes, reading: Reading) {
-  const { length, blocks, ends, defaults } = layout;
+  const { length, ends, defaults } = layout;
+  const blocks = layout.blocks.map((piece) => withinLongest(piece, wishes));
   const { notes } = reading;
   const setting: Setting = { ...wishes, defaults, restScale: 1, notes };
   const bookend = (end: End): Bookend => {

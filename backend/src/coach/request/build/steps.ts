@@ -7,9 +7,11 @@ import { hardLevelFor, levelOf, LEVEL_ORDER, LEVELS, targetFor } from '../../ses
 import { fillWith, withSurges } from '../../sessions/overlay';
 import { IMPLIED, OVER_UNDER } from '../../sessions/patterns';
 import {
+  hasIntensity,
   implied,
   isEnd,
   isOverUnder,
+  powerOf,
   roundsOf,
   says,
   saysFirst,
@@ -151,7 +153,10 @@ export function toSteps(piece: Piece, setting: Setting, restSec?: number): Part[
   const base = toStep(piece, setting, restSec);
   if (!surge) return [base];
 
-  const burst = toStep({ ...surge, tokens: [...surge.tokens, implied('surge')] }, setting);
+  // "The last minute at 100 rpm" changes only the cadence.
+  const keepsPower = !!surge.cadence && !hasIntensity(surge) && !says(surge, 'surge');
+  const power = keepsPower ? powerOf(base.targetPct) : surge.power;
+  const burst = toStep({ ...surge, power, tokens: [...surge.tokens, implied('surge')] }, setting);
   const periodSec = surge.every ? middleOf(surge.every) : secondsIn(piece) / roundsOf(surge);
   if (periodSec <= burst.durationSec || periodSec > base.durationSec)
     throw new Decline('decline.surge');

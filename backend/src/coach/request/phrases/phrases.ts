@@ -112,8 +112,16 @@ function joinLengths(phrases: Piece[]) {
   });
 }
 
+/** The 80 of "the first at 60 rpm, the second at 80" is a cadence too. */
+function carryCadence(phrase: Piece, before?: Piece) {
+  const followsCadence = !!(before?.pick && before.cadence) && !before.power;
+  if (!followsCadence || !phrase.pick || !phrase.power || !is(phrase.power, 'number')) return;
+  [phrase.cadence, phrase.power] = [{ ...phrase.power, tag: 'rpm' }, undefined];
+}
+
 function settle(said: Piece[], reading: Reading): Piece[] {
   const phrases = joinLengths(said);
+  phrases.forEach((phrase, index) => carryCadence(phrase, phrases[index - 1]));
   for (const phrase of phrases) {
     phrase.power &&= inPercent(phrase.power, secondsIn(phrase), reading);
     phrase.parts &&= settle(phrase.parts, reading);

@@ -3,6 +3,7 @@ import type { Reading } from '../../language/reading';
 import { is } from '../../language/token';
 import {
   hasIntensity,
+  isAboutToday,
   isCounted,
   isCountOnly,
   isEnd,
@@ -108,11 +109,15 @@ function readRaceWarmup(phrases: Piece[]) {
 /** So is "a 15 min cool-down", where nothing else is asked for. */
 function readLoneCooldown(phrases: Piece[]) {
   const [cooldown, ...others] = phrases.filter(
-    (one) => isRidden(one) || !!(one.role ?? one.form) || hasIntensity(one),
+    (one) => !!(one.role ?? one.form) || hasIntensity(one) || isCounted(one),
   );
   const word = cooldown?.tokens.find(({ tag }) => tag === 'cooldown');
-  const saysWhen = phrases.some((one) => one.goal?.style === 'recovery');
-  if (!cooldown || !word || others.length > 0 || !(saysWhen || isGentle(cooldown))) return;
+  const trainsFor = phrases.some(({ goal }) => goal && !isAboutToday(goal));
+  const isPart =
+    others.length > 0 ||
+    phrases.filter(isRidden).length > 1 ||
+    phrases.some((one) => one !== cooldown && secondsIn(one) > 1200);
+  if (!cooldown || !word || isPart || trainsFor || says(cooldown, 'short', 'long')) return;
   cooldown.role = undefined;
   cooldown.level ??= { ...word, tag: 'level', level: 'recovery' };
 }

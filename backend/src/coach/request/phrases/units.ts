@@ -103,14 +103,25 @@ function countsRoundBefore(piece: Piece, earlier: Piece[]) {
   return !!effort && isLone(effort) && isWork(effort) && lengthOf(effort, last) <= SHORT_ROUND_SEC;
 }
 
-/** "0-10 min easy, 10-30 min at 90%" goes by the clock: each step starts where the last one ended. */
+/** "0-10 min easy, 10-30 min at 90%" goes by the clock, and so does "from 6:15 to 7:00". */
 function readTimeline(timed: Piece[]) {
   const spans = timed.map(({ time }) => (time?.values.length === 2 ? time.values : []));
   const followsOn = ([from]: number[], index: number) => from === (spans[index - 1]?.[1] ?? 0);
-  if (timed.length < 2 || !spans.every(followsOn)) return;
+  const [first] = timed;
+  const isOfDay =
+    timed.length === 1 &&
+    first?.time?.doubt === 'clock' &&
+    says(first, 'from', 'total') &&
+    spans[0]?.length === 2;
+  if (!isOfDay && (timed.length < 2 || !spans.every(followsOn))) return;
   for (const piece of timed) {
     const [from = 0, to = 0] = piece.time?.values ?? [];
-    piece.time &&= { ...piece.time, values: [to - from], link: undefined, doubt: undefined };
+    piece.time &&= {
+      ...piece.time,
+      values: [(to - from) * (isOfDay ? 60 : 1)],
+      link: undefined,
+      doubt: undefined,
+    };
   }
 }
 

@@ -19,6 +19,7 @@ import {
   isRidden,
   isRiddenWork,
   isWork,
+  lengthOf,
   roundsOf,
   says,
   secondsIn,
@@ -87,6 +88,7 @@ function countsBack(count: Piece, done: Piece[], next?: Piece) {
   if (!next || !isRiddenWork(next) || isCountOnly(next)) return true;
   const endsRound = isStep(last) && (!!last.parts || (isStep(before) && isHard(before)));
   const endsPart = next.lead[0] === 'line' || next.lead[0] === 'plus';
+  if (isStep(last) && isHard(last) && count.lead.join() === 'comma' && isRestOf(next)) return true;
   if (endsRound && endsPart && !isLedBy(count, 'line', 'blank', 'then')) return true;
   if (isLedBy(next, 'colon') || says(count, 'of', 'main') || isLedBy(count, 'blank')) return false;
   return (
@@ -107,7 +109,10 @@ function repeatRun(count: Piece, done: Piece[], reading: Reading) {
     last.between = undefined;
     return;
   }
-  const isAfterSet = !!last && isRestOf(last) && (isCounted(before) || !!before?.parts);
+  const isAfterSet =
+    !!last &&
+    (isRestOf(last) || (isLone(last) && isGentle(last))) &&
+    (isCounted(before) || !!before?.parts);
   const rest = last && before && (isSpacer(last) || isAfterSet) ? done.pop() : undefined;
   const run = says(count, 'everything')
     ? takeMainPart(done)
@@ -116,9 +121,12 @@ function repeatRun(count: Piece, done: Piece[], reading: Reading) {
   const leavesEffort =
     done.slice(-2).some((piece) => isStep(piece) && isHard(piece)) &&
     !isLedBy(run[0], 'then', 'blank');
+  const leavesOut = (piece?: Piece) => isStep(piece) && isHard(piece);
   // After "2 rounds of A, rest, then B" the count could be of B alone.
   const endsInOwnStep = !!run[0]?.parts?.slice(2).some((step) => isLedBy(step, 'then'));
-  ownUpToRound(run, reading, isCounted(run[0]) ? endsInOwnStep : leavesEffort);
+  const followsEffort =
+    leavesOut(done.at(-1)) && isLedBy(run[0], 'then', 'plus') && !says(count, 'sets');
+  ownUpToRound(run, reading, isCounted(run[0]) ? endsInOwnStep || followsEffort : leavesEffort);
   done.push({ ...nest(count, run), lead: run[0]?.lead ?? [], between: rest });
 }
 
@@ -168,6 +176,11 @@ function takeSet(head: Piece, queue: Piece[], reading: Reading): Piece {
   const own = { ...head, counts: [], risePct: undefined, exceptions: undefined };
   const members: Piece[] = inner ? [takeSet(inner, queue, reading)] : isHeading ? [] : [own];
   while (joinsRound(head, members, queue)) members.push(...queue.splice(0, 1));
+  // "3 sets: 5 min tempo + 5 x 30/30" has a set inside each round.
+  const holdsSet =
+    isHeading && says(head, 'sets') && isCounted(queue[0]) && isLedBy(queue[0], 'plus', 'into');
+  if (holdsSet && members.every(isEffort))
+    members.push(...queue.splice(0, 1).map((set) => takeSet(set, queue, reading)));
   if (isCountOnly(head)) describeAll(members.filter(isEffort), head);
   // "3 intervals: 10 min, 8 min, 6 min" lists them. "3 blocks: …" may list or repeat.
   const listed = members.flatMap((member) => (member.isLadder ? (member.parts ?? []) : member));
@@ -181,10 +194,21 @@ function takeSet(head: Piece, queue: Piece[], reading: Reading): Piece {
   return nest(head, members.length > 0 ? members : [own]);
 }
 
+const isEmptySet = (piece: Piece) =>
+  isCounted(piece) && says(piece, 'sets') && !hasIntensity(piece);
+
 /** In "15/15s, 3 sets of 8 min" the pattern comes before the set that it fills. */
 function putSetsFirst(pieces: Piece[]) {
   pieces.forEach((pattern, index) => {
-    const set = pieces[index + 1];
+    const [set, afterRest] = [pieces[index + 1], pieces[index + 2]];
+    const isOnOff = pattern.role === 'on' && !isCounted(pattern) && !!set && isRest(set);
+    if (
+      isOnOff &&
+      afterRest &&
+      isEmptySet(afterRest) &&
+      secondsIn(afterRest) >= 3 * lengthOf(pattern, set)
+    )
+      pieces.splice(index, 3, { ...afterRest, lead: pattern.lead }, { ...pattern, lead: [] }, set);
     const isRoomy = !!set && isCounted(set) && secondsIn(set) >= 3 * secondsIn(pattern);
     if (!isRoomy || !pattern.time || isCounted(pattern) || isPair(set)) return;
     if (isPair(pattern))

@@ -48,6 +48,8 @@ const canAbsorb = (piece: Piece, remark: Piece) =>
       return !piece.cadence || !!(piece.cadence.style ?? remark.cadence?.style);
     // In "mostly easy, with four pickups" the pickups are not easy.
     if (slot !== 'goal' && says(piece, 'surge') && isGentle(remark)) return false;
+    // "110% (275 W)" says one power twice.
+    if (slot === 'power' && piece.power) return Math.abs(statedPct(piece) - statedPct(remark)) < 1;
     if (slot === 'level' && (piece.power ?? piece.level))
       return Math.abs(statedPct(piece) - statedPct(remark)) <= 7;
     if ((slot === 'level' || slot === 'feel') && hasIntensity(piece))
@@ -89,7 +91,9 @@ function subjectOf(remark: Piece, earlier: Piece[], later: Piece[], next?: Piece
     return isTitle ? next : undefined;
   const isHeading = isLedBy(next, 'colon') || isLedBy(remark, 'line', 'blank', 'stop');
   if (!last || (isHeading && later.some(isWork))) return later.find(isWork);
-  const suitsRest = isGentle(remark) ? !last.power : !hasIntensity(remark) && !!effort?.cadence;
+  const suitsRest = isGentle(remark)
+    ? !last.power || canAbsorb(last, remark)
+    : !hasIntensity(remark) && !!effort?.cadence;
   const isOfRest = isBreak(last) && !isLedBy(remark, 'stop') && suitsRest;
   const isOfEnd = isEnd(last) && !(effort ?? remark.level ?? remark.form);
   return isOfRest || isOfEnd ? last : (effort ?? later.find(isWork));

@@ -68,9 +68,11 @@ function isPatternBlock({ piece, seconds, before, next, others }: Candidate) {
   return (spansNext || spansBefore) && !isCounted(next) && seconds <= LONGEST_BLOCK_SEC;
 }
 
-function isOnlyATime({ piece, before, next }: Candidate) {
-  const isBetweenEnds = before?.role === 'warmup' && next?.role === 'cooldown';
-  const isStep = isBetweenEnds || (isLedBy(next, 'then') && says(piece, 'goal', 'ramp', 'reps'));
+const isBetweenEnds = ({ before, next }: Candidate) =>
+  before?.role === 'warmup' && next?.role === 'cooldown';
+
+function isOnlyATime({ piece, next }: Candidate) {
+  const isStep = isLedBy(next, 'then') && says(piece, 'goal', 'ramp', 'reps');
   const saysMore = hasIntensity(piece) || !!(piece.form ?? piece.cadence ?? next?.every);
   return !saysMore && !isStep && !isLedBy(piece, 'then');
 }
@@ -122,7 +124,8 @@ export function findRide(phrases: Piece[]): Piece | undefined {
     }))
     .filter((candidate) => !isOneStep(candidate));
   const roomy = all.filter(
-    (candidate) => hasRoomForOthers(candidate) && !isPatternBlock(candidate),
+    (candidate) =>
+      hasRoomForOthers(candidate) && !isPatternBlock(candidate) && !isBetweenEnds(candidate),
   );
   const apart = roomy.filter((candidate) => !isInSequence(candidate));
   // From the surest sign to the weakest.

@@ -45,7 +45,8 @@ const stepOf = ({ time, power, level, feel, goal, cadence }: Piece, changes: Par
 /** "40/20s at 120/50%" is an effort and a rest. */
 function unfoldPair(piece: Piece, [on = 0, off = 0]: number[]): Piece[] {
   const { power, form } = piece;
-  const [first, second] = power?.link === 'slash' ? power.values.map(powerOf) : [power];
+  const [first, second] =
+    power?.link === 'slash' || power?.link === 'and' ? power.values.map(powerOf) : [power];
   if (!isOverUnder(piece) && valueOf(second) <= ENDURANCE_TOP_PCT) {
     const rest = emptyPiece({ time: timeOf(off), power: second, role: 'rest' });
     return [stepOf(piece, { time: timeOf(on), power: first, form, role: 'on' }), rest];

@@ -42,7 +42,8 @@ export function spreadEfforts(blocks: Piece[], steady: Piece | undefined, rideSe
   return blocks.map((piece) => {
     const isOpen = isCounted(piece) ? !hasOwnRest(piece) : isBrief(piece) && !isRidden(piece);
     const { every } = firstLeaf(piece);
-    if (!steady || !(every || says(piece, 'spread')) || !isOpen) return piece;
+    const isSpread = says(piece, 'spread') || !!(steady && every);
+    if (!isSpread || !isOpen) return piece;
     const set = piece.parts
       ? piece
       : {
@@ -54,7 +55,7 @@ export function spreadEfforts(blocks: Piece[], steady: Piece | undefined, rideSe
       ? middleOf(every)
       : Math.floor(usualRoomSec(rideSec) / roundsOf(set) / 60) * 60;
     const between = {
-      ...steady,
+      ...(steady ?? emptyPiece({ level: ENDURANCE })),
       time: timeOf(Math.max(30, periodSec - lengthOf(...(set.parts ?? [])))),
     };
     return { ...set, between };

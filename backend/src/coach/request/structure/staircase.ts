@@ -28,7 +28,7 @@ export function unfoldStaircase(phrases: Piece[]): Piece[] {
     phrases.find((piece) => isStart(piece) && says(piece, 'from', 'start'));
   const last = phrases.slice(at + 1).find((piece) => isFigure(piece) && says(piece, 'to'));
   const span = phrases.find(
-    (piece) => (piece !== rise || !!rise.every) && !!piece.time && says(piece, 'for'),
+    (piece) => !!piece.time && (piece === rise ? !!rise.every : says(piece, 'for')),
   );
 
   const stairSec = valueOf(rise.every ?? rise.time);

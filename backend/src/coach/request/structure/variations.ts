@@ -26,9 +26,15 @@ function byTurns(phrase: Piece, set: Piece): Piece[] | undefined {
   );
 }
 
+/** The same, where the set's own phrase says it. */
+function takeOwnTurns(set: Piece) {
+  set.exceptions = byTurns({ ...set, time: undefined, counts: [] }, set);
+}
+
 /** Gives a set the phrases that say how its rounds differ: "the last at 105%", "3% more each time". */
 export function attachVariations(phrases: Piece[], { notes }: Reading): Piece[] {
   return phrases.filter((phrase, index) => {
+    if (isCounted(phrase) && says(phrase, 'each') && says(phrase, 'rep')) takeOwnTurns(phrase);
     const set = phrases.slice(0, index).findLast((other) => isCounted(other) && isWork(other));
     if (!set || isCounted(phrase) || !isWork(phrase)) return true;
     const exceptions = phrase.pick ? [phrase] : byTurns(phrase, set);

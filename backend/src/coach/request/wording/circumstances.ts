@@ -119,6 +119,8 @@ export function readCircumstances(
 ): Token[] {
   const { notes, ftpWatts } = reading;
   const statedFtp: Rule = (token, near) => {
+    const isAmbition = is(near(1), 'from', 'to') && /my ftp$/.test(reading.text.slice(0, token.to));
+    if (isAmbition && is(near(2), 'watts', 'number')) return [[token], 3];
     const at = is(near(1), 'of', 'colon') ? 2 : 1;
     const isTarget = is(near(-1), 'at', 'time', 'count', 'number');
     const isWatts = is(near(at), 'watts', 'number') && valueOf(near(at)) >= 50;

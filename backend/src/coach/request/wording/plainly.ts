@@ -68,6 +68,13 @@ const glue: Rule = (token, near) => {
 const halfway: Rule = (token, near) => {
   const [one, other] = [near(1)?.level, near(3)?.level];
   if (!is(token, 'between') || !is(near(2), 'and') || !one || !other) return undefined;
+  const takesTurns = [near(-1), near(-2)].some((word) => is(word, 'form', 'alternate'));
+  if (takesTurns)
+    return fuse(near, 4, {
+      tag: 'percent',
+      values: [one, other].map((level) => targetFor(level, 60)),
+      link: 'and',
+    });
   return fuse(near, 4, { tag: 'level', level: levelOf((targetFor(one) + targetFor(other)) / 2) });
 };
 
