@@ -1,4 +1,3 @@
-import { SHORTEST_RIDE_SEC } from '../../language/bounds';
 import type { Reading } from '../../language/reading';
 import { is } from '../../language/token';
 import {
@@ -22,6 +21,7 @@ import {
   statedPct,
   type Piece,
 } from '../piece';
+import { applyHeadings } from './headings';
 
 const LONGEST_REST_SEC = 600;
 
@@ -156,53 +156,6 @@ function handBack(phrase: Piece, index: number, phrases: Piece[]) {
     effort[slot] ??= rest[slot];
     rest[slot] = undefined;
   }
-}
-
-/** The further lines under a "Warm-up" or "Cool-down" heading, where it is clear that they end. */
-function sectionUnder(heading: Piece, [first, ...following]: Piece[]) {
-  const leavesList = (piece: Piece) =>
-    isLedBy(first, 'bullet') && isLedBy(piece, 'line') && !isLedBy(piece, 'bullet');
-  const end = following.findIndex(
-    (piece) => isLedBy(piece, 'blank') || says(piece, 'main') || isEnd(piece) || leavesList(piece),
-  );
-  const isOfRide = (piece: Piece) => says(piece, 'total') || secondsIn(piece) >= SHORTEST_RIDE_SEC;
-  if (heading.role === 'cooldown') return end < 0 && !following.some(isOfRide) ? following : [];
-  return heading.role === 'warmup' && end >= 0 && !isEnd(following[end])
-    ? following.slice(0, end)
-    : [];
-}
-
-function canBeNamed(piece: Piece) {
-  const isOneHardFigure = isHard(piece) && !piece.power?.link;
-  return (
-    !piece.role && !isCounted(piece) && (!isOneHardFigure || isLedBy(piece, 'colon', 'bullet'))
-  );
-}
-
-/** A line that only says "Warm-up" names what follows it. One after a dash names what came before. */
-function applyHeadings(phrases: Piece[]): Piece[] {
-  const queue = [...phrases];
-  const done: Piece[] = [];
-  for (let phrase = queue.shift(); phrase; phrase = queue.shift()) {
-    const [before, next] = [done.at(-1), queue[0]];
-    const { role, lead, tokens } = phrase;
-    const isHeading = !!role && !isRidden(phrase) && !namesSession(phrase);
-    const isTag = isLedBy(phrase, 'dash') && !isLedBy(next, 'colon');
-    if (isHeading && isTag && before?.time && !before.role && !isHard(before)) before.role = role;
-    else if (
-      isHeading &&
-      !isTag &&
-      next &&
-      isLedBy(next, 'colon', 'dash', 'line') &&
-      canBeNamed(next)
-    ) {
-      const section = sectionUnder(phrase, queue);
-      if (section.some(isRidden))
-        done.push({ ...phrase, parts: queue.splice(0, section.length + 1) });
-      else queue[0] = { ...next, role, lead, tokens: [...next.tokens, ...tokens] };
-    } else done.push(phrase);
-  }
-  return done;
 }
 
 /** Settles which phrases are rests, warm-ups and cool-downs, by the phrases around them. */

@@ -1,0 +1,73 @@
+import type { Reading } from '../../language/reading';
+import {
+  firstLeaf,
+  hasIntensity,
+  hasTrailingCount,
+  isCounted,
+  isCountOnly,
+  isGentle,
+  isHard,
+  isLedBy,
+  isLone,
+  isRidden,
+  isRiddenWork,
+  says,
+  type Piece,
+} from '../piece';
+import { describeAll, isEffort, nest, ownUpToRound } from './nesting';
+import { isRestOf, isSpacer } from './rests';
+import { isStep, takeMainPart, takeRun } from './rounds';
+
+const isHardStep = (piece?: Piece) => isStep(piece) && isHard(piece);
+
+/** Whether a count, as in "repeat 4 times", is of the steps before it and not of those after. */
+export function countsBack(count: Piece, done: Piece[], next?: Piece) {
+  const [before, last] = [done.at(-2), done.at(-1)];
+  if (!isCountOnly(count) || !last || !isRidden(last) || says(count, 'surge')) return false;
+  if (last.role === 'warmup' || last.role === 'cooldown') return false;
+  const isNamed =
+    says(count, 'level', 'ftp', 'goal') || (!!count.feel && isLedBy(count, 'then', 'and'));
+  const namesOwnEfforts = isNamed && !hasTrailingCount(count);
+  if (namesOwnEfforts && (count.lead.join() !== 'comma' || hasIntensity(firstLeaf(last))))
+    return false;
+  if (!next || !isRiddenWork(next) || isCountOnly(next)) return true;
+  const endsRound = isStep(last) && (!!last.parts || isHardStep(before));
+  const endsPart = next.lead[0] === 'line' || next.lead[0] === 'plus';
+  if (isHardStep(last) && count.lead.join() === 'comma' && isRestOf(next)) return true;
+  if (endsRound && endsPart && !isLedBy(count, 'line', 'blank', 'then')) return true;
+  if (isLedBy(next, 'colon') || says(count, 'of', 'main') || isLedBy(count, 'blank')) return false;
+  return (
+    count.lead.length === 0 ||
+    isLedBy(next, 'then', 'blank', 'stop') ||
+    says(next, 'end') ||
+    (hasTrailingCount(count) && !isGentle(last))
+  );
+}
+
+export function repeatRun(count: Piece, done: Piece[], reading: Reading) {
+  const [before, last] = [done.at(-2), done.at(-1)];
+  // In "4 sets of 2 min under, 1 min over, 3 times each" the later count is the inner one.
+  const isInner =
+    says(count, 'each') || (says(last, 'sets') && !says(count, 'sets') && count.lead.length === 0);
+  if (last?.parts && isCounted(last) && isInner) {
+    last.parts = [{ ...nest(count, last.parts), between: last.between }];
+    last.between = undefined;
+    return;
+  }
+  const isAfterSet =
+    !!last &&
+    (isRestOf(last) || (isLone(last) && isGentle(last))) &&
+    (isCounted(before) || !!before?.parts);
+  const rest = last && before && (isSpacer(last) || isAfterSet) ? done.pop() : undefined;
+  const run = says(count, 'everything')
+    ? takeMainPart(done)
+    : takeRun(done, count.lead.length === 0);
+  describeAll(run.filter(isEffort), count);
+  const leavesEffort = done.slice(-2).some(isHardStep) && !isLedBy(run[0], 'then', 'blank');
+  // After "2 rounds of A, rest, then B" the count could be of B alone.
+  const endsInOwnStep = !!run[0]?.parts?.slice(2).some((step) => isLedBy(step, 'then'));
+  const followsEffort =
+    isHardStep(done.at(-1)) && isLedBy(run[0], 'then', 'plus') && !says(count, 'sets');
+  ownUpToRound(run, reading, isCounted(run[0]) ? endsInOwnStep || followsEffort : leavesEffort);
+  done.push({ ...nest(count, run), lead: run[0]?.lead ?? [], between: rest });
+}
