@@ -59,6 +59,13 @@ function precedesRest(near: Near) {
   return is(near(-1), 'comma') && times.length === 1 && isRest;
 }
 
+/** How many steps "repeat the last two" or "repeat steps 2-3" goes back. */
+function stepsRepeated(near: Near) {
+  const [first = 0, last] = is(near(2), 'number') ? (near(2)?.values ?? []) : [];
+  if (is(near(1), 'ramp', 'reps')) return last && last - first + 1;
+  return is(near(1), 'ordinal') && valueOf(near(1)) === -1 && !is(near(3), 'times', 'x') && first;
+}
+
 /** Finds the numbers that say how many: 4x, x4, four times, 3 sets, six sprints. */
 export const findCount: Rule = (token, near) => {
   const [before, next, further] = [near(-1), near(1), near(2)];
@@ -66,6 +73,8 @@ export const findCount: Rule = (token, near) => {
     fuse(near, length, { tag: 'count', values: [value], link: undefined, isTrailing });
 
   if (is(token, 'count')) return count(1, true);
+  const steps = is(token, 'repeat') && stepsRepeated(near);
+  if (steps) return fuse(near, is(near(3), 'ramp', 'reps') ? 4 : 3, { values: [steps] });
   // "Do it again" is twice. "Then 4x3 again" has said the second time in full.
   if (is(token, 'again'))
     return is(before, ...CLAUSE_ENDS, 'it', 'them', 'and', 'then', 'repeat', 'everything')

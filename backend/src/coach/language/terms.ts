@@ -63,6 +63,7 @@ export const TERMS: Entry[] = [
     |force|slow cadence|heavy gear|bg`),
   cadence('highCadence', 105, `high cadence|cadence high|quick cadence|high rpm|fast cadence|fast pedal|fast pedals|fast pedaling
     |fast pedalling|fast spin|fast spins|spin ups|spinups|cadence changes|cadence drills|cadence work|cadence drill
+    |work on my cadence|improve my cadence|cadence session|cadence workout
     |fast legs|cadence builds|hc`),
 ];
 

@@ -33,7 +33,10 @@ export function split({ subject, pieces, time, restTime, words }: Ask<'split'>, 
     const rest = draft.restFor(group);
     const restSec = restTime
       ? secondsIn(restTime)
-      : Math.min(LONGEST_SPLIT_REST_SEC, rest.durationSec);
+      : Math.min(
+          isInAll && groups.length > 1 ? Infinity : LONGEST_SPLIT_REST_SEC,
+          rest.durationSec,
+        );
     draft.rebuild(
       group,
       lengths.flatMap((durationSec) => [recovery(restSec), { ...step, durationSec }]).slice(1),

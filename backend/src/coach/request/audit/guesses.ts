@@ -29,8 +29,12 @@ export function noteGuesses(phrases: Piece[], intervals: Interval[], reading: Re
   for (const phrase of leaves) {
     const { time, power, level, cadence } = phrase;
     const isWholeRide = isLone(phrase) && secondsIn(phrase) === totalSeconds(intervals);
-    if (time && power?.values.length === 1 && isWholeRide && isHard(phrase)) {
-      const held = intervals.filter(({ targetPct }) => Math.abs(targetPct - statedPct(phrase)) < 1);
+    const isHeld = power ? power.values.length === 1 : !!level && says(phrase, 'at');
+    if (time && isHeld && isWholeRide && isHard(phrase)) {
+      const slackPct = power ? 1 : 6;
+      const held = intervals.filter(
+        ({ targetPct }) => Math.abs(targetPct - statedPct(phrase)) < slackPct,
+      );
       if (held.length > 0 && held.length < intervals.length)
         reading.notes.add('note.readAsTotal', {
           words: reading.quote([time]),

@@ -16,12 +16,11 @@ const MOST_RESERVE = 11_000;
 
 /** An effort that nobody could ride is a slip, the rider's or the coach's. */
 export function noteUnrideable(steps: Interval[], notes: Notes) {
-  const step = steps.find(
-    ({ targetPct, durationSec }) => (targetPct - 100) * durationSec > MOST_RESERVE,
-  );
-  if (step)
-    notes.add('note.unrideable', {
-      time: sayDuration(step.durationSec),
-      pct: Math.round(step.targetPct),
-    });
+  let [pct, seconds] = [0, 0];
+  for (const [index, { targetPct, durationSec }] of steps.entries()) {
+    // An effort of over an hour is several steps.
+    [pct, seconds] = [targetPct, durationSec + (targetPct === pct ? seconds : 0)];
+    if (steps[index + 1]?.targetPct === pct || (pct - 100) * seconds <= MOST_RESERVE) continue;
+    return notes.add('note.unrideable', { time: sayDuration(seconds), pct: Math.round(pct) });
+  }
 }

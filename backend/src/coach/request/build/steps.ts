@@ -23,6 +23,9 @@ import type { Setting } from './setting';
 /** Outside this range, the cadence is the point of an effort, and not the power. */
 const USUAL_RPM = { min: 70, max: 100 };
 
+/** What an all-out effort spends above FTP, in percent times seconds, with enough left for another. */
+const ALL_OUT_RESERVE = 4000;
+
 export const styleOf = ({ form, cadence, goal }: Piece) =>
   form?.style ?? cadence?.style ?? goal?.style;
 export const rpmOf = ({ cadence }: Piece) => cadence && Math.round(middleOf(cadence));
@@ -72,6 +75,8 @@ function askedPct(piece: Piece, seconds: number, { defaults }: Setting) {
 function chosenPct(piece: Piece, seconds: number, setting: Setting, restSec = Infinity) {
   const { feel, cadence } = piece;
   if (!feel) setting.notes.add('note.choseTarget');
+  const isAllOut = is(feel, 'allOut') && seconds > 120 && seconds <= 1200;
+  if (isAllOut) return Math.min(120, Math.round(100 + ALL_OUT_RESERVE / seconds));
   if (cadence && !feel && !isWithin(middleOf(cadence), USUAL_RPM))
     return middleOf(cadence) < USUAL_RPM.min ? targetFor('tempo') : targetFor('endurance');
   if (seconds <= 60 && restSec <= 1.5 * seconds) return seconds <= 20 ? 150 : 120;

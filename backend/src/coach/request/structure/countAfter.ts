@@ -1,4 +1,5 @@
 import type { Reading } from '../../language/reading';
+import { is, valueOf } from '../../language/token';
 import {
   firstLeaf,
   hasIntensity,
@@ -58,6 +59,11 @@ export function repeatRun(count: Piece, done: Piece[], reading: Reading) {
     !!last &&
     (isRestOf(last) || (isLone(last) && isGentle(last))) &&
     (isCounted(before) || !!before?.parts);
+  const steps = valueOf(count.tokens.find((word) => is(word, 'repeat')));
+  if (steps > 0 && done.slice(-steps).every(isStep)) {
+    done.push(nest(count, done.splice(-steps)));
+    return;
+  }
   const rest = last && before && (isSpacer(last) || isAfterSet) ? done.pop() : undefined;
   const run = says(count, 'everything')
     ? takeMainPart(done)

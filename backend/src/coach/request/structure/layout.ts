@@ -1,6 +1,7 @@
 import { isWithin } from '@smart-trainer/core/range';
 import type { Reading } from '../../language/reading';
-import { type Token } from '../../language/token';
+import { is, type Token } from '../../language/token';
+import { sayDuration } from '../../messages';
 import { ENDS } from '../../outline/bookends';
 import {
   emptyPiece,
@@ -62,21 +63,32 @@ const isBackground = (ride: Piece, phrases: Piece[]) =>
     phrases.some((piece) => statedPct(piece) > 90 || says(piece, 'surge')));
 
 /** The length that was asked for, or else the prefilled one, which "quick" and "long" change. */
-function rideSeconds(ride: Piece | undefined, phrases: Piece[], prefilledSec: number) {
+function rideSeconds(
+  ride: Piece | undefined,
+  phrases: Piece[],
+  prefilledSec: number,
+  reading: Reading,
+) {
   if (ride?.time) {
     const [min = 0, max = min] = ride.time.values;
     return isWithin(prefilledSec, { min, max }) ? prefilledSec : Math.round(secondsIn(ride));
   }
   const isOfEfforts = (piece: Piece) =>
-    says(piece, 'reps') || piece.goal?.style === 'climb' || piece.level?.level === 'sprint';
+    says(piece, 'reps') ||
+    piece.tokens.some(({ style }) => style === 'climb') ||
+    piece.level?.level === 'sprint';
   const wish = phrases.find(
     (piece) =>
       says(piece, 'short', 'long') && !piece.role && !isRidden(piece) && !isOfEfforts(piece),
   );
   if (!wish) return prefilledSec;
-  return says(wish, 'short')
+  const seconds = says(wish, 'short')
     ? Math.min(prefilledSec, 1800)
     : Math.max(prefilledSec, isHard(wish) ? 5400 : 7200);
+  const words = reading.quote(wish.tokens.filter((word) => is(word, 'short', 'long')));
+  if (seconds !== prefilledSec)
+    reading.notes.add('note.choseRide', { words, time: sayDuration(seconds) });
+  return seconds;
 }
 
 /** The order written, but for "B after A", "start with A" and "finish with B". */
@@ -169,7 +181,7 @@ export function layOut(
     main = main.map((piece) => (piece === only ? withoutTime(piece) : piece));
   }
 
-  const seconds = rideSeconds(ride, phrases, prefilledSec);
+  const seconds = rideSeconds(ride, phrases, prefilledSec, reading);
   const around = remainder ?? background;
   const surgeHost = around ?? main.find((piece) => !isRidden(piece) && hasIntensity(piece));
   const hasBothEnds = ENDS.every(

@@ -36,7 +36,8 @@ function isOtherSport(all: Token[]) {
   const isAsked = (token: Token, index: number) =>
     is(token, 'sport') &&
     !has(all.slice(Math.max(0, index - 3), index), 'after', 'before', 'not', 'instead');
-  return all.some(isAsked) && !has(all, 'percent', 'watts', 'rpm', 'bike');
+  const hasCadence = all.some((token) => is(token, 'rpm') && !token.style);
+  return all.some(isAsked) && !hasCadence && !has(all, 'percent', 'watts', 'bike');
 }
 
 function isOffTopic(all: Token[]) {
