@@ -3,6 +3,7 @@ export const IDIOMS = {
   'hour of power': '60 min at threshold straight',
   'warm up only|warmup only|only a warm up|just a warm up': 'openers',
   'cool down only|cooldown only|only a cool down|just a cool down': 'recovery ride',
+  'standing starts': 'standing big gear sprints',
   'each hour': 'every hour',
   'before and after|on either side|either side': 'warm up and cool down',
   'emom|each minute': 'every minute',

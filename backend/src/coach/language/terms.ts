@@ -25,7 +25,7 @@ export const TERMS: Entry[] = [
     |time trial pace|race pace|hour power|raise my ftp|increase my ftp|boost my ftp|ftp builder`),
   level('vo2max', 'vo2|vo2 max|v02|v02 max|vo 2 max|max aerobic|map|aerobic power|aerobic capacity'),
   level('anaerobic', 'anaerobic|anaerobic capacity|lactate tolerance|glycolytic'),
-  level('sprint', `sprint|sprints|sprinting|sprinter|neuromuscular|stomps|stomp|jumps|standing starts
+  level('sprint', `sprint|sprints|sprinting|sprinter|neuromuscular|stomps|stomp|jumps
     |explosive|peak power|wingate|wingates`),
 
   form('overUnder', `over under|over unders|overunder|overunders|over/under|over/unders|overs/unders
@@ -45,8 +45,8 @@ export const TERMS: Entry[] = [
 
   goal('recovery', `tired|sore|fatigued|exhausted|knackered|awful|terrible|wrecked|cooked|fried|toast|shattered|dead
     |heavy|trashed|smashed|drained|hungover|hangover|stiff|loosen up|loosen
-    |slept badly|not feeling great|not feeling good|not feeling it|first ride back|no sleep|no energy|low energy|worn out|unwind|destroyed|shot|run down|sleepy`),
-  goal('steady', `lose weight|lose some weight|weight loss|burn fat|fat burning|fat burn|fat burner|fat loss|film|movie
+    |slept badly|bad sleep|not feeling great|not feeling good|not feeling it|first ride back|no sleep|no energy|low energy|worn out|unwind|destroyed|shot|run down|sleepy`),
+  goal('steady', `lose weight|lose some weight|weight loss|burn fat|burn some fat|fat burning|fat burn|fat burner|fat loss|film|movie
     |netflix|tv|podcast|beginner|new to cycling|out of shape|unfit|novice|starting out|getting back|coming back|week off|time off|comeback|fasted|stamina
     |heart healthy|heart rate low|low heart rate|havent ridden|no idea what im doing`),
   goal('sweetSpot', 'gran fondo|fondo|sportive|century|gravel|fitness|fitter|muscular endurance'),
@@ -63,7 +63,7 @@ export const TERMS: Entry[] = [
     |force|slow cadence|heavy gear|bg`),
   cadence('highCadence', 105, `high cadence|cadence high|quick cadence|high rpm|fast cadence|fast pedal|fast pedals|fast pedaling
     |fast pedalling|fast spin|fast spins|spin ups|spinups|cadence changes|cadence drills|cadence work|cadence drill
-    |work on my cadence|improve my cadence|cadence session|cadence workout
+    |pedalling technique|pedaling technique|work on my cadence|improve my cadence|cadence session|cadence workout
     |fast legs|cadence builds|hc`),
 ];
 

@@ -83,6 +83,10 @@ export function slotOf(token: Token, near: Near, piece: Piece, pending: Token[])
   return is(near(1), 'unknown', 'sport') || is(near(-1), 'unknown', 'at') ? undefined : 'time';
 }
 
+/** A rider who is "dropped on long climbs" needs the climbs, and not the racing. */
+const outranks = (goal: Token, other?: Token) =>
+  isAboutToday(goal) || (goal.style === 'climb' && other?.style === 'race');
+
 export function fill(piece: Piece, slot: Slot, token: Token) {
   if (is(token, 'number') && slot !== 'power') {
     const values = token.values.map((minutes) => minutes * 60);
@@ -91,7 +95,8 @@ export function fill(piece: Piece, slot: Slot, token: Token) {
     // "Big gear at 60 rpm" has the figure of one word and the style of the other.
     const exact = token.style ? (piece.cadence ?? token) : token;
     piece.cadence = { ...exact, style: token.style ?? piece.cadence?.style };
-  } else if (slot === 'level' || (slot === 'goal' && !isAboutToday(token))) piece[slot] ??= token;
+  } else if (slot === 'level' || (slot === 'goal' && !outranks(token, piece.goal)))
+    piece[slot] ??= token;
   else piece[slot] = token;
 }
 
@@ -112,7 +117,8 @@ export function startsWithSlot(slot: Slot, token: Token, piece: Piece, pending: 
   if (slot === 'ratio') return !!piece.time || isCounted(piece);
   if (slot === 'cadence') return !!piece.cadence && !piece.cadence.style && !token.style;
   if (slot === 'feel' && piece.feel) return isHard(said) !== isHard(piece);
-  if (slot === 'feel' && isGentle(said)) return isHard(piece) && !!piece.time;
+  if (slot === 'feel' && isGentle(said))
+    return isHard(piece) && (!!piece.time || says(piece, 'remainder'));
   if (slot === 'level' && piece.level) return isOtherLevel(token, piece);
   const namesEffort = slot === 'form' || (slot !== 'power' && isHard(said));
   return !!piece[slot] || (namesEffort && !!piece.time && !isWork(piece));

@@ -146,7 +146,7 @@ export function settleUnits(pieces: Piece[], reading: Reading) {
       isCounted(piece) &&
       !isPair(piece) &&
       !piece.role &&
-      statedPct(piece) <= 125 &&
+      (statedPct(piece) <= 125 || statedPct(piece) > 200) &&
       roundsOf(piece) <= 5;
     const isUnsure = isBare
       ? valueOf(time) < 60 || !isSurelyTime(piece) || isTooLittle

@@ -41,7 +41,7 @@ const endsRepeatedSet = (rest: Piece, set?: Piece, next?: Piece) =>
 function spansRun(span: Piece, done: Piece[]) {
   const last = done.at(-1);
   const isSpan = isLone(span) && !span.role && says(span, 'for') && !isLedBy(span, 'then');
-  if (!isSpan || !isStep(last)) return false;
+  if (!isSpan || !isStep(last) || secondsIn(span) <= lengthOf(last)) return false;
   return (
     !(hasIntensity(span) && done.slice(-2).some(hasIntensity)) &&
     (!!last.parts || isStep(done.at(-2)))

@@ -15,6 +15,7 @@ import {
   isLone,
   isRest,
   isRidden,
+  isRise,
   isWork,
   namesSession,
   says,
@@ -131,7 +132,8 @@ function sortMain(pieces: Piece[], background: Piece | undefined, tooShortSec: n
     return !open ? piece : piece === spelled[0] ? open : [];
   });
   const named = pieces.find(
-    (piece) => !isRidden(piece) && isGentle(piece) && !!(piece.level ?? piece.power),
+    (piece) =>
+      !isRidden(piece) && isGentle(piece) && !isRise(piece) && !!(piece.level ?? piece.power),
   );
   return { blocks, steady: background ?? named };
 }
