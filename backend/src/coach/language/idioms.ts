@@ -15,6 +15,9 @@ export const IDIOMS = {
   'get shorter|gets shorter|getting shorter|get longer|gets longer|getting longer': 'ladder',
   'start with|starting with|begin with|start off with|kick off with|open with': ', start',
   'finish with|finishing with|end with|ending with|finish off with|close with': ', finish',
+  'start each with|starting each with': ', start each',
+  'finish each with|finishing each with|end each with|ending each with': ', finish each',
+  'in an otherwise': 'in',
   'fill to|fill up to|fill it to|pad to|pad it to|top up to': ', total',
   ...Object.fromEntries(
     Object.entries({

@@ -48,7 +48,7 @@ export const TERMS: Entry[] = [
     |slept badly|bad sleep|not feeling great|not feeling good|not feeling it|first ride back|no sleep|no energy|low energy|worn out|unwind|destroyed|shot|run down|sleepy`),
   goal('steady', `lose weight|lose some weight|weight loss|burn fat|burn some fat|fat burning|fat burn|fat burner|fat loss|film|movie
     |netflix|tv|podcast|beginner|new to cycling|out of shape|unfit|novice|starting out|getting back|coming back|week off|time off|comeback|fasted|stamina
-    |heart healthy|heart rate low|low heart rate|havent ridden|no idea what im doing`),
+    |ease me back|ease back in|new to this|heart healthy|heart rate low|low heart rate|havent ridden|no idea what im doing`),
   goal('sweetSpot', 'gran fondo|fondo|sportive|century|gravel|fitness|fitter|muscular endurance'),
   goal('tempo', 'triathlon|triathlete|ironman|half ironman|70.3|tri'),
   goal('threshold', 'time trial|time trials|tt|time trialling|breakaway|get faster|sprint tri|sprint triathlon'),

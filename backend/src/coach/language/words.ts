@@ -72,7 +72,7 @@ export const WORDS = {
   dose: `of work|time in zone|tiz|of time in zone|of total work|of efforts|of total time|accumulated
     |accumulate|accumulating|cumulative|worth of`,
   length: 'length|duration|time',
-  ramp: `work up|working up|builds|negative split|negative splits|ramp|ramps|ramping|ramped|ramp up|ramp down|building|build up|build from|rising|gradually
+  ramp: `work up|working up|builds|negative split|negative splits|ramp|ramps|ramping|ramped|ramp up|ramp down|building|build up|build to|build from|rising|gradually
     |stepping up|step up|stepped|steps|progressive|progressively|progression|ascending|increasing|gradual`,
   progress: 'than the last|than the previous|than the one before',
   ladder: 'ladder|ladders|ladder down|ladder up|descending|decreasing|staircase',
@@ -193,7 +193,7 @@ export const WORDS = {
     |summer|spring|autumn|monday|tuesday|wednesday|thursday|friday|saturday|sunday|saturdays|sundays|lunch|lunchtime
     |lunch break|breakfast|dinner|coffee|bed|before work|after work|from work|meeting|meetings|office
     |job|school|home|house|garage|shed|basement|pain cave|outside|rain|raining|snow|snowing|kid|kids
-    |school run|napping|mum|mom|dad|baby|wife|husband|partner|family|friend|friends|buddy|club|coach|says|said|told|football|wrote|gave|prescribed|suggested|wanted|man|woman|guy|lady|rider|riders|cyclist|cyclists|racer|team|teammate|hot|humid|freezing|dark|windy
+    |long day|long week|school run|club run|napping|mum|mom|dad|baby|wife|husband|partner|family|friend|friends|buddy|club|coach|says|said|told|football|wrote|gave|prescribed|suggested|wanted|man|woman|guy|lady|rider|riders|cyclist|cyclists|racer|team|teammate|hot|humid|freezing|dark|windy
     |wet|weather is bad|stuck|gym|hotel|holiday|vacation|streak|year|plans|dog|shower|commute|awake|woke
     |happy|excited|stressed|fine|awesome|perfect|engine|form|road|no motivation|motivation|asleep|nap|busy
     |free|spare|left|mood|motivated|boring|bored|bored easily|easily bored|terrible at|awful at|bad at|fresh|rested|ready|feel|feeling|feels|legs|leg|body|quads|calves|glutes

@@ -25,7 +25,7 @@ const CUES: Tag[] = [
 export function noteGuesses(phrases: Piece[], intervals: Interval[], reading: Reading) {
   const leaves = phrases.flatMap(leavesOf);
   const statesCadence = leaves.some(({ cadence, role }) => cadence && !cadence.style && !role);
-  const hasTimedEnd = leaves.some((leaf) => isEnd(leaf) && !!leaf.time);
+  const namesEnd = leaves.some(isEnd);
   for (const phrase of leaves) {
     const { time, power, level, cadence } = phrase;
     const isWholeRide = isLone(phrase) && secondsIn(phrase) === totalSeconds(intervals);
@@ -43,7 +43,7 @@ export function noteGuesses(phrases: Piece[], intervals: Interval[], reading: Re
     }
     const mayBeMain = says(phrase, 'for')
       ? leaves.filter(isRidden).length > 2
-      : hasTimedEnd && !!level && !says(phrase, 'total', 'bike', 'workout');
+      : namesEnd && !!level && !says(phrase, 'total', 'bike', 'workout');
     if (time && isWholeRide && mayBeMain)
       reading.notes.add('note.readAsRide', { words: reading.quote([time]) });
     const isOnRestsAlone = intervals.every((step) => !step.cadenceRpm || step.kind === 'recovery');

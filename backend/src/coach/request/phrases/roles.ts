@@ -99,7 +99,12 @@ function readRaceWarmup(phrases: Piece[]) {
   const event = phrases.find(({ goal }) => goal && goal.style !== 'recovery')?.goal;
   const hasMain = phrases.some(
     (other) =>
-      other !== warmup && (hasIntensity(other) || other.form || other.role || isCounted(other)),
+      other !== warmup &&
+      (hasIntensity(other) ||
+        other.form ||
+        other.role ||
+        isCounted(other) ||
+        (other.time && other.goal?.style === 'climb')),
   );
   if (!warmup || !event || hasMain || phrases.filter(isRidden).length > 1) return;
   warmup.role = undefined;

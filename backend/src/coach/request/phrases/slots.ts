@@ -117,8 +117,7 @@ export function startsWithSlot(slot: Slot, token: Token, piece: Piece, pending: 
   if (slot === 'ratio') return !!piece.time || isCounted(piece);
   if (slot === 'cadence') return !!piece.cadence && !piece.cadence.style && !token.style;
   if (slot === 'feel' && piece.feel) return isHard(said) !== isHard(piece);
-  if (slot === 'feel' && isGentle(said))
-    return isHard(piece) && (!!piece.time || says(piece, 'remainder'));
+  if (slot === 'feel' && isGentle(said)) return isHard(piece) && !!piece.time;
   if (slot === 'level' && piece.level) return isOtherLevel(token, piece);
   const namesEffort = slot === 'form' || (slot !== 'power' && isHard(said));
   return !!piece[slot] || (namesEffort && !!piece.time && !isWork(piece));

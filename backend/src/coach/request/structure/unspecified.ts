@@ -98,6 +98,7 @@ function isNewWish(last: Piece, remark: Piece) {
   const isRaceWith = last.goal?.style === 'race' && !hasIntensity(last) && saysLast(remark);
   const isAdded = ((isGentle(last) || isRaceWith) && isSpice) || (isNamed(last) && isNamed(remark));
   return (
+    (isHard(last) && isGentle(remark) && says(remark, 'in')) ||
     clash('level') ||
     clash('form') ||
     (isAdded && isLedBy(remark, 'with', 'and', 'plus', 'then', 'precededBy'))
