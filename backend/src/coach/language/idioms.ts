@@ -19,6 +19,7 @@ export const IDIOMS = {
   'finish each with|finishing each with|end each with|ending each with': ', finish each',
   'in an otherwise': 'in',
   'fill to|fill up to|fill it to|pad to|pad it to|top up to': ', total',
+  'my twenties|early twenties|mid twenties|late twenties': 'me',
   ...Object.fromEntries(
     Object.entries({
       threes: 3,

@@ -1,3 +1,4 @@
+import { WORKOUT_LIMITS } from '@smart-trainer/core/workout/limits';
 import type { Reading } from '../../language/reading';
 import { is, valueOf, type Token } from '../../language/token';
 import { sayDuration } from '../../messages';
@@ -19,6 +20,9 @@ import {
 } from '../piece';
 
 const SHORT_ROUND_SEC = 120;
+const LONGEST_RIDE_MIN = WORKOUT_LIMITS.totalSec.max / 60;
+/** From 12:30 to 1:15, the clock goes past the top of its dial. */
+const DIAL_MIN = 720;
 
 const scaled = (time: Token, factor: number): Token => ({
   ...time,
@@ -69,7 +73,7 @@ function isHours(piece: Piece, timed: Piece[]) {
   const isWhole =
     timed.length === 1 ||
     (isWork(piece) && (holdsOthers || says(piece, 'total', 'bike', 'workout')));
-  return isWhole && valueOf(time) >= 20 && valueOf(time) <= 300;
+  return isWhole && valueOf(time) >= 20 && valueOf(time) <= LONGEST_RIDE_MIN;
 }
 
 /** Whether anything beside a number with no unit shows that it is a length at all. */
@@ -111,14 +115,14 @@ function readTimeline(timed: Piece[]) {
   const isOfDay =
     timed.length === 1 &&
     first?.time?.doubt === 'clock' &&
-    says(first, 'from', 'total') &&
+    (says(first, 'from') || (says(first, 'total') && valueOf(first.time) > LONGEST_RIDE_MIN)) &&
     spans[0]?.length === 2;
   if (!isOfDay && (timed.length < 2 || !spans.every(followsOn))) return;
   for (const piece of timed) {
     const [from = 0, to = 0] = piece.time?.values ?? [];
     piece.time &&= {
       ...piece.time,
-      values: [(to - from) * (isOfDay ? 60 : 1)],
+      values: [isOfDay ? ((to - from + DIAL_MIN) % DIAL_MIN) * 60 : to - from],
       link: undefined,
       doubt: undefined,
     };
