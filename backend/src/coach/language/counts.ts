@@ -51,9 +51,9 @@ function countsWhatFollows(near: Near) {
 
 /** Whether all that follows "4 times" is a rest, so that the count is of what came before. */
 function precedesRest(near: Near) {
-  const start = near(2)?.inner;
+  const bracketed = near(2)?.inner;
   const length = skipPast(near, 3, ['at', 'percent', 'watts', 'easy', 'spin', 'of', 'in']) - 1;
-  const clause = start ?? Array.from({ length }, (_, at) => near(at + 2) ?? []).flat();
+  const clause = bracketed ?? Array.from({ length }, (_, at) => near(at + 2) ?? []).flat();
   const times = clause.filter((word) => is(word, 'time', 'number'));
   const isRest = has(clause, 'rest', 'rests', 'recovery', 'off', 'between', 'after');
   return is(near(-1), 'comma') && times.length === 1 && isRest;

@@ -75,9 +75,9 @@ export function add({ riding: said, place }: Pick<Ask<'add'>, 'riding' | 'place'
   const isPlain = !(said.power ?? said.style) && !said.isRep && !isOnOff;
   const riding = isPlain ? { ...said, power: effortFigure('endurance') } : said;
   const { count: saidCount, isPlural, time, style, restTime, words } = riding;
-  // "10 min of sprints" is not sprints of 10 min.
   const level = levelIn(riding.power);
   const isTooLong = !!level && !!time && isTooLongToHold(level, secondsIn(time));
+  // "10 min of sprints" is not sprints of 10 min.
   if (isTooLong || (isPlural && !saidCount && time && words.includes(' of ')))
     throw new Decline('edit.needsTime', { words });
 

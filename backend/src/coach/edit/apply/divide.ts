@@ -22,7 +22,8 @@ export function split({ subject, pieces, time, restTime, words }: Ask<'split'>, 
   if (isOfRide || !Number.isInteger(each) || groups.some(isUneven))
     throw new Decline('edit.which', { words });
   // The rests that were already there are then among those of the new set.
-  if (isInAll && restTime)
+  const isOneNewSet = isInAll && groups.length > 1;
+  if (isOneNewSet && restTime)
     for (const rest of groups.slice(0, -1).flatMap((group) => draft.restOf(group)))
       rest.durationSec = secondsIn(restTime);
   for (const group of groups) {
@@ -31,12 +32,10 @@ export function split({ subject, pieces, time, restTime, words }: Ask<'split'>, 
       time ? secondsIn(time, seconds) : seconds,
     );
     const rest = draft.restFor(group);
-    const restSec = restTime
-      ? secondsIn(restTime)
-      : Math.min(
-          isInAll && groups.length > 1 ? Infinity : LONGEST_SPLIT_REST_SEC,
-          rest.durationSec,
-        );
+    const usualSec = isOneNewSet
+      ? rest.durationSec
+      : Math.min(LONGEST_SPLIT_REST_SEC, rest.durationSec);
+    const restSec = restTime ? secondsIn(restTime) : usualSec;
     draft.rebuild(
       group,
       lengths.flatMap((durationSec) => [recovery(restSec), { ...step, durationSec }]).slice(1),

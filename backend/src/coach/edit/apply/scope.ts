@@ -1,6 +1,7 @@
 import { totalSeconds } from '@smart-trainer/core/workout/intervals';
 import { isWithin } from '@smart-trainer/core/range';
 import { Decline } from '../../answer';
+import { SHORTEST_RIDE_SEC } from '../../language/bounds';
 import { say } from '../../messages';
 import { work } from '../../outline/outline';
 import { LEVELS } from '../../sessions/levels';
@@ -23,7 +24,6 @@ import { replace } from './replace';
 import { EFFORTS, find, isLike } from './select';
 import { newSeconds, secondsIn } from './values';
 
-const SHORTEST_RIDE_SEC = 15 * 60;
 const LEAST_RIDE_CHANGE_SEC = 60;
 const MOST_USUAL_REPS = 20;
 const EVERYTHING: Selection = { part: 'everything', words: 'everything' };

@@ -21,40 +21,39 @@ const CUES: Tag[] = [
   'goal', 'easy', 'moderate', 'hard', 'allOut', 'spin', 'steady', 'unbroken', 'surge', 'ramp', 'ladder',
 ];
 
+/** A time that became the whole ride's may have been meant for its main part. */
+function noteWholeRide(phrase: Piece, leaves: Piece[], intervals: Interval[], reading: Reading) {
+  const { time, power, level } = phrase;
+  if (!time || !isLone(phrase) || secondsIn(phrase) !== totalSeconds(intervals)) return;
+  const words = reading.quote([time]);
+
+  const isHeld = power ? power.values.length === 1 : !!level && says(phrase, 'at');
+  const slackPct = power ? 1 : 6;
+  const held = intervals.filter(
+    ({ targetPct }) => Math.abs(targetPct - statedPct(phrase)) < slackPct,
+  );
+  if (isHeld && isHard(phrase) && held.length > 0 && held.length < intervals.length)
+    reading.notes.add('note.readAsTotal', { words, time: sayDuration(totalSeconds(held)) });
+
+  const mayBeMain = says(phrase, 'for')
+    ? leaves.filter(isRidden).length > 2
+    : leaves.some(isEnd) && !!level && !says(phrase, 'total', 'bike', 'workout');
+  if (mayBeMain) reading.notes.add('note.readAsRide', { words });
+}
+
 /** Owns up to readings that the workout bears out, but that the rider may not have meant. */
 export function noteGuesses(phrases: Piece[], intervals: Interval[], reading: Reading) {
   const leaves = phrases.flatMap(leavesOf);
+  const statesPower = leaves.some(({ power }) => power);
   const statesCadence = leaves.some(({ cadence, role }) => cadence && !cadence.style && !role);
-  const namesEnd = leaves.some(isEnd);
+  const isOnRestsAlone = intervals.every((step) => !step.cadenceRpm || step.kind === 'recovery');
   for (const phrase of leaves) {
-    const { time, power, level, cadence } = phrase;
-    const isWholeRide = isLone(phrase) && secondsIn(phrase) === totalSeconds(intervals);
-    const isHeld = power ? power.values.length === 1 : !!level && says(phrase, 'at');
-    if (time && isHeld && isWholeRide && isHard(phrase)) {
-      const slackPct = power ? 1 : 6;
-      const held = intervals.filter(
-        ({ targetPct }) => Math.abs(targetPct - statedPct(phrase)) < slackPct,
-      );
-      if (held.length > 0 && held.length < intervals.length)
-        reading.notes.add('note.readAsTotal', {
-          words: reading.quote([time]),
-          time: sayDuration(totalSeconds(held)),
-        });
-    }
-    const mayBeMain = says(phrase, 'for')
-      ? leaves.filter(isRidden).length > 2
-      : namesEnd && !!level && !says(phrase, 'total', 'bike', 'workout');
-    if (time && isWholeRide && mayBeMain)
-      reading.notes.add('note.readAsRide', { words: reading.quote([time]) });
-    const isOnRestsAlone = intervals.every((step) => !step.cadenceRpm || step.kind === 'recovery');
+    const { level, cadence } = phrase;
+    noteWholeRide(phrase, leaves, intervals, reading);
     if (cadence && isRest(phrase) && isOnRestsAlone && !says(phrase, 'at'))
       reading.notes.add('note.readAsRestCadence', { words: reading.quote([cadence]) });
     // The pace of a race depends on the race.
-    if (
-      level?.level &&
-      !leaves.some((other) => other.power) &&
-      reading.quote([level]) === 'race pace'
-    )
+    if (level?.level && !statesPower && reading.quote([level]) === 'race pace')
       reading.notes.add('note.choseLevel', { words: reading.quote([level]) });
     if (!cadence?.style || statesCadence) continue;
     const [words, rpm] = [reading.quote([cadence]), valueOf(cadence)];

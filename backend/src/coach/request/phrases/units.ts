@@ -19,7 +19,8 @@ import {
   type Piece,
 } from '../piece';
 
-const SHORT_ROUND_SEC = 120;
+/** Rounds this short are asked for by their number, and longer ones by the minute. */
+const COUNTED_ROUND_SEC = 120;
 const LONGEST_RIDE_MIN = WORKOUT_LIMITS.totalSec.max / 60;
 /** From 12:30 to 1:15, the clock goes past the top of its dial. */
 const DIAL_MIN = 720;
@@ -95,7 +96,7 @@ function countsPattern(piece: Piece, first: Piece, second?: Piece) {
   if (says(piece, 'sets') && isRepLength) return true;
   const isOnOff = first.role === 'on' && !!second;
   const roundSec = isOnOff ? lengthOf(first, second) : isPair(first) ? 2 * secondsIn(first) : 0;
-  return roundSec > 0 && (roundSec < SHORT_ROUND_SEC || secondsIn(piece) % roundSec !== 0);
+  return roundSec > 0 && (roundSec < COUNTED_ROUND_SEC || secondsIn(piece) % roundSec !== 0);
 }
 
 /** The 10 of "30 s at 120%, 15 s easy, 3 sets of 10" counts the short round before it. */
@@ -103,8 +104,10 @@ function countsRoundBefore(piece: Piece, earlier: Piece[]) {
   const [effort, last] = [earlier.at(-2), earlier.at(-1)];
   const isBareSet = piece.time?.doubt === 'bare' && says(piece, 'sets') && !hasIntensity(piece);
   if (!isBareSet || !last || !isCounted(piece) || isCounted(last)) return false;
-  if (last.parts) return lengthOf(last) <= SHORT_ROUND_SEC;
-  return !!effort && isLone(effort) && isWork(effort) && lengthOf(effort, last) <= SHORT_ROUND_SEC;
+  if (last.parts) return lengthOf(last) <= COUNTED_ROUND_SEC;
+  return (
+    !!effort && isLone(effort) && isWork(effort) && lengthOf(effort, last) <= COUNTED_ROUND_SEC
+  );
 }
 
 /** "0-10 min easy, 10-30 min at 90%" goes by the clock, and so does "from 6:15 to 7:00". */

@@ -6,8 +6,8 @@ import {
   hasTrailingCount,
   isCounted,
   isCountOnly,
+  isEnd,
   isGentle,
-  isHard,
   isLedBy,
   isLone,
   isRidden,
@@ -17,24 +17,22 @@ import {
 } from '../piece';
 import { describeAll, isEffort, nest, ownUpToRound } from './nesting';
 import { isRestOf, isSpacer } from './rests';
-import { isStep, takeMainPart, takeRun } from './rounds';
-
-const isHardStep = (piece?: Piece) => isStep(piece) && isHard(piece);
+import { isEffortStep, isStep, takeMainPart, takeRun } from './rounds';
 
 /** Whether a count, as in "repeat 4 times", is of the steps before it and not of those after. */
 export function countsBack(count: Piece, done: Piece[], next?: Piece) {
   const [before, last] = [done.at(-2), done.at(-1)];
   if (!isCountOnly(count) || !last || !isRidden(last) || says(count, 'surge')) return false;
-  if (last.role === 'warmup' || last.role === 'cooldown') return false;
+  if (isEnd(last)) return false;
   const isNamed =
     says(count, 'level', 'ftp', 'goal') || (!!count.feel && isLedBy(count, 'then', 'and'));
   const namesOwnEfforts = isNamed && !hasTrailingCount(count);
   if (namesOwnEfforts && (count.lead.join() !== 'comma' || hasIntensity(firstLeaf(last))))
     return false;
   if (!next || !isRiddenWork(next) || isCountOnly(next)) return true;
-  const endsRound = isStep(last) && (!!last.parts || isHardStep(before));
+  const endsRound = isStep(last) && (!!last.parts || isEffortStep(before));
   const endsPart = next.lead[0] === 'line' || next.lead[0] === 'plus';
-  if (isHardStep(last) && count.lead.join() === 'comma' && isRestOf(next)) return true;
+  if (isEffortStep(last) && count.lead.join() === 'comma' && isRestOf(next)) return true;
   if (endsRound && endsPart && !isLedBy(count, 'line', 'blank', 'then')) return true;
   if (isLedBy(next, 'colon') || says(count, 'of', 'main') || isLedBy(count, 'blank')) return false;
   return (
@@ -55,25 +53,25 @@ export function repeatRun(count: Piece, done: Piece[], reading: Reading) {
     last.between = undefined;
     return;
   }
-  const isAfterSet =
-    !!last &&
-    (isRestOf(last) || (isLone(last) && isGentle(last))) &&
-    (isCounted(before) || !!before?.parts);
   const steps = valueOf(count.tokens.find((word) => is(word, 'repeat')));
   if (steps > 0 && done.slice(-steps).every(isStep)) {
     done.push(nest(count, done.splice(-steps)));
     return;
   }
+  const isAfterSet =
+    !!last &&
+    (isRestOf(last) || (isLone(last) && isGentle(last))) &&
+    (isCounted(before) || !!before?.parts);
   const rest = last && before && (isSpacer(last) || isAfterSet) ? done.pop() : undefined;
   const run = says(count, 'everything')
     ? takeMainPart(done)
     : takeRun(done, count.lead.length === 0);
   describeAll(run.filter(isEffort), count);
-  const leavesEffort = done.slice(-2).some(isHardStep) && !isLedBy(run[0], 'then', 'blank');
+  const leavesEffort = done.slice(-2).some(isEffortStep) && !isLedBy(run[0], 'then', 'blank');
   // After "2 rounds of A, rest, then B" the count could be of B alone.
   const endsInOwnStep = !!run[0]?.parts?.slice(2).some((step) => isLedBy(step, 'then'));
   const followsEffort =
-    isHardStep(done.at(-1)) && isLedBy(run[0], 'then', 'plus') && !says(count, 'sets');
+    isEffortStep(done.at(-1)) && isLedBy(run[0], 'then', 'plus') && !says(count, 'sets');
   ownUpToRound(run, reading, isCounted(run[0]) ? endsInOwnStep || followsEffort : leavesEffort);
   done.push({ ...nest(count, run), lead: run[0]?.lead ?? [], between: rest });
 }

@@ -8,7 +8,6 @@ import {
   isLedBy,
   isRest,
   isRidden,
-  isRiddenWork,
   isWork,
   leavesOf,
   says,
@@ -118,14 +117,8 @@ export function attachRemarks(pieces: Piece[]): Piece[] {
     );
     for (const piece of subjects) absorb(piece, remark);
     // The steps under a title stand where it stood.
-    if (
-      subject &&
-      subjects[0] === later[0] &&
-      isLedBy(remark, 'then', 'plus', 'line') &&
-      isRiddenWork(subject) &&
-      subject.time
-    )
-      subject.lead = remark.lead;
+    const isTitle = subjects[0] === later[0] && isLedBy(remark, 'then', 'plus', 'line');
+    if (isTitle && subject?.time && isWork(subject)) subject.lead = remark.lead;
     const isOutside = !later.some(isWork) || earlier.length === 0;
     if (named.length === 0 && isOutside && subjects.some(isWork)) general.push(remark);
     // What is said of rests also holds of those that are still inside "30/30", or not yet chosen.

@@ -16,7 +16,7 @@ import {
   type Piece,
 } from '../piece';
 
-const LONG_REST_SEC = 300;
+export const LONG_REST_SEC = 300;
 
 /** A rest that is said to come between things, and so is no step of a round. */
 export const isSpacer = (piece: Piece) =>

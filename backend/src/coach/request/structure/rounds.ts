@@ -25,8 +25,9 @@ const SHORT_STEP_SEC = 300;
 export const isStep = (piece?: Piece): piece is Piece =>
   !!piece && !!(piece.time ?? piece.parts) && !isCounted(piece) && !isEnd(piece) && !piece.every;
 
-const isShortEffort = (piece?: Piece) =>
-  isStep(piece) && isHard(piece) && secondsIn(piece) <= SHORT_STEP_SEC;
+export const isEffortStep = (piece?: Piece) => isStep(piece) && isHard(piece);
+
+const isShortEffort = (piece?: Piece) => isEffortStep(piece) && secondsIn(piece) <= SHORT_STEP_SEC;
 
 const isNamedEffort = (piece: Piece) => !!piece.role && isWork(piece);
 

@@ -13,9 +13,7 @@ import {
   secondsIn,
   type Piece,
 } from '../piece';
-import { hasOwnRest } from './rests';
-
-const LONGEST_STRAY_REST_SEC = 300;
+import { hasOwnRest, LONG_REST_SEC } from './rests';
 
 const isUnrepeated = (block: Piece) => isRidden(block) && !isCounted(block);
 
@@ -28,16 +26,15 @@ export function ownUpToStrays(blocks: Piece[], reading: Reading) {
     const isBareSet =
       isCounted(block) && !isNamed && (lacksPower || !effort.time || isGentle(effort));
     const mayBeRest =
-      isLone(block) &&
-      (isGentle(block) || isRest(block)) &&
-      secondsIn(block) <= LONGEST_STRAY_REST_SEC;
+      isLone(block) && (isGentle(block) || isRest(block)) && secondsIn(block) <= LONG_REST_SEC;
+    const mayEndRound =
+      !!before && isCounted(before) && (!hasOwnRest(before) || isLedBy(block, 'and'));
     const ownUp = (note: 'readAsEffort' | 'readAsSet' | 'readAsOnce') =>
       reading.notes.add(`note.${note}`, { words: reading.quote(block.tokens) });
 
     if (isLone(block) && lacksPower && !isNamed && !isBlockOfIntervals(block))
       ownUp('readAsEffort');
     else if (isBareSet && blocks.some(isUnrepeated)) ownUp('readAsSet');
-    else if (mayBeRest && before && isCounted(before))
-      if (!hasOwnRest(before) || isLedBy(block, 'and')) ownUp('readAsOnce');
+    else if (mayBeRest && mayEndRound) ownUp('readAsOnce');
   });
 }
