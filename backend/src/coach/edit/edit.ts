@@ -1,7 +1,9 @@
 import { Decline, Notes, type Built } from '../answer';
 import type { EditTask } from '../coach';
-import { hasWarningSigns, Reading } from '../language/reading';
-import { flatten, has } from '../language/token';
+import { tidy } from '../language/tidy';
+import { has } from '../language/token';
+import { tokenize } from '../language/tokenize';
+import { hasWarningSigns } from '../language/warningSigns';
 import { isSameWorkout } from '../outline/anatomy';
 import { composeAsWritten } from '../outline/compose';
 import { nameAfterEdit } from '../outline/name';
@@ -15,9 +17,8 @@ import { readInstruction } from './read/instruction';
  * asks without seeing the workout, and `apply/` carries those out without seeing the words.
  */
 export function edit(task: EditTask, notes: Notes): Built {
-  const reading = new Reading(task.instruction, task.ftpWatts, new Notes());
-  if (hasWarningSigns(reading)) throw new Decline('decline.medical');
-  if (has(flatten(reading.tokens), 'ailment')) notes.add('note.ailment');
+  if (hasWarningSigns(task.instruction)) throw new Decline('decline.medical');
+  if (has(tokenize(tidy(task.instruction), new Notes()), 'ailment')) notes.add('note.ailment');
 
   const asks = readInstruction(task.instruction, notes);
   if (asks.length === 0) throw new Decline('decline.unclearEdit');

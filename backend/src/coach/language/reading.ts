@@ -85,7 +85,3 @@ export class Reading {
     if (words) this.notes.add('note.unused', { words });
   }
 }
-
-/** Warning signs stop either coach, whatever else the rider asks for. */
-export const hasWarningSigns = ({ tokens }: Reading) =>
-  flatten(tokens).some((token, index, all) => is(token, 'medical') && !is(all[index - 1], 'not'));

@@ -142,15 +142,6 @@ export const WORDS = {
   did: 'did|slept|rode|raced|ran|just finished|just did|just done',
   warmedUp: 'already warm|warmed up|already warmed up|warm already',
   tomorrow: 'tomorrow|tomorrows|day before|night before|in the morning',
-  medical: `chest|faint|fainted|fainting|passed out|pass out|passing out|blacked out|black out|blackout
-    |blacking out|collapsed|dizzy|dizziness|lightheaded|light headed|palpitations|palpitation|afib
-    |arrhythmia|irregular heartbeat|irregular heart|heart attack|heart condition|heart problem|angina
-    |heart problems|heart surgery|heart pain|heart hurts|heart is racing|heart racing|heart skipping
-    |heart is skipping|heart keeps|flutter|flutters|fluttering|fluttered
-    |heart was racing|heart was pounding|heart was skipping|heart skipped|skipped beats|skipping beats|missed beats
-    |hit my head|banged my head|knocked my head|head injury|concussed|myocarditis|cant breathe|stroke symptoms
-    |cannot breathe|trouble breathing|difficulty breathing|short of breath|shortness of breath|seizure
-    |struggling to breathe|hard to breathe|concussion|fever|unconscious|lost consciousness|arm is numb`,
   ailment: `pain|painful|injury|injured|hurts|hurting|knee|knees|achilles|hamstring|tendonitis|rehab
     |surgery|sick|ill|illness|flu|covid|a cold|cough|pregnant|pregnancy|physio|sprained|bad back
     |sore throat|temperature|lower back|unwell|asthma|blood pressure|hypertension|beta blockers

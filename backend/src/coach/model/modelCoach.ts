@@ -2,9 +2,9 @@ import { workoutNameSchema } from '@smart-trainer/core/workout/schema';
 import OpenAI from 'openai';
 import type { ChatCompletion, ChatCompletionMessageParam } from 'openai/resources';
 import * as z from 'zod/mini';
-import { answerWith, Notes } from '../answer';
+import { answerWith } from '../answer';
 import { CoachFailure, type Coach, type CoachAnswer, type EditTask } from '../coach';
-import { hasWarningSigns, Reading } from '../language/reading';
+import { hasWarningSigns } from '../language/warningSigns';
 import { say } from '../messages';
 import { isSameWorkout } from '../outline/anatomy';
 import { compose } from '../outline/compose';
@@ -39,10 +39,8 @@ const declined = (reason: string): CoachAnswer => ({
 });
 
 /** A model may plan sprints for a rider with chest pain, so it is not asked. */
-const warningIn = (words: string, ftpWatts: number): CoachAnswer | undefined =>
-  hasWarningSigns(new Reading(words, ftpWatts, new Notes()))
-    ? { declined: true, reason: say('decline.medical') }
-    : undefined;
+const warningIn = (words: string): CoachAnswer | undefined =>
+  hasWarningSigns(words) ? { declined: true, reason: say('decline.medical') } : undefined;
 
 function parseReply(content: string): Reply {
   try {
@@ -122,12 +120,12 @@ export function createModelCoach({ url, model, apiKey, timeoutMs }: ModelSetting
   return {
     name: 'language-model',
     generate: async ({ prompt, focus, minutes, ftpWatts }) =>
-      warningIn(prompt, ftpWatts) ??
+      warningIn(prompt) ??
       ask(GENERATE_INSTRUCTIONS, { request: prompt, focus, minutes, ftpWatts }),
     edit: async (task) => {
       const { instruction, intervals, ftpWatts } = task;
       const facts = { request: instruction, sets: toReplySets(intervals), ftpWatts };
-      return warningIn(instruction, ftpWatts) ?? ask(EDIT_INSTRUCTIONS, facts, task);
+      return warningIn(instruction) ?? ask(EDIT_INSTRUCTIONS, facts, task);
     },
   };
 }

@@ -2,8 +2,9 @@ import { Decline, type Built, type Notes } from '../answer';
 import type { GenerateTask } from '../coach';
 import { takeBounds } from '../language/bounds';
 import { findCount } from '../language/counts';
-import { hasWarningSigns, Reading } from '../language/reading';
+import { Reading } from '../language/reading';
 import { flatten, rewrite } from '../language/token';
+import { hasWarningSigns } from '../language/warningSigns';
 import { compose } from '../outline/compose';
 import { nameOf } from '../outline/name';
 import { unhonoured } from './audit/audit';
@@ -18,8 +19,8 @@ import { screenRequest } from './wording/screen';
 
 /** Each stage has a folder: wording -> phrases -> structure -> build -> audit. */
 export function generate({ prompt, focus, minutes, ftpWatts }: GenerateTask, notes: Notes): Built {
+  if (hasWarningSigns(prompt)) throw new Decline('decline.medical');
   const reading = new Reading(prompt, ftpWatts, notes);
-  if (hasWarningSigns(reading)) throw new Decline('decline.medical');
   const { bounds, tokens: unbounded } = takeBounds(reading.tokens, reading);
   const today = readCircumstances(rewrite(unbounded, findCount), minutes * 60, reading);
   screenRequest(flatten(today), reading);

@@ -129,8 +129,7 @@ export function readCircumstances(
     return [[], at + 1];
   };
   const ailment: Rule = (token, near) => {
-    if (is(token, 'not') && is(near(1), 'ailment', 'medical'))
-      return [[], skipPast(near, 1, ['ailment', 'medical'])];
+    if (is(token, 'not') && is(near(1), 'ailment')) return [[], skipPast(near, 1, ['ailment'])];
     if (!is(token, 'ailment')) return undefined;
     notes.add('note.ailment');
     return [[asGoal(token, 'recovery')], 1];
