@@ -11,12 +11,15 @@ export interface Figure {
   /** What several values are: 40/20, 88-94% or 90, 95 and 100%. */
   series?: 'pair' | 'range' | 'list';
   effort?: Effort;
+  /** Written as 1:30, which may be hours. */
+  isClock?: boolean;
 }
 
 /** The parts that a rider can name, then the pronouns, which the earlier asks settle. */
 export type Part =
   | 'warmup'
   | 'cooldown'
+  | 'ends'
   | 'reps'
   | 'sets'
   | 'blocks'
@@ -60,10 +63,10 @@ export interface Selection {
   /** How many the rider says there are: "the three efforts". */
   total?: number;
   trait?: Trait;
-  /** What they are now: "the 10 min efforts". */
-  like?: Figure;
+  /** What they are now: "the 10 min efforts", "the 15 at 85". */
+  like?: Figure[];
   within?: Selection;
-  /** Where a rest is, or which end of the workout the intervals are at. */
+  /** What they come before or after, or which end of the workout they are at. */
   at?: Place;
   except?: Selection[];
 }
@@ -90,6 +93,8 @@ export interface Change {
   isLabel?: boolean;
 }
 
+export type Rest = Pick<Riding, 'restTime' | 'restPower'>;
+
 /** New riding: "3 x 1 min at 120% with 2 min rest". */
 export interface Riding {
   sets?: number;
@@ -102,6 +107,7 @@ export interface Riding {
   style?: Style;
   /** Called an interval, so that it takes after those of the workout. */
   isRep?: boolean;
+  isRest?: boolean;
   /** Called "efforts" or "sprints", so that several may be meant. */
   isPlural?: boolean;
   words: string;
@@ -121,13 +127,20 @@ export type Action =
   | { action: 'replace'; riding: Riding }
   | { action: 'overlay'; slice: Slice; changes: Change[] }
   | { action: 'remove' }
-  | { action: 'keep'; field?: Field; isException?: boolean }
+  | { action: 'keep'; field?: Field; isException?: boolean; givers?: Selection[] }
   | { action: 'move'; place: Place }
   | { action: 'swap' }
   | { action: 'reverse' }
   | { action: 'lead' }
-  | { action: 'repeat'; times: number }
-  | { action: 'split'; pieces: number; time?: Figure; restTime?: Figure }
+  | { action: 'repeat'; times: number; rest?: Rest }
+  | {
+      action: 'split';
+      pieces: number;
+      time?: Figure;
+      restTime?: Figure;
+      restPower?: Figure;
+      power?: Figure;
+    }
   | { action: 'merge'; time?: Figure }
   | { action: 'ditto'; isReversed?: boolean }
   | { action: 'remark' };
@@ -166,7 +179,7 @@ export const isVague = (ask: Ask) =>
 
 export const isSide = ({ part }: Selection) => part === 'overs' || part === 'unders';
 
-export const isEnd = ({ part }: Selection) => part === 'warmup' || part === 'cooldown';
+export const isEnd = ({ part }: Selection) => ['warmup', 'cooldown', 'ends'].includes(part);
 
 export const isEasyPart = (selection: Selection) =>
   isEnd(selection) || selection.part === 'rests' || selection.part === 'setRests';

@@ -1,7 +1,6 @@
 import { Decline, Notes, type Built } from '../answer';
 import type { EditTask } from '../coach';
 import { tidy } from '../language/tidy';
-import { has } from '../language/token';
 import { tokenize } from '../language/tokenize';
 import { hasWarningSigns } from '../language/warningSigns';
 import { isSameWorkout } from '../outline/anatomy';
@@ -18,7 +17,11 @@ import { readInstruction } from './read/instruction';
  */
 export function edit(task: EditTask, notes: Notes): Built {
   if (hasWarningSigns(task.instruction)) throw new Decline('decline.medical');
-  if (has(tokenize(tidy(task.instruction), new Notes()), 'ailment')) notes.add('note.ailment');
+  const text = tidy(task.instruction);
+  for (const { tag, from, to } of tokenize(text, new Notes())) {
+    if (tag === 'ailment') notes.add('note.ailment');
+    if (tag === 'posture') notes.add('note.posture', { words: text.slice(from, to) });
+  }
 
   const asks = readInstruction(task.instruction, notes);
   if (asks.length === 0) throw new Decline('decline.unclearEdit');

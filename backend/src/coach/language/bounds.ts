@@ -28,7 +28,7 @@ type Side = 'min' | 'max';
 /** Words that may stand between a limit and its figure: "cap the efforts at". */
 // prettier-ignore
 const BEFORE_FIGURE: Tag[] = [
-  'at', 'of', 'to', 'it', 'them', 'power', 'everything', 'reps', 'rep', 'bike', 'workout', 'colon',
+  'at', 'of', 'to', 'it', 'them', 'power', 'everything', 'reps', 'rep', 'bike', 'workout', 'colon', 'in',
 ];
 export const SHORTEST_RIDE_SEC = 15 * 60;
 
@@ -110,7 +110,7 @@ export function takeBounds(tokens: Token[], { ftpWatts }: Reading) {
       return limit('max', near, 2);
     if (is(token, 'max')) {
       const followsEffort =
-        is(near(-1), 'at') || (is(near(-1), 'time') && valueOf(near(-1)) <= 300);
+        is(near(-1), 'at', 'count') || (is(near(-1), 'time') && valueOf(near(-1)) <= 300);
       return followsEffort || near(at)?.level === 'sprint' ? undefined : limit('max', near, at);
     }
     const canBeLimit = is(token, 'percent', 'watts') || isRideLength(token);
@@ -127,7 +127,10 @@ export function takeBounds(tokens: Token[], { ftpWatts }: Reading) {
     const before = clauseBefore(near);
     const isCeiling =
       isBelow && !isOverUnder && !has(before, 'rests', 'rest', 'warmup', 'cooldown');
-    const isTarget = !has(before, 'keep') && (has(before, 'time', 'x', 'reps') || !isCeiling);
+    // Efforts that have no other power have this one.
+    const isOfEfforts = has(all, 'count') && !has(all, 'percent', 'watts') && before.length === 0;
+    const isTarget =
+      !has(before, 'keep') && (has(before, 'time', 'count', 'reps') || isOfEfforts || !isCeiling);
     if (isFtp(near(1)) && isTarget)
       return fuse(near, 2, { tag: 'percent', values: [isBelow ? 95 : 106] });
     return isCeiling || is(near(1), 'rpm') ? limit('max', near, 1, true) : undefined;

@@ -15,7 +15,7 @@ import {
 // prettier-ignore
 const ADJECTIVES: Tag[] = [
   'level', 'ftp', 'hard', 'allOut', 'max', 'easy', 'steady', 'short', 'long', 'ramp', 'more', 'less',
-  'another', 'of', 'posture', 'unknown',
+  'another', 'of', 'posture', 'unknown', 'start', 'moderate',
 ];
 /** After one of these, a number is that thing's length or power. */
 // prettier-ignore
@@ -34,6 +34,7 @@ const isWhole = (token?: Token) =>
 
 const isPluralName = (token?: Token) =>
   is(token, 'surge', 'form') ||
+  (is(token, 'unknown', 'ramp', 'ladder') && !!token?.isPlural) ||
   token?.level === 'sprint' ||
   ['climb', 'race', 'lowCadence', 'highCadence'].includes(token?.style ?? '');
 
@@ -44,9 +45,10 @@ function countsWhatFollows(near: Near) {
   const isFew = valueOf(near(0)) <= MOST_COUNTED_BY_NAME;
   if (!counted || is(near(-1), 'count')) return false;
   if (is(counted, ...NOUNS)) return isFew || counted === near(1);
-  // In "10 easy 20 min tempo" the ten is minutes.
+  // In "10 easy 20 min tempo" the ten is minutes. In "for three 8 min tempo efforts" it is not.
   const isMinutes = is(near(1), 'easy', 'level') || is(near(-1), ...TAKE_A_FIGURE);
-  return isFew && (isPluralName(counted) || !isMinutes);
+  const noun = is(near(1), 'time') ? near(skipPast(near, 2, ADJECTIVES)) : undefined;
+  return isFew && (isPluralName(counted) || !isMinutes || is(noun, 'reps', 'sets'));
 }
 
 /** Whether all that follows "4 times" is a rest, so that the count is of what came before. */
@@ -84,17 +86,30 @@ export const findCount: Rule = (token, near) => {
   const isTwice =
     (before?.link === 'slash' || is(before, 'group')) && isWhole(near(3)) && is(further, 'x');
   if (is(token, 'x', 'repeat') && isWhole(next) && (isTwice || !is(further, 'x', 'times', 'more')))
-    return is(before, 'reps', 'sets') ? [[], 1] : count(2, true, valueOf(next));
+    return !is(before, 'reps', 'sets') || is(near(-2), 'time')
+      ? count(2, true, valueOf(next))
+      : [[], 1];
   // "Reps: 4", as on a form.
   const at = is(next, 'colon') ? 2 : 1;
   const isField = [before, near(at + 1)].every((edge) => !edge || is(edge, ...CLAUSE_ENDS));
   const isFew = isWhole(near(at)) && !near(at)?.link && valueOf(near(at)) < MOST_COUNTED_BY_NAME;
   if (is(token, 'reps', 'sets') && isField && isFew)
     return [[{ ...token, tag: 'count', values: [valueOf(near(at))] }, token], at + 1];
+  // The label of "Step 2: 5 min at 90%" or "block two 3x5".
+  const isLabel = is(token, 'rep', 'set') && !is(before, 'each', 'every', 'ordinal');
+  const startsSet = isWhole(further) && is(near(3), 'x');
+  const isCell = (!before || is(before, 'line')) && is(further, 'comma');
+  if (isLabel && isWhole(next) && (is(further, 'colon', 'dash') || isCell || startsSet))
+    return [[], startsSet ? 2 : 3];
   const isPower = is(before, 'at') && valueOf(token) >= 30;
   if (!isWhole(token) || isPower) return undefined;
   // "Between the two sets" counts nothing again.
-  if (is(before, 'between') && is(next, 'sets', 'reps')) return [[], 1];
+  const endsClause = !next || is(next, ...CLAUSE_ENDS);
+  if (is(before, 'between') && (is(next, 'sets', 'reps') || (endsClause && valueOf(token) === 2)))
+    return [[], 1];
+  // "Four to a set", "six of each".
+  if (is(next, 'to', 'each', 'in') && is(further, 'set')) return count(1, true);
+  if (is(next, 'of') && is(further, 'each') && !is(before, 'ordinal')) return count(3, true);
   if (is(next, 'x') || (is(next, 'by', 'length') && is(further, 'time', 'number')))
     return count(2, false);
   if (is(next, 'times'))

@@ -3,7 +3,7 @@ export const IDIOMS = {
   'hour of power': '60 min at threshold straight',
   'warm up only|warmup only|only a warm up|just a warm up': 'openers',
   'cool down only|cooldown only|only a cool down|just a cool down': 'recovery ride',
-  'standing starts': 'standing big gear sprints',
+  'standing starts|standing start': 'standing big gear sprints',
   'each hour': 'every hour',
   'before and after|on either side|either side': 'warm up and cool down',
   'emom|each minute': 'every minute',
@@ -17,9 +17,33 @@ export const IDIOMS = {
   'finish with|finishing with|end with|ending with|finish off with|close with': ', finish',
   'start each with|starting each with': ', start each',
   'finish each with|finishing each with|end each with|ending each with': ', finish each',
+  // A float is a rest that is still ridden.
+  float: 'endurance recovery',
+  floats: 'endurance rests',
+  ...Object.fromEntries(
+    ['over', 'under', 'on', 'off'].map((part) => [`${part} is|${part} part is`, `${part}:`]),
+  ),
+  'too tired for|too sore for|too tired to do|too knackered for': 'tired, no',
+  'not up for|not up to|cant face|cannot face|no legs for': 'no',
+  'keep going for|keep it going for|carry on for|continue for|keep that up for|keep it up for':
+    'for',
+  'each followed by|each one followed by|each followed immediately by': 'into',
+  'as long as|the same length as|same length as|the same duration as': 'equal',
+  'half as long as': 'half as long',
+  'twice as long as': 'twice as long',
+  'zero watts': '0 watts',
+  across: 'for',
+  'equal pieces|equal parts|equal blocks|equal efforts|equal intervals|equal chunks|equal reps':
+    'efforts',
+  'split into|split up into|divided into|broken into|broken up into': 'split into',
+  'at a time': 'each time',
   'in an otherwise': 'in',
   'fill to|fill up to|fill it to|pad to|pad it to|top up to': ', total',
   'my twenties|early twenties|mid twenties|late twenties': 'me',
+  'each set is|each round is|each block is|a lap is|each lap is|each set =|each round =':
+    'each set:',
+  'same thing again|same thing once more|the same again|the same once more': 'same again',
+  'rest of the minute|rest of each minute': 'otherwise',
   ...Object.fromEntries(
     Object.entries({
       threes: 3,
@@ -31,11 +55,16 @@ export const IDIOMS = {
       twelves: 12,
       fifteens: 15,
       twenties: 20,
-    }).map(([plural, minutes]) => [plural, `${minutes} min`]),
+    }).flatMap(([plural, minutes]) => [
+      [plural, `${minutes} min`],
+      [`between the ${plural}`, 'between'],
+    ]),
   ),
   // As dictation writes them.
   'for by': '4 by',
   'to by|too by': '2 by',
+  'for minutes|for minute': '4 minutes',
+  'too minutes|too minute': '2 minutes',
   '30 30 s|thirty thirties': '30/30s',
   '40 20 s|forty twenties': '40/20s',
   '30 15 s|thirty fifteens': '30/15s',

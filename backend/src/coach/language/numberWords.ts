@@ -11,8 +11,12 @@ const COUNTABLE: Tag[] = [
 function pronounAt(near: Near): Tag | undefined {
   if (is(near(1), 'unit')) return undefined;
   if (is(near(-1), 'ordinal', 'middle', 'another')) return 'rep';
+  const startsList =
+    is(near(1), 'comma', 'dash') && is(near(2), 'number') && is(near(3), 'comma', 'dash');
   const counts =
-    is(near(1), ...COUNTABLE) || is(near(-1), 'zone', 'add', 'drop', 'remove', 'by', 'x');
+    startsList ||
+    is(near(1), ...COUNTABLE) ||
+    is(near(-1), 'zone', 'add', 'drop', 'remove', 'by', 'x');
   return counts ? undefined : 'filler';
 }
 

@@ -2,7 +2,17 @@ import { isWithin } from '@smart-trainer/core/range';
 import { percentOfFtp } from '@smart-trainer/core/workout/watts';
 import { ZONE_TOPS_PCT } from '@smart-trainer/core/workout/zones';
 import { LEVEL_ORDER } from '../sessions/levels';
-import { fuse, is, isFtp, middleOf, valueOf, type Rule, type Tag, type Token } from './token';
+import {
+  CLAUSE_ENDS,
+  fuse,
+  is,
+  isFtp,
+  middleOf,
+  valueOf,
+  type Rule,
+  type Tag,
+  type Token,
+} from './token';
 
 const ZONE_LEVELS = LEVEL_ORDER.filter((level) => level !== 'sweetSpot');
 
@@ -24,6 +34,8 @@ export const labelNumber: Rule = (token, near) => {
   const at = [1, 2, 3].find((offset) => !is(near(offset), ...AFTER_LABEL)) ?? 1;
   const number = near(at);
   if (!tag || !number || !is(number, 'number') || is(near(at - 1), 'not')) return undefined;
+  // The eight of "leg speed: eight spin-ups" counts them.
+  if (tag === 'rpm' && valueOf(number) < 30) return undefined;
   if (tag !== 'zoneNumber') return fuse(near, at + 1, { tag, values: number.values });
   if (at > 1) return undefined;
   return fuse(
@@ -101,14 +113,18 @@ export const relateToFtp =
       fuse(near, length, { tag: 'percent', values, level: undefined });
     const [side, further] = [sideOf(near(1)), near(2)];
     const isOffsetLast = isFtp(token) && is(near(1), 'plus', 'dash', 'drop');
-    const amount = isOffsetLast ? further : isFtp(further) ? token : undefined;
+    // "2 min 5% below FTP, 1 min 5% above" names it once.
+    const isImplied =
+      is(near(1), 'above', 'below') && (!further || is(further, ...CLAUSE_ENDS, 'then'));
+    const amount = isOffsetLast ? further : isFtp(further) || isImplied ? token : undefined;
     if (side && amount && is(amount, 'percent', 'watts')) {
       const pct = is(amount, 'watts') ? percentOfFtp(ftpWatts, middleOf(amount)) : middleOf(amount);
-      if (pct < 30) return power(3, [100 + side * pct]);
+      if (pct < 30) return power(isImplied ? 2 : 3, [100 + side * pct]);
     }
-    const length = is(near(1), 'of') ? 3 : 2;
+    const length = is(near(1), 'of', 'x', 'times') ? 3 : 2;
     const ftp = near(length - 1);
     if (is(token, 'percent') && isFtp(ftp)) return power(length, token.values);
+    if (is(token, 'double') && is(ftp, 'ftp')) return power(length, [200]);
     if (!is(token, 'number') || !is(ftp, 'ftp') || is(near(-1), 'x')) return undefined;
     const isFraction = valueOf(token) < 2 && !Number.isInteger(valueOf(token));
     if (isFraction) return power(length, [valueOf(token) * 100]);

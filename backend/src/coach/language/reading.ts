@@ -2,7 +2,7 @@ import type { Notes } from '../answer';
 import { parse } from './grammar';
 import { joinNumberWords } from './numberWords';
 import { compareWithLast, labelNumber, readZone, relateToFtp, spotLookalike } from './quantities';
-import { dropDirection, joinSeries, punctuateList } from './series';
+import { dropDirection, dropLastComma, joinSeries, punctuateList } from './series';
 import { tidy } from './tidy';
 import { flatten, is, rewrite, valueOf, type Rule, type Token } from './token';
 import { tokenize } from './tokenize';
@@ -11,11 +11,12 @@ const dropFiller: Rule = (token) => (is(token, 'filler') ? [[], 1] : undefined);
 
 /** The "before" of "before dinner" goes with its noun, or it would seem to order the intervals. */
 const dropSmallTalk: Rule = (token, near) => {
-  if (is(token, 'before', 'after', 'at') && is(near(1), 'smallTalk')) return [[], 2];
-  return is(token, 'smallTalk') ? [[], 1] : undefined;
+  if (is(token, 'before', 'after', 'at', 'from') && is(near(1), 'smallTalk', 'otherDay'))
+    return [[], 2];
+  return is(token, 'smallTalk', 'otherDay') ? [[], 1] : undefined;
 };
 
-/** The numbers of "I'm 67" and "week 4, day 2" are no figures of the ride. */
+/** The numbers of "I'm 67", "two kids" and "week 4, day 2" are no figures of the ride. */
 const dropAside =
   (text: string): Rule =>
   (token, near) => {
@@ -23,7 +24,10 @@ const dropAside =
       return undefined;
     const before = text.slice(Math.max(0, token.from - 6), token.from);
     const isDate = valueOf(token) < 20 && /\b(week|day) $/.test(before) && !is(near(1), 'level');
-    return isDate || /\b(im|i am|aged) $/.test(before) ? [[], 1] : undefined;
+    const isAge =
+      /\b(im|i am|aged) $/.test(before) || (before === 'at ' && text.startsWith(' i ', token.to));
+    const countsOthers = is(near(1), 'smallTalk') && !!near(1)?.isPlural;
+    return isDate || isAge || countsOthers ? [[], 1] : undefined;
   };
 
 const LONGEST_QUOTE = 60;
@@ -32,6 +36,8 @@ const LONGEST_QUOTE = 60;
 export class Reading {
   readonly tokens: Token[];
   readonly text: string;
+  /** Where a day is named. These are not among the tokens. */
+  readonly days: Token[];
   private readonly unused: Token[] = [];
 
   constructor(
@@ -41,6 +47,7 @@ export class Reading {
   ) {
     this.text = tidy(words);
     const parsed = parse(rewrite(tokenize(this.text, notes), joinNumberWords(this.text)));
+    this.days = parsed.filter((token) => is(token, 'otherDay'));
     // Each stage sees what the one before it made.
     const stages = [
       dropAside(this.text),
@@ -48,6 +55,7 @@ export class Reading {
       dropSmallTalk,
       labelNumber,
       punctuateList,
+      dropLastComma,
       dropDirection,
       joinSeries(this.text),
       spotLookalike,

@@ -77,11 +77,22 @@ export const punctuateList: Rule = (token, near) => {
   return [numbers.flatMap((number) => [number, { ...number, tag: 'comma', values: [] }]), length];
 };
 
-/** "From 1 min up to 5 min" is a range like any other. */
-export const dropDirection: Rule = (token, near) =>
-  is(token, 'raise', 'lower') && is(near(-1), 'time') && is(near(1), 'to') && is(near(2), 'time')
-    ? [[], 1]
-    : undefined;
+/** The last comma of "10, 15, then 20 min" is one joint with the word after it. */
+export const dropLastComma: Rule = (token, near) => {
+  const [last, earlier] = [near(-1), near(-3)];
+  const isListed = is(last, 'number', 'percent', 'watts') && last?.tag === earlier?.tag;
+  const followsList = isListed && is(near(-2), 'comma');
+  return is(token, 'comma') && followsList && is(near(1), 'and', 'then') ? [[], 1] : undefined;
+};
+
+/** "From 1 min up to 5 min" and "110% down to 80%" are ranges like any other. */
+export const dropDirection: Rule = (token, near) => {
+  const [first, last] = [near(-1), near(2)];
+  const isPower = is(last, 'percent', 'watts') && valueOf(first) >= 30;
+  const areAlike = first?.tag === last?.tag || is(first, 'number');
+  const isRange = is(near(1), 'to') && areAlike && (isPower || is(last, 'time'));
+  return is(token, 'raise', 'lower') && isRange ? [[], 1] : undefined;
+};
 
 /** Ranges, pairs and lists become one token: 88-94%, 40/20s, 1-2-3-2-1 min, 90, 95 and 100%. */
 export const joinSeries =

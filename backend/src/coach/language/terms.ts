@@ -18,9 +18,9 @@ const cadence = (style: Style, rpm: number, phrases: string): Entry => [
 export const TERMS: Entry[] = [
   level('recovery', `active recovery|recovery ride|recovery spin|recovery day|recovery session|recovery pace
     |recovery workout|rest day|flush|shakeout|shake out|coffee ride|cafe ride|leg loosener`),
-  level('endurance', 'endurance|aerobic|base|base miles|lsd|conversational|fatmax|lt1|all day pace|ironman pace|ironman effort'),
+  level('endurance', 'endurance|aerobic|base|base miles|lsd|conversational|able to talk|able to chat|talking pace|all day|fatmax|lt1|all day pace|ironman pace|ironman effort'),
   level('tempo', 'tempo|70.3 pace|half ironman pace|half ironman effort'),
-  level('sweetSpot', 'sweet spot|sweetspot|sst|ss|subthreshold|sub threshold'),
+  level('sweetSpot', 'sweet spot|sweet spots|sweet spotty|sweetspot|sst|ss|subthreshold|sub threshold'),
   level('threshold', `threshold|thresh|tresh|thr|lactate threshold|anaerobic threshold|lt|lt2|tt pace
     |time trial pace|race pace|hour power|raise my ftp|increase my ftp|boost my ftp|ftp builder`),
   level('vo2max', 'vo2|vo2 max|v02|v02 max|vo 2 max|max aerobic|map|aerobic power|aerobic capacity'),
@@ -55,7 +55,7 @@ export const TERMS: Entry[] = [
   goal('climb', `climb|climbs|climbing|climber|hill|hills|hilly|mountain|mountains|alpine|alps|alpe
     |alpe dhuez|ventoux|uphill|ascent`),
   goal('race', `group surges|keep getting dropped|getting dropped|get dropped|race|races|racing|crit|crits|criterium|cyclocross|cx|mtb|xc|attack|attacks|punchy|event
-    |rolling hills|rolling terrain|race simulation|race sim|group ride|mountain bike`),
+    |rolling hills|rolling terrain|race simulation|race sim|group ride|mountain bike|marathon mountain bike|mtb marathon|bike marathon`),
   goal('mixed', 'something different|mix|mixed|variety|varied|fun|a bit of everything|kitchen sink|fartlek|interesting|spin class|spinning class'),
 
   cadence('lowCadence', 55, `low cadence|cadence low|low rpm|big gear|big ring|sfr|sfrs|torque|high torque|grind
@@ -64,7 +64,7 @@ export const TERMS: Entry[] = [
   cadence('highCadence', 105, `high cadence|cadence high|quick cadence|high rpm|fast cadence|fast pedal|fast pedals|fast pedaling
     |fast pedalling|fast spin|fast spins|spin ups|spinups|cadence changes|cadence drills|cadence work|cadence drill
     |pedalling technique|pedaling technique|work on my cadence|improve my cadence|cadence session|cadence workout
-    |fast legs|cadence builds|hc`),
+    |fast legs|fast feet|leg speed session|leg speed work|leg speed drills|cadence builds|hc`),
 ];
 
 const SMALL = `one two three four five six seven eight nine ten eleven twelve thirteen fourteen
@@ -94,6 +94,7 @@ export const NUMBERS: Entry[] = [
   valued('number', 'half|half a|half an', 0.5),
   valued('number', 'quarter|quarter of an', 0.25),
   valued('number', 'three quarters|three quarters of an', 0.75),
+  valued('number', 'two thirds', 2 / 3),
   valued('fraction', 'and a half|and half', 0.5),
   valued('fraction', 'and a quarter', 0.25),
   valued('fraction', 'and three quarters', 0.75),
@@ -103,7 +104,7 @@ export const NUMBERS: Entry[] = [
   valued('ratio', 'equal|same time|same amount|same again|matching', 1),
   ['once', { tag: 'count', values: [1] }],
   ['twice', { tag: 'count', values: [2] }],
-  ['thrice', { tag: 'count', values: [3] }],
+  ['thrice|triple', { tag: 'count', values: [3] }],
 ];
 
 const unit = (measure: Measure, phrases: string, size = 1): Entry => [

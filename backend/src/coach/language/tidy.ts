@@ -13,11 +13,15 @@ const SPELLINGS: [RegExp, string][] = [
   [/^(?:[*•·] |•|\d{1,2}[.)] )/gm, '- '],
   [/(?<=\p{L})'(?=\p{L})/gu, ''],
   [/(?<=^|[\s(/x]):(?=[0-5]\d\b)/g, '0:'],
-  // A decimal comma, unless it is one of a list such as 5,4,3 or comes before a rest: 2x20,5 min rest.
+  // A decimal comma, unless it is one of a list such as 5,4,3 or comes before a step: 2x20,5 min rest.
   [/(?<=\d\d),(?=\d+ ?(?:min|m|') ?(?:rest|rec|easy|off|between))/g, ', '],
+  [/(?<=@ ?\d{2,3}),(?=\d+ ?[sm'"])/g, ', '],
   [/(?<![\d.]|\d,)(\d+),(\d{1,2})(?!,?\d)/g, '$1.$2'],
   [/(?:(\d) )?1(?:⁄2|\/2(?= ?h))/g, '$1.5'],
   [/(?<![\d ] |\d)w\/(?!kg|[ou]\b)|(?<= )w\/(?=[ \d])|(?<=\D\d{1,2} )w\/(?!kg|[ou]\b)/g, 'with '],
+  // An arrow between two powers is a ramp, and between two steps a "then".
+  [/(?<=\d[%w]?) ?(?:→|->) ?(?=\d+ ?[%w])/g, ' to '],
+  [/(?<=\S) > (?=\d+ ?(?:x|['"]|m(?:in)?\b))/g, ' then '],
   // In "3x10 w 5 min rest" it is no unit.
   [/(?<=\d ?x ?\d{1,2} )w(?= \d)/g, 'with'],
 ];

@@ -57,6 +57,8 @@ export interface Token extends Meaning {
   link?: Tag;
   /** A time that has more than one reading: no unit, `1:30`, or an `s` that may be a plural. */
   doubt?: 'bare' | 'clock' | 'plural';
+  /** A word that ends in s, which a number before it may count. */
+  isPlural?: boolean;
   /** A count that follows what it repeats, as in `x 4`. */
   isTrailing?: boolean;
   /** What a bracket holds. */

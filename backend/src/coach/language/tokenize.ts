@@ -119,20 +119,25 @@ export function tokenize(text: string, notes: Notes): Token[] {
   for (let index = 0, atom = atoms[0]; atom; atom = atoms[index]) {
     const previous = tokens.at(-1);
     const followsNumber = is(previous, 'number', 'fraction', 'time');
-    // "An hour" and "every minute" have no number of their own, and "5 easy minutes" has it earlier.
-    const impliesOne = !followsNumber && ['hour', 'minute'].includes(atom.text);
+    // "An hour" and "a minute's rest" have no number of their own, and "5 easy minutes" has it earlier.
+    const impliesOne =
+      !followsNumber &&
+      (['hour', 'minute'].includes(atom.text) || /^an?$/.test(atoms[index - 1]?.text ?? ''));
     const isDelayed =
       is(previous, 'more', 'another', 'less', 'easy', 'hard', 'steady') &&
       is(tokens.at(-2), 'number');
     const mayBeUnit = followsNumber || isDelayed || /^(hour|minute)s?$/.test(atom.text);
     const isLoneDash = atom.text === '-' && atoms[index + 1]?.text !== '>';
-    const labelsNext = atom.text.startsWith('cad') && isNumeral(atoms[index + 1]?.text);
+    const following = atoms[index + 1]?.text;
+    const labelsNext = /^(cad|tss)/.test(atom.text) && (isNumeral(following) || following === ':');
     const unit = mayBeUnit && !labelsNext ? longestMatch(atoms, index, UNIT_MEANINGS) : undefined;
     const phrase = isLoneDash ? undefined : longestMatch(atoms, index, MEANINGS);
     const match = unit && unit.length >= (phrase?.length ?? 0) ? unit : phrase;
     const length = match?.length ?? 1;
     const span = { from: atom.from, to: atoms[index + length - 1]?.to ?? atom.to };
-    const token = { values: [], ...(match?.meaning ?? readOther(atom.text, previous)), ...span };
+    const isPlural = /..[^su]s$/.test(atoms[index + length - 1]?.text ?? '');
+    const meaning = match?.meaning ?? readOther(atom.text, previous);
+    const token = { values: [], ...meaning, ...span, isPlural };
     if (is(token, 'unit') && isDelayed) tokens.splice(-1, 0, token);
     else if (is(token, 'unit') && impliesOne)
       tokens.push({ tag: 'number', values: [1], ...span }, token);

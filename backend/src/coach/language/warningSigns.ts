@@ -35,7 +35,7 @@ const SIGNS_BY_PART = {
 };
 
 /** Words of the tables that are about something else. */
-const HARMLESS = `chest strap*|chest day|chest press|chest monitor|chest workout|faint hearted|faint of heart
+const HARMLESS = `chest strap*|chest day|chest press|chest monitor|chest workout|trained chest|chest and triceps|faint hearted|faint of heart
   |faintest|heart rate monitor|heart rate strap|get my heart|get the heart|gets my heart
   |gets the heart|heart set on`;
 

@@ -7,8 +7,8 @@ import { isRidden, namesSession, says, secondsIn, type Piece } from './piece';
 import { gather } from './structure/gather';
 import { openRound } from './structure/unspecified';
 
-function isPlural(piece: Piece, reading: Reading) {
-  const isSprints = piece.level?.level === 'sprint' && reading.quote([piece.level]).endsWith('s');
+function isPlural(piece: Piece) {
+  const isSprints = piece.level?.level === 'sprint' && !!piece.level.isPlural;
   return says(piece, 'reps', 'surge') || !piece.time || (isSprints && secondsIn(piece) <= 30);
 }
 
@@ -17,8 +17,7 @@ export function readFragment(tokens: Token[], roomSec: number, reading: Reading)
   const pieces = gather(readPhrases(tokens, reading), reading).filter(
     (piece) => isRidden(piece) || namesSession(piece),
   );
-  const open =
-    pieces.length === 1 && pieces[0] && isPlural(pieces[0], reading) && openRound(pieces);
+  const open = pieces.length === 1 && pieces[0] && isPlural(pieces[0]) && openRound(pieces);
   const setting = {
     focus: 'vo2max',
     unwanted: new Map(),

@@ -1,3 +1,4 @@
+import { totalSeconds } from '@smart-trainer/core/workout/intervals';
 import { Decline, type Built, type Notes } from '../answer';
 import type { GenerateTask } from '../coach';
 import { takeBounds } from '../language/bounds';
@@ -9,11 +10,13 @@ import { compose } from '../outline/compose';
 import { nameOf } from '../outline/name';
 import { unhonoured } from './audit/audit';
 import { noteChoice, noteGuesses } from './audit/guesses';
+import { readBack } from './audit/readBack';
 import { noteOverlong, noteUnrideable } from './audit/warnings';
 import { plan } from './build/plan';
 import { readPhrases } from './phrases/phrases';
 import { layOut } from './structure/layout';
 import { readCircumstances } from './wording/circumstances';
+import { applyCorrections } from './wording/corrections';
 import { takeRefusals } from './wording/refusals';
 import { screenRequest } from './wording/screen';
 
@@ -21,8 +24,9 @@ import { screenRequest } from './wording/screen';
 export function generate({ prompt, focus, minutes, ftpWatts }: GenerateTask, notes: Notes): Built {
   if (hasWarningSigns(prompt)) throw new Decline('decline.medical');
   const reading = new Reading(prompt, ftpWatts, notes);
-  const { bounds, tokens: unbounded } = takeBounds(reading.tokens, reading);
-  const today = readCircumstances(rewrite(unbounded, findCount), minutes * 60, reading);
+  const meant = applyCorrections(rewrite(reading.tokens, findCount), reading);
+  const { bounds, tokens: unbounded } = takeBounds(meant, reading);
+  const today = readCircumstances(unbounded, minutes * 60, reading);
   screenRequest(flatten(today), reading);
   const { unwanted, tokens } = takeRefusals(today, reading);
   const wishes = { focus, unwanted, bounds };
@@ -41,5 +45,6 @@ export function generate({ prompt, focus, minutes, ftpWatts }: GenerateTask, not
   noteOverlong(bounds, intervals, notes);
   reading.leaveOut(...unhonoured(phrases, wishes, intervals));
   reading.reportUnused();
+  readBack(phrases, outline, totalSeconds(intervals), notes);
   return { name, intervals };
 }

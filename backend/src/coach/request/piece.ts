@@ -168,8 +168,9 @@ export const isRise = (piece: Piece) =>
 export const directionOf = (piece: Piece) =>
   says(piece, 'lower', 'drop', 'easier', 'less') ? -1 : 1;
 
-/** Whether a pick such as "the last two" takes in this round, counted from zero. */
+/** Whether a pick such as "the last two" takes in this round, counted from zero. One with no places is the middle. */
 export function isPicked(pick: Token, round: number, rounds: number) {
   if (is(pick, 'odd', 'even')) return is(pick, 'odd') === (round % 2 === 0);
+  if (pick.values.length === 0) return Math.abs(round - (rounds - 1) / 2) < 1;
   return pick.values.includes(round + 1) || pick.values.includes(round - rounds);
 }

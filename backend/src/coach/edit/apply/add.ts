@@ -2,7 +2,7 @@ import { totalSeconds, type Step } from '@smart-trainer/core/workout/intervals';
 import { Decline } from '../../answer';
 import { drawBookend, usualBookendSec, type End } from '../../outline/bookends';
 import { shareOut } from '../../outline/expand';
-import { recovery } from '../../outline/outline';
+import { EASY_PCT, recovery } from '../../outline/outline';
 import { isTooLongToHold } from '../../sessions/levels';
 import {
   effortFigure,
@@ -98,11 +98,14 @@ export function add({ riding: said, place }: Pick<Ask<'add'>, 'riding' | 'place'
   insert(added, place, model, draft);
 }
 
-function addEnd(end: End, durationSec: number | undefined, draft: Draft) {
+function addEnd(end: End, durationSec: number | undefined, isFlat: boolean, draft: Draft) {
   const peakPct = Math.max(...draft.steps.map((step) => step.targetPct));
   const steps = drawBookend(
     end,
-    { durationSec: durationSec ?? usualBookendSec(end, draft.seconds) },
+    {
+      durationSec: durationSec ?? usualBookendSec(end, draft.seconds),
+      targetPct: isFlat ? EASY_PCT : undefined,
+    },
     peakPct,
   );
   draft.insert(end === 'warmup' ? 0 : draft.steps.length, steps);
@@ -125,7 +128,9 @@ export function addIfMissing(selection: Selection, changes: Change[], draft: Dra
   const [count, time] = (['count', 'time'] as const).map(
     (field) => changes.find((change) => change.field === field && change.how !== 'nudge')?.figure,
   );
-  if (part === 'warmup' || part === 'cooldown') addEnd(part, time && secondsIn(time), draft);
+  const hasPower = changes.some(({ field, how }) => field === 'power' && how === 'to');
+  if (part === 'warmup' || part === 'cooldown')
+    addEnd(part, time && secondsIn(time), hasPower, draft);
   else if (part === 'rests' && time) addRests(selection, secondsIn(time), draft);
   else if (level && count)
     add({ riding: { count: firstValue(count), time, power: effortFigure(level), words } }, draft);

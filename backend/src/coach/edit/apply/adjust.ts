@@ -75,7 +75,7 @@ function withLabel(selection: Selection, changes: Change[], draft: Draft): Selec
   const isPresent =
     label && select(selection, draft).some((group) => isLike(group, label.figure, draft.ftpWatts));
   const isAlone = changes.every(({ field }) => field === 'time' || field === 'count');
-  return isPresent && !isAlone ? { ...selection, like: label.figure } : selection;
+  return isPresent && !isAlone ? { ...selection, like: [label.figure] } : selection;
 }
 
 /** Changes the number, time, power or cadence of some intervals. `isFlat` allows one power for all. */

@@ -11,7 +11,7 @@ import { fillWith } from '../../sessions/overlay';
 import { OVER_UNDER } from '../../sessions/patterns';
 import { effortFigure, isSeries, levelIn, type Riding } from '../ask';
 import { copyOf, type Draft } from './draft';
-import type { Group } from './groups';
+import { isUneven, type Group } from './groups';
 import { scaleTo } from './time';
 import { pairSeconds, pctIn, secondsIn } from './values';
 
@@ -49,14 +49,23 @@ export function effortOf(riding: Riding, model: Group | undefined, draft: Draft)
       seconds,
     );
   if (model && first && (!power || levelIn(power) === levelOf(first.targetPct))) {
-    const steps = copyOf(model).map((step) => ({ ...step, cadenceRpm: rpm ?? step.cadenceRpm }));
+    const steps = copyOf(isUneven(model) ? model : [first]).map((step) => ({
+      ...step,
+      cadenceRpm: rpm ?? step.cadenceRpm,
+    }));
     if (steps.length >= 4) return fillWith(steps.slice(0, 2), seconds);
     scaleTo(steps, seconds);
     return steps;
   }
   if (!power) draft.notes.add('note.choseTarget');
   const step = work(seconds, first?.targetPct ?? USUAL_PCT, rpm ?? first?.cadenceRpm ?? undefined);
-  return [{ ...step, targetPct: pctIn(power ?? effortFigure('hard'), step, draft) }];
+  return [
+    {
+      ...step,
+      kind: riding.isRest ? 'recovery' : 'work',
+      targetPct: pctIn(power ?? effortFigure('hard'), step, draft),
+    },
+  ];
 }
 
 function restOf(

@@ -9,12 +9,13 @@ import {
   namesOne,
   type Ask,
   type Change,
+  type Rest,
   type Selection,
 } from '../ask';
 import { copyOf, type Draft } from './draft';
 import { areUnlike, isOneSet, type Group } from './groups';
 import { select, withoutKept } from './select';
-import { newCount } from './values';
+import { newCount, pctIn, secondsIn } from './values';
 
 /** A count up to so many times that of one set is for each set. */
 const MOST_SET_GROWTH = 1.25;
@@ -22,21 +23,38 @@ const MOST_SET_GROWTH = 1.25;
 const repsIn = (group: Group, { anatomy }: Draft) =>
   anatomy.reps.filter((rep) => rep.every((step) => group.includes(step))).length;
 
-/** Removes groups. A rep or a set takes one of the rests beside it along. */
+/** Removes groups. A rep or a set takes one of the rests beside it along, unless one is named too. */
 export function removeGroups(groups: Group[], draft: Draft) {
-  const withRests = groups.filter((group) => repsIn(group, draft) > 0);
+  const named = groups.flat();
+  const hasNamedRest = (group: Group) =>
+    [draft.indexOf(group) - 1, draft.indexAfter(group)].some((index) => {
+      const step = draft.steps[index];
+      return step?.kind === 'recovery' && named.includes(step);
+    });
+  const withRests = groups.filter((group) => repsIn(group, draft) > 0 && !hasNamedRest(group));
   for (const group of groups.toReversed())
     draft.remove(withRests.includes(group) ? [...group, ...draft.restOf(group)] : group);
   if (draft.steps.length === 0) throw new Decline('decline.nothing');
 }
 
 /** Repeats the last group until there are so many, or removes from the end. Returns the new ones. */
-function setCount(groups: Group[], count: number, draft: Draft): Group[] {
+function setCount(
+  groups: Group[],
+  count: number,
+  draft: Draft,
+  { restTime, restPower }: Rest = {},
+): Group[] {
   const last = groups.at(-1) ?? [];
   if (count < 1) throw new Decline('decline.nothing');
   refuseTooMany(count);
   const reps = repsIn(last, draft);
-  const rests = reps === 0 ? [] : [reps > 1 ? draft.setRest : draft.restFor(last)];
+  const usual = reps > 1 ? draft.setRest : draft.restFor(last);
+  const rest = {
+    ...usual,
+    durationSec: restTime ? secondsIn(restTime) : usual.durationSec,
+    targetPct: restPower ? pctIn(restPower, usual, draft) : usual.targetPct,
+  };
+  const rests = reps === 0 && !restTime ? [] : [rest];
   const added = Array.from({ length: Math.max(0, count - groups.length) }, () => copyOf(last));
   if (added.length === 0) removeGroups(groups.slice(count), draft);
   else
@@ -90,18 +108,19 @@ export function remove({ subject }: Ask<'remove'>, draft: Draft) {
       selection.part === 'ride' ||
       selection.part === 'it' ||
       (namesOne(selection) && found.length > 1);
-    if (isUnclear || (draft.isEndurance && selection.part === 'reps' && !selection.level))
-      throw new Decline('edit.which', { words: selection.words });
+    const isTheRide =
+      draft.isEndurance && selection.part === 'reps' && !selection.level && !selection.places;
+    if (isUnclear || isTheRide) throw new Decline('edit.which', { words: selection.words });
     return withoutKept(found, draft);
   });
   removeGroups(groups, draft);
 }
 
-export function repeat({ subject, times, words }: Ask<'repeat'>, draft: Draft) {
+export function repeat({ subject, times, rest, words }: Ask<'repeat'>, draft: Draft) {
   const [selection = { part: 'main', words }, ...others] = subject.filter(
     (one) => !isWholeRide(one),
   );
   const steps = select(selection, draft).flat();
   if (others.length > 0 || draft.hasEffortsAmong(steps)) throw new Decline('edit.which', { words });
-  setCount([draft.spanOf(steps)], times, draft);
+  setCount([draft.spanOf(steps)], times, draft, rest);
 }

@@ -8,12 +8,13 @@ import { isWholeRide, type Ask } from '../ask';
 import type { Draft } from './draft';
 import { isUneven } from './groups';
 import { selectAll } from './select';
-import { newPct, newRpm, secondsIn } from './values';
+import { newPct, newRpm, pctIn, secondsIn } from './values';
 
 const LONGEST_SPLIT_REST_SEC = 120;
 const SURGE_SEC = 15;
 
-export function split({ subject, pieces, time, restTime, words }: Ask<'split'>, draft: Draft) {
+export function split(ask: Ask<'split'>, draft: Draft) {
+  const { subject, pieces, time, power, restTime, restPower, words } = ask;
   const groups = selectAll(subject, draft);
   // "Split them into 4 x 10" of 2 x 20 is four in all.
   const isInAll = !!time && pieces * secondsIn(time) === totalSeconds(groups.flat());
@@ -21,6 +22,7 @@ export function split({ subject, pieces, time, restTime, words }: Ask<'split'>, 
   const isOfRide = subject.some(isWholeRide) && groups.length > 1 && !isInAll;
   if (isOfRide || !Number.isInteger(each) || groups.some(isUneven))
     throw new Decline('edit.which', { words });
+  if (power && power.values.length !== each) throw new Decline('edit.listLength', { count: each });
   // The rests that were already there are then among those of the new set.
   const isOneNewSet = isInAll && groups.length > 1;
   if (isOneNewSet && restTime)
@@ -36,10 +38,19 @@ export function split({ subject, pieces, time, restTime, words }: Ask<'split'>, 
       ? rest.durationSec
       : Math.min(LONGEST_SPLIT_REST_SEC, rest.durationSec);
     const restSec = restTime ? secondsIn(restTime) : usualSec;
-    draft.rebuild(
-      group,
-      lengths.flatMap((durationSec) => [recovery(restSec), { ...step, durationSec }]).slice(1),
-    );
+    // Pieces of a steady ride that differ in power need no rest to tell them apart.
+    const gap =
+      power && !restTime && draft.isEndurance
+        ? []
+        : [recovery(restSec, restPower && pctIn(restPower, rest, draft))];
+    const parts = lengths.flatMap((durationSec, index) => {
+      const own = power && { ...power, values: power.values.slice(index, index + 1) };
+      return [
+        ...gap,
+        { ...step, durationSec, targetPct: own ? pctIn(own, step, draft) : step.targetPct },
+      ];
+    });
+    draft.rebuild(group, parts.slice(gap.length));
   }
 }
 
@@ -56,7 +67,10 @@ export function merge({ subject, time, words }: Ask<'merge'>, draft: Draft) {
 /** Rides part of each interval differently, and leaves it as long as it was. */
 export function overlay({ subject, slice, changes, words }: Ask<'overlay'>, draft: Draft) {
   const { side, isHalf, everySec } = slice;
-  const groups = selectAll(subject, draft);
+  // "The last 8 min" of a ride that ends in an 8 min step is that step.
+  const outer = draft.steps.at(side === 'start' ? 0 : -1);
+  const isOuter = subject.every(isWholeRide) && !everySec && outer?.durationSec === slice.seconds;
+  const groups = outer && isOuter ? [[outer]] : selectAll(subject, draft);
   if (subject.every(isWholeRide) && !everySec && groups.length > 1)
     throw new Decline('edit.which', { words });
   for (const group of groups) {
@@ -64,8 +78,11 @@ export function overlay({ subject, slice, changes, words }: Ask<'overlay'>, draf
     const edge = side === 'start' ? group.slice(0, 1) : group.slice(-1);
     for (const step of everySec ? group : edge) {
       const periodSec = everySec ?? step.durationSec;
+      const isAll = !everySec && durationSec === periodSec;
       const fits =
-        durationSec + WORKOUT_LIMITS.intervalSec.min <= periodSec && periodSec <= step.durationSec;
+        isAll ||
+        (durationSec + WORKOUT_LIMITS.intervalSec.min <= periodSec &&
+          periodSec <= step.durationSec);
       if (!fits) throw new Decline('decline.surge');
       const surge = { ...step, durationSec };
       for (const change of changes) {

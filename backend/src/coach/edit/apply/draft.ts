@@ -48,6 +48,11 @@ export class Draft {
     return this.anatomy.reps.length === 1 && totalSeconds(this.anatomy.efforts) >= this.seconds / 2;
   }
 
+  /** Its rider called no interval a warm-up or cool-down. */
+  get isByHand() {
+    return this.written.every(({ kind }) => kind === 'work' || kind === 'recovery');
+  }
+
   get isEndurance() {
     return this.isSteady && !this.anatomy.efforts.some(isHard);
   }

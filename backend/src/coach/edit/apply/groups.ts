@@ -45,20 +45,27 @@ function ofLevel(level: Level, draft: Draft): Group[] {
 
 /** All the intervals of the kind that a selection names, before any are picked from them. */
 export function poolOf(selection: Selection, draft: Draft): Group[] {
-  const { part, level, within, isEach, isPlural } = selection;
+  const { part, level, within, isEach, isPlural, at } = selection;
   const { warmup, cooldown, reps, sets, rests, setRests, efforts, filler } = draft.anatomy;
   const hasSets = sets.length > 1;
   const inSets = () => sets.map((set) => draft.spanOf(set.flat()));
   const isTheSet = !isPlural && !isPicked(selection) && isOneSet(draft);
-  const riding = () => [...filler, ...rests.filter((step) => step.kind === 'work')];
+  const riding = () => [...filler, ...rests.filter((step) => at ?? step.kind === 'work')];
   // A ramp or a warm-up has no rests, so its intervals are its steps.
   const intervals = () => {
-    if (within && isEnd(within)) return singly(draft.steps);
+    // So are those of a steady ride, which has no efforts to number.
+    const isOfRows =
+      selection.places &&
+      (/\bvery\b/.test(selection.words)
+        ? part === 'reps' && !within && draft.isByHand
+        : draft.isEndurance && efforts.length === 1);
+    if ((within && isEnd(within)) || isOfRows) return singly(draft.steps);
     return reps.length === 1 && (isPicked(selection) || isEach) ? singly(efforts) : reps;
   };
   const pools: Partial<Record<Part, () => Group[]>> = {
     warmup: () => [warmup],
     cooldown: () => [cooldown],
+    ends: () => [warmup, cooldown].filter((end) => end.length > 0),
     rests: () => singly(rests),
     setRests: () => singly(hasSets ? setRests : rests),
     overs: () => sideOf(reps, 1),

@@ -21,10 +21,18 @@ function isStrict({ subject, isException }: Ask<'keep'>, others: Ask[]) {
 
 /** Spares what the rider said to keep from the other asks, and returns a check that they did spare it. */
 export function keep(ask: Ask<'keep'>, others: Ask[], draft: Draft) {
-  const { subject, field, words } = ask;
-  const named = subject.filter((one) => !isWholeRide(one) && one.part !== 'others');
+  const { subject, field, words, givers = [] } = ask;
+  // "The same rest before it" is said of an interval that is yet to be added.
+  const named = subject.filter(
+    (one) => !isWholeRide(one) && one.part !== 'others' && one.at?.anchor?.part !== 'it',
+  );
   const steps = named.flatMap((one) => select(one, draft).flat());
   if (field === 'time' && named.length === 0) draft.keepLength();
+  const giving = givers
+    .filter((one) => !isWholeRide(one))
+    .flatMap((one) => select(one, draft).flat());
+  if (giving.length > 0)
+    for (const step of draft.steps) if (!giving.includes(step)) draft.kept.add(step);
   if (!field || field === 'time') for (const step of steps) draft.kept.add(step);
 
   const watched = (named.length === 0 && field !== 'time' ? draft.anatomy.efforts : steps).map(

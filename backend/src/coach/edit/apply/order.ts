@@ -64,7 +64,14 @@ export function move({ subject: [selection = EFFORTS], place }: Ask<'move'>, dra
   // For a warm-up or cool-down, the start and the end are those of the whole ride.
   const edge = place.relation === 'start' ? [0] : place.relation === 'end' && [draft.steps.length];
   const [index, ...others] = (isEnd(selection) && !place.anchor && edge) || indexesOf(place, draft);
-  if (index === undefined || others.length > 0) throw new Decline('edit.where');
+  if (
+    index === undefined ||
+    others.length > 0 ||
+    (isEnd(selection) &&
+      place.anchor &&
+      draft.isEffort(draft.steps.slice(index)) === (selection.part === 'cooldown'))
+  )
+    throw new Decline('edit.where');
   if (index >= draft.indexOf(run) && index <= draft.indexAfter(run)) return;
   const [rest] = draft.isEffort(run) ? draft.restOf(run) : [];
   const usualRest = draft.restFor(run);

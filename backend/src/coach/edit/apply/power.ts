@@ -64,8 +64,11 @@ function setBothSides(groups: Group[], pcts: number[]) {
   }
 }
 
-export function changePower(groups: Group[], change: Change, draft: Draft) {
+export function changePower(said: Group[], change: Change, draft: Draft) {
   const { figure, spread } = change;
+  // A ramp is one effort, whose steps are what differ.
+  const isOfSteps = said.length === 1 && (spread === 'stepwise' || figure.values.length > 2);
+  const groups = isOfSteps ? said.flat().map((step) => [step]) : said;
   const [first] = groups.flat();
   if (!first) return;
   if (isSeries(figure) && figure.values.length === 2 && groups.every(isUneven))

@@ -3,6 +3,7 @@ import { Decline } from '../../answer';
 import { LEVELS } from '../../sessions/levels';
 import {
   firstValue,
+  isEnd,
   isPicked,
   isWholeRide,
   levelIn,
@@ -84,6 +85,11 @@ export function replace(
     const model = groups.findLast(
       (group) => draft.isEffort(group) && !(draft.isEndurance && power),
     );
-    draft.rebuild(span, build(riding, count ?? (restTime ? groups.length : 1), model, draft));
+    const steps = build(riding, count ?? (restTime ? groups.length : 1), model, draft);
+    const kind = isEnd(selection) && !levelIn(power) ? span[0]?.kind : undefined;
+    draft.rebuild(
+      span,
+      steps.map((step) => ({ ...step, kind: kind ?? step.kind })),
+    );
   }
 }

@@ -2,7 +2,7 @@ import { totalSeconds } from '@smart-trainer/core/workout/intervals';
 import { isWithin } from '@smart-trainer/core/range';
 import { Decline } from '../../answer';
 import { SHORTEST_RIDE_SEC } from '../../language/bounds';
-import { say } from '../../messages';
+import { say, sayDuration } from '../../messages';
 import { work } from '../../outline/outline';
 import { LEVELS } from '../../sessions/levels';
 import {
@@ -73,13 +73,15 @@ function subjectByValue({ from, field, spread }: Change, draft: Draft) {
   if (!from || spread || field === 'count' || field === 'cadence') return undefined;
   if (field === 'time' && isLike(draft.steps, from, draft.ftpWatts)) return undefined;
   return (['reps', 'rests', 'overs', 'unders', 'warmup', 'cooldown'] as const)
-    .map((part): Selection => ({ part, like: from, words: '' }))
+    .map((part): Selection => ({ part, like: [from], words: '' }))
     .find((selection) => find(selection, draft).length > 0);
 }
 
 /** A bare number's field is a guess, and the rider is told. "Intervals to 5" is too near a count to guess at. */
 function ownUpToGuess({ field, figure }: Change, { subject, words }: Ask<'adjust'>, draft: Draft) {
-  const isOfAll = subject.every((one) => !isEasyPart(one) && !isPicked(one) && !one.isEach);
+  const isOfAll = subject.every(
+    (one) => !isEasyPart(one) && !isPicked(one) && !one.isEach && !isSide(one),
+  );
   const couldBeCount = isOfAll && firstValue(figure) <= MOST_USUAL_REPS && !draft.isSteady;
   if (couldBeCount) throw new Decline('edit.noUnit', { words });
   draft.notes.add('edit.guessed', { value: firstValue(figure), field: say(`field.${field}`) });
@@ -113,8 +115,19 @@ function flattenIfEasy({ changes }: Ask<'adjust'>, draft: Draft) {
   if (isEasy && draft.anatomy.reps.length > 1) draft.rebuild(main, [work(totalSeconds(main), 100)]);
 }
 
+/** "Make it 1:20" is an hour and twenty. */
+function inHours(change: Change, { notes, seconds }: Draft): Change {
+  const { figure, how } = change;
+  const asHours = firstValue(figure) * 60;
+  if (!figure.isClock || how === 'by' || asHours < seconds / 2 || asHours > seconds * 3)
+    return change;
+  notes.add('edit.asHours', { time: sayDuration(asHours) });
+  return { ...change, figure: { unit: 'time', values: [asHours] } };
+}
+
 /** With no part named, a time is the ride's, a limit is everything's, and the rest is about the efforts. */
-function adjustRide(ask: Ask<'adjust'>, draft: Draft) {
+function adjustRide(said: Ask<'adjust'>, draft: Draft) {
+  const ask = { ...said, changes: said.changes.map((change) => inHours(change, draft)) };
   flattenIfEasy(ask, draft);
   const length = ask.changes.find(
     (change) => change.field === 'time' && isOfRide(change, ask, draft),

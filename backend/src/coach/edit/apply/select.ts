@@ -1,10 +1,11 @@
-import { totalSeconds, type Step } from '@smart-trainer/core/workout/intervals';
+import { areSameSteps, totalSeconds, type Step } from '@smart-trainer/core/workout/intervals';
 import { targetWatts } from '@smart-trainer/core/workout/watts';
 import { Decline } from '../../answer';
 import { levelOf } from '../../sessions/levels';
 import {
   firstValue,
   isWholeRide,
+  namesOne,
   type Figure,
   type Place,
   type Selection,
@@ -59,7 +60,7 @@ const TRAITS: Record<Trait, (groups: Group[]) => Group[]> = {
 };
 
 /** Those of a pool that are at a place. */
-function thoseAt(pool: Group[], { relation, anchor }: Place, draft: Draft) {
+function thoseAt(pool: Group[], { relation, anchor }: Place, isOne: boolean, draft: Draft) {
   if (relation === 'start' || relation === 'end') {
     const outside = (group: Group) =>
       relation === 'start'
@@ -70,7 +71,17 @@ function thoseAt(pool: Group[], { relation, anchor }: Place, draft: Draft) {
     return pool.filter((group) => !outside(group).some((step) => isOtherWork(step, group)));
   }
   if (!anchor) return relation === 'between' ? pool : [];
-  const anchors = new Set(select(anchor, draft).flat());
+  if (anchor.part === 'it' && draft.anatomy.reps.length > 1)
+    throw new Decline('edit.which', { words: anchor.words });
+  const anchored = select(anchor, draft).flat();
+  // "The efforts after the peak" are all that follow, where "the rests after them" are each the next.
+  if (relation !== 'between' && pool.every((group) => draft.isEffort(group))) {
+    const later = pool.filter((group) => draft.indexOf(group) >= draft.indexAfter(anchored));
+    const earlier = pool.filter((group) => draft.indexAfter(group) <= draft.indexOf(anchored));
+    if (isOne) return relation === 'after' ? later.slice(0, 1) : earlier.slice(-1);
+    return relation === 'after' ? later : earlier;
+  }
+  const anchors = new Set(anchored);
   return pool.filter((group) => {
     const [follows, precedes] = [draft.indexOf(group) - 1, draft.indexAfter(group)].map((index) =>
       anchors.has(draft.steps[index] as Step),
@@ -80,9 +91,21 @@ function thoseAt(pool: Group[], { relation, anchor }: Place, draft: Draft) {
   });
 }
 
-function pick(pool: Group[], { places, trait, like, total }: Selection, draft: Draft) {
-  const alike = like ? pool.filter((group) => isLike(group, like, draft.ftpWatts)) : pool;
+/** "The 65% part" and "the 95s" may be any steps, where no effort is like that and all that are are alike. */
+function poolLike(selection: Selection, draft: Draft) {
+  const { like = [], part, level } = selection;
+  const fits = (group: Group) => like.every((figure) => isLike(group, figure, draft.ftpWatts));
+  const groups = poolOf(selection, draft).filter(fits);
+  const isAnyStep = like.length > 0 && !level && ['ones', 'steps', 'blocks'].includes(part);
+  if (groups.length > 0 || !isAnyStep) return groups;
+  const steps = draft.steps.map((step) => [step]).filter(fits);
+  return steps.every((group) => areSameSteps(group, steps[0] ?? [])) ? steps : [];
+}
+
+function pick(alike: Group[], { places, trait, total }: Selection) {
   if (total && total !== alike.length) return [];
+  // "The long bit" of a steady ride stands out from its ends.
+  if (alike.length === 1 && (trait === 'longer' || trait === 'longest')) return alike;
   if (trait) return TRAITS[trait](alike);
   const groupAt = (place: number) => alike[place < 0 ? alike.length + place : place - 1] ?? [];
   return places?.map(groupAt) ?? alike;
@@ -93,11 +116,12 @@ export function find(selection: Selection, draft: Draft): Group[] {
   const { within, at, except = [] } = selection;
   const pinned = draft.pinned.get(selection) ?? [];
   if (pinned.length > 0 && pinned.flat().every((step) => draft.steps.includes(step))) return pinned;
-  const pool = at ? thoseAt(poolOf(selection, draft), at, draft) : poolOf(selection, draft);
+  const alike = poolLike(selection, draft);
+  const pool = at ? thoseAt(alike, at, namesOne(selection), draft) : alike;
   const pools = within
     ? select(within, draft).map((whole) => pool.filter((group) => overlaps(group, whole)))
     : [pool];
-  const picked = pools.flatMap((some) => pick(some, selection, draft));
+  const picked = pools.flatMap((some) => pick(some, selection));
   if (picked.some((group) => group.length === 0)) return [];
   const { part, level } = selection;
   const excepted = except.map((one) => (one.part === 'ones' ? { ...one, part, level } : one));

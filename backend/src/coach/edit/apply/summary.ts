@@ -1,32 +1,18 @@
 import type { Step } from '@smart-trainer/core/workout/intervals';
-import { findBlocks } from '@smart-trainer/core/workout/sets';
 import { say, sayDuration } from '../../messages';
+import { asSets, MOST_LISTED, sayParts, sayPct, sayRpm } from '../../outline/say';
 import type { Draft } from './draft';
 import { sideOf } from './groups';
 
-const MOST_LISTED = 6;
 const LIST = new Intl.ListFormat('en-GB');
 
-const sayPct = ({ targetPct }: Step) => `${Number(targetPct.toFixed(1))}%`;
-const sayRpm = ({ cadenceRpm }: Step) =>
-  cadenceRpm ? `${cadenceRpm} rpm` : say('change.noCadence');
 const FIELDS = [
   ['durationSec', (step: Step) => sayDuration(step.durationSec)],
-  ['targetPct', sayPct],
+  ['targetPct', (step: Step) => sayPct(step.targetPct)],
   ['cadenceRpm', sayRpm],
 ] as const;
 
-const sayStep = (step: Step) =>
-  say('change.step', { time: sayDuration(step.durationSec), power: sayPct(step) }) +
-  (step.cadenceRpm ? `, ${sayRpm(step)}` : '');
-
-function sayRiding(steps: Step[]) {
-  const blocks = findBlocks(steps).map(({ rounds, steps: round }) => {
-    const written = round.map(sayStep).join(' + ');
-    return rounds > 1 ? `${rounds} x (${written})` : written;
-  });
-  return blocks.slice(0, MOST_LISTED).join(', ') + (blocks.length > MOST_LISTED ? ', …' : '');
-}
+const sayRiding = (steps: Step[]) => sayParts(asSets(steps));
 
 const areSame = (a: Step[], b: Step[]) =>
   a.length === b.length && a.every((step, index) => step === b[index]);

@@ -12,7 +12,7 @@ import {
 } from '../ask';
 import { takeChanges } from './changes';
 import { about, KIND, OLD, type Clause, type Reader } from './clause';
-import { takePlace, takeRiding } from './riding';
+import { POWER, takePlace, takeRiding } from './riding';
 import { after, all, figureOf, is, not, placeOf, TIME, valueOf } from './word';
 
 const HARD_START_SEC = 30;
@@ -34,6 +34,7 @@ export const add: Reader = (clause) => {
   const verbs = [...breaksUp, ...clause.takeAll('add', { said: 'more' })];
   clause.takeAll(
     'put',
+    'have',
     'with',
     'in',
     'on',
@@ -57,6 +58,22 @@ export const add: Reader = (clause) => {
   const namesPart = is(clause.phrases[0], all('subject', not(after('a'))));
   const isPut = isDescribed && !!place && place.relation !== 'between' && !namesPart;
   const isAsked = isBrought || isWanted || isPut;
+  // With no verb, "3 min easy after the tempo" is how long the rest there is to be.
+  const isRest = riding.power?.effort === 'easy' && !riding.isRep && place?.relation === 'after';
+  if (
+    isRest &&
+    isPut &&
+    riding.time &&
+    place.anchor &&
+    !isEnd(place.anchor) &&
+    !isBrought &&
+    !clause.says('put')
+  )
+    return {
+      action: 'adjust',
+      subject: [{ part: 'rests', at: place, words: riding.words }],
+      changes: [{ field: 'time', how: 'to', sign: 0, figure: riding.time }],
+    };
   return isNew && isAsked ? { action: 'add', riding, place, subject: [] } : undefined;
 };
 
@@ -74,6 +91,14 @@ export const addEasyPart: Reader = (clause) => {
       restTime: time,
       subject: [{ part: 'main', words: part.words }],
     };
+  const power = figureOf(clause.find(POWER));
+  const beside =
+    part.part === 'rests' && time && power && (part.at ?? placeOf(clause.take('place')));
+  if (beside) {
+    clause.take(POWER);
+    const riding = { time, power, isRest: true, words: part.words };
+    return { action: 'add', riding, place: beside, subject: [] };
+  }
   const place = clause.take({
     relation: part.part === 'warmup' ? 'start' : 'end',
     anchor: undefined,
@@ -91,7 +116,10 @@ export const addEasyPart: Reader = (clause) => {
 export const addOne: Reader = (clause) => {
   const verbs = clause.takeAll('add');
   const isIndefinite =
-    clause.says(after('a'), { said: 'another' }) && !clause.says({ lead: 'to', tag: 'subject' });
+    clause.says(
+      after('a'),
+      all({ said: 'another' }, not(clause.before({ unit: ['percent', 'watts', 'rpm'] }))),
+    ) && !clause.says({ lead: 'to', tag: 'subject' });
   clause.takeAll('put', 'same', 'in', 'on', { relation: 'end', anchor: undefined });
   const [one, second] = clause.takeSubject();
   if (!one || second || verbs.length === 0 || !isIndefinite || isEasyPart(one)) return undefined;

@@ -9,7 +9,7 @@ import {
 } from '../ask';
 import { takeChanges } from './changes';
 import { about, WISH, type Clause, type Reader } from './clause';
-import { after, all, is, placeOf, TIME } from './word';
+import { after, all, is, placeOf, TIME, type Word } from './word';
 
 /** Takes the words that mean no more than "make": "put the rests at 60%", "keep it under an hour". */
 function takePlainVerbs(clause: Clause) {
@@ -24,7 +24,12 @@ function takePlainVerbs(clause: Clause) {
 /** With no noun, "between sets" is about the rests there, and "I have" or "in total" about the ride. */
 function takeImpliedSubject(clause: Clause, named: Selection[]): Selection[] {
   const mayBeRests = named.every((one) => isWholeRide(one) || (one.part === 'rests' && !one.at));
-  const between = mayBeRests && clause.take({ relation: 'between' });
+  const isBeside = ({ relation, anchor }: Word) =>
+    named[0]?.part === 'rests' &&
+    (relation === 'after' || relation === 'before') &&
+    !!anchor &&
+    !clause.says('add', 'put');
+  const between = mayBeRests && clause.take({ relation: 'between' }, isBeside);
   if (between)
     return [{ ...named[0], part: 'rests', at: placeOf(between), words: between.text.trim() }];
   if (named.some(({ part, except }) => part === 'ride' && except)) clause.take('total');
@@ -77,6 +82,7 @@ export const matchRests: Reader = (clause) => {
   const share = clause.take('half', 'factor');
   const efforts = clause.take(about((one) => one.part === 'reps' && !isPicked(one)));
   clause.takeAll({ tag: 'field', field: 'time' }, 'at');
+  clause.take(({ relation, anchor }) => relation === 'before' && !!anchor && isWholeRide(anchor));
   const isOfRests = subject.length === 1 && subject[0]?.part === 'rests';
   if (!isOfRests || !(isEqual ?? (share && efforts))) return undefined;
   const figure = { unit: 'ratio' as const, values: [share ? (share.value ?? 0.5) : 1] };
@@ -90,7 +96,9 @@ export const clearCadence: Reader = (clause) => {
     'remove',
     'unwanted',
     all('drop', () => !!cadence?.said.includes('target')),
+    all('put', () => clause.says('off', 'out')),
   );
+  if (is(verb, 'put')) clause.take('off', 'out');
   if (!cadence || !verb) return undefined;
   const changes: Change[] = [{ field: 'cadence', how: 'clear', sign: 0, figure: plainNumber(0) }];
   const subject = clause.takeSubject().filter(({ part }) => part !== 'them');
@@ -105,6 +113,15 @@ export const clearCadence: Reader = (clause) => {
 export const adjustSlice: Reader = (clause) => {
   takePlainVerbs(clause);
   const slice = clause.take('slice')?.slice;
+  // "A kick at 115%" has its power, and needs no name.
+  if (clause.says({ unit: ['percent', 'watts', 'number'] }))
+    clause.take(
+      all(
+        { tag: ['figure', 'subject'] },
+        after('a'),
+        (word) => word.effort === 'sprint' || word.level === 'sprint',
+      ),
+    );
   const subject = clause.takeSubject();
   const changes = slice && takeChanges(clause, subject);
   const isOfEffort = ({ field, spread }: Change) =>
@@ -112,6 +129,21 @@ export const adjustSlice: Reader = (clause) => {
   return slice && changes?.every(isOfEffort)
     ? { action: 'overlay', slice, changes, subject }
     : undefined;
+};
+
+/** "Start at 90%" is about the first effort. */
+export const startAt: Reader = (clause) => {
+  const verb = clause.take({ relation: 'start', lead: undefined, anchor: undefined });
+  const subject: Selection[] = [{ part: 'reps', places: [1], words: verb?.said ?? '' }];
+  const isAsked = verb && clause.left.length === 1 && clause.says({ tag: 'figure', lead: 'at' });
+  const changes = isAsked ? takeChanges(clause, subject) : undefined;
+  return changes && { action: 'adjust', subject, changes };
+};
+
+/** "Take the extra time out of the warm-up". */
+export const makeUp: Reader = (clause) => {
+  clause.take('makeUp');
+  return { action: 'keep', field: 'time', subject: [], givers: clause.takeSubject() };
 };
 
 /** "Same for the cool-down". */

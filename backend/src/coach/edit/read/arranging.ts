@@ -1,8 +1,20 @@
 import { isEasyPart, isPicked, isSide, type Change, type Selection } from '../ask';
 import { KIND, type Reader } from './clause';
-import { takePlace } from './riding';
+import { POWER, takePlace, takeRest } from './riding';
 import { MOST_REPS } from './selection';
-import { after, all, figureOf, is, not, NUMBER, placeOf, TIME, valueOf } from './word';
+import {
+  after,
+  all,
+  figureOf,
+  is,
+  not,
+  NUMBER,
+  namingFigureOf,
+  placeOf,
+  quote,
+  TIME,
+  valueOf,
+} from './word';
 
 const ONE_FEWER: Change = {
   field: 'count',
@@ -22,6 +34,7 @@ export const remove: Reader = (clause) => {
   const subject = clause.takeSubject();
   const [first, ...others] = subject;
   if (!verb || !first) return undefined;
+  clause.take('ownRest');
   const at = placeOf(clause.take({ relation: ['start', 'end'], anchor: undefined }));
   if (isIndefinite && !isEasyPart(first)) {
     const isOne = !first.isPlural && others.length === 0 && at?.relation !== 'start';
@@ -33,6 +46,17 @@ export const remove: Reader = (clause) => {
     action: 'remove',
     subject: at ? [...subject.slice(0, -1), { ...(others.at(-1) ?? first), at }] : subject,
   };
+};
+
+/** "Stop after the third" and "stop at 100%" remove the efforts that follow. */
+export const stopAt: Reader = (clause) => {
+  const verb = clause.take('stopAt');
+  const power = figureOf(clause.take({ unit: ['percent', 'watts'] }));
+  const words = quote(clause.phrases);
+  const anchor = power ? { part: 'steps' as const, like: [power], words } : clause.takeSubject()[0];
+  if (!verb || !anchor || !isPicked(anchor)) return undefined;
+  const at = { relation: 'after', anchor } as const;
+  return { action: 'remove', subject: [{ part: 'reps', isEach: true, at, words }] };
 };
 
 /** "Keep only the first two", "just do the sprints". */
@@ -95,18 +119,23 @@ export const reverse: Reader = (clause) => {
 export const repeat: Reader = (clause) => {
   const [verb] = clause.takeAll('repeat');
   const times = clause.take({ unit: 'count' });
+  const rest = takeRest(clause);
+  clause.take('in', { lead: 'in', tag: 'subject', part: 'ride' });
   const subject = clause.takeSubject();
   clause.take('total');
   const isBlock = (one: Selection) => isPicked(one) || (!one.isPlural && one.part !== 'reps');
   const isAsked = verb ?? (times && subject.length > 0 && subject.every(isBlock));
-  return isAsked ? { action: 'repeat', times: valueOf(times) || 2, subject } : undefined;
+  return isAsked ? { action: 'repeat', times: valueOf(times) || 2, rest, subject } : undefined;
 };
 
 /** "Split each one into 2 x 5 min with a minute between". */
 export const split: Reader = (clause) => {
-  if (!clause.take('split')) return undefined;
-  clause.takeAll({ said: ['up', 'down', 'in half'] });
+  const isCut = all('drop', () => clause.says(({ said }) => said.startsWith('into')));
+  if (!clause.take('split', isCut)) return undefined;
+  clause.takeAll({ said: ['up', 'down', 'in half', 'equal'] });
   const rest = clause.take(all(TIME, { lead: 'with' }));
+  const restPower = rest && clause.take(all(POWER, (word) => clause.isEarlier(rest, word)));
+  const power = clause.take(all(POWER, { series: 'list' }));
   if (rest)
     clause.takeAll({ effort: 'easy' }, { part: 'rests' }, 'off', {
       relation: ['between', 'middle'],
@@ -127,8 +156,10 @@ export const split: Reader = (clause) => {
   return {
     action: 'split',
     pieces,
-    time: figureOf(time),
+    time: namingFigureOf(time),
+    power: figureOf(power),
     restTime: figureOf(rest),
+    restPower: figureOf(restPower),
     subject: clause.takeSubject(),
   };
 };
@@ -141,6 +172,8 @@ export const merge: Reader = (clause) => {
     all({ said: ['long', 'continuous', 'solid', 'big'] }, () => !!one),
   );
   clause.takeAll('change', 'put');
+  if (verbs.length > 0 && clause.take(all('unwanted', clause.before({ part: 'rests' }))))
+    clause.takeAll('with', { part: 'rests' });
   const time = figureOf(clause.take(TIME));
   if (one) clause.take(all(KIND, (word) => clause.isEarlier(one, word)));
   return verbs.length > 0 ? { action: 'merge', time, subject: clause.takeSubject() } : undefined;

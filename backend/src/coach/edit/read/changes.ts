@@ -8,13 +8,13 @@ import {
 } from '../ask';
 import { OLD, type Clause } from './clause';
 import { Hints } from './hints';
-import { isMisread, LEAST_TARGET_PCT } from './misreadings';
+import { isMisread, LEAST_TARGET_PCT, LEAST_TARGET_WATTS } from './misreadings';
 import { after, all, figureOf, is, NUMBER, valueOf, type Word } from './word';
 
 /** Figures below these are amounts to go up or down by. Nobody asks to ride at them. */
 const LEAST_TARGET: Partial<Record<Figure['unit'], number>> = {
   percent: LEAST_TARGET_PCT,
-  watts: 80,
+  watts: LEAST_TARGET_WATTS,
   rpm: 40,
   number: 40,
 };
@@ -83,7 +83,7 @@ function takeNudges(hints: Hints, covered: Change[]): Change[] | undefined {
 }
 
 /** Applies what is said of a change as a whole: "at most", "building", "in total". */
-function qualified(change: Change, { clause, isOfRide }: Hints): Change {
+function qualified(change: Change, { clause, isOfRide, isOfEasyPart }: Hints): Change {
   const limit = (['atMost', 'atLeast'] as const).find((tag) => clause.take(tag));
   if (limit)
     clause.take(
@@ -97,6 +97,8 @@ function qualified(change: Change, { clause, isOfRide }: Hints): Change {
     return { ...change, how: 'times', figure: plainNumber(percent / 100) };
   if (change.field === 'time' && !isOfRide && clause.take('total'))
     return { ...change, spread: 'total' };
+  // "30 s more rest each time" is the same for all of them.
+  if (isOfEasyPart) clause.take({ said: 'each time' });
   const [spread] = (['stepwise', 'ramp', 'alternate'] as const).filter((tag) => clause.take(tag));
   return { ...change, spread };
 }
@@ -114,7 +116,12 @@ function takeOldValue(clause: Clause) {
     is(clause.near(word, 1), { lead: 'to', unit: word.unit }, { lead: 'to', unit: 'number' }) ||
     (is(word, NUMBER) && is(clause.near(word, 1), { lead: 'to', tag: 'figure' })) ||
     (word.lead === 'from' && clause.says({ lead: 'to', tag: 'figure' }));
-  const isBlamed = clause.before(all({ isComplaint: true }, after('be')));
+  const isBlamed = clause.before(
+    all(
+      { isComplaint: true },
+      (word) => is(word, after('be')) || /^(is|are|feel|felt|seem)/.test(word.said),
+    ),
+  );
   return clause.take(all('figure', OLD), all('figure', leadsToLike), all('figure', isBlamed));
 }
 

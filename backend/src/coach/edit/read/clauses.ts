@@ -1,7 +1,9 @@
 import { Decline } from '../../answer';
 import { fieldOf, isVague } from '../ask';
+import { endOfAside, opensPurpose } from './asides';
 import type { Said } from './pronouns';
-import { readClause, VERB } from './readers';
+import { toPhrases } from './phrases';
+import { readClause, topicOf, VERB } from './readers';
 import { after, all, is, JOINT, not, quote, TIME, type Pattern, type Word } from './word';
 
 const LONGEST_CLAUSE = 18;
@@ -40,7 +42,10 @@ function withSharedVerb(words: Word[], joint?: Word, previous?: Said) {
   const [first, second] = words;
   const verb = previous?.words.find(VERB);
   const isListed = is(joint, 'and', { said: ['then', 'and then', 'plus'] });
-  if (!verb || !isListed || !second || says(words, OPENER, 'direction', after('be'))) return words;
+  const isAlsoKept = is(verb, 'keep') && !second && is(first, 'noun', 'field');
+  if (verb && isAlsoKept && is(joint, 'and', 'comma')) return [{ ...verb, text: '' }, ...words];
+  if (!verb || !isListed || !second || says(words, OPENER, 'direction', 'idle', after('be')))
+    return words;
   const isAmount = says(words, 'by', 'off') || (is(first, 'figure') && says(words, 'from'));
   const isObject = is(verb, 'add', 'remove', 'drop') && is(first, 'figure', after('a'));
   // "Add a rep and 2 min rests" adds no time to the rests.
@@ -59,6 +64,12 @@ function furthestEnd(words: Word[], start: number) {
 
 const mayEndAt = (words: Word[], end: number) =>
   !is(words[end - 1], JOINT) &&
+  // "The last rep" is not to be cut after "last".
+  !(
+    is(words[end - 1], 'ordinal', 'trait') &&
+    is(words[end], 'noun') &&
+    !words[end]?.after.length
+  ) &&
   (!words[end] || is(words[end], JOINT, OPENER, PHRASE_START, 'by', 'to', 'with'));
 
 /** Whether a clause says why: "too hard", "to make it shorter", "so it ramps down", "…so drop a rep". */
@@ -80,7 +91,7 @@ function givesReason(words: Word[], start: number, end: number) {
  * Cuts words into clauses so that each is read whole, taking the longest first. Nothing is passed
  * over: where no such cut exists, the instruction is declined and the sticking point quoted.
  */
-export function toClauses(words: Word[]): Said[] {
+export function toClauses(words: Word[], isLoose = false): Said[] {
   const deadEnds = new Set<string>();
   let [furthest, tries] = [0, 0];
 
@@ -90,7 +101,7 @@ export function toClauses(words: Word[]): Said[] {
     const own = withSharedVerb(words.slice(start, end), joint, previous);
     const found = readClause(own);
     if (!found) return undefined;
-    const isReason = found.action === 'adjust' && givesReason(words, start, end);
+    const isReason = ['adjust', 'merge'].includes(found.action) && givesReason(words, start, end);
     return { ask: { ...found, words: quote(own), isReason }, words: own, joint };
   }
 
@@ -98,7 +109,9 @@ export function toClauses(words: Word[]): Said[] {
     let start = from;
     while (is(words[start], JOINT)) start++;
     const isLinked =
-      links('by', words[start], words[start + 1]) || links('to', words[start], words[start + 1]);
+      links('by', words[start], words[start + 1]) ||
+      links('to', words[start], words[start + 1]) ||
+      (!!previous && opensPurpose(words[start], words[start + 1]));
     const isParted = !previous || start > from || isLinked;
     if (isLinked || (previous && is(words[start], 'with'))) start++;
     if (isParted) furthest = Math.max(furthest, start);
@@ -112,7 +125,13 @@ export function toClauses(words: Word[]): Said[] {
       if (others) return [said, ...others];
       deadEnds.add(`${start}-${end}`);
     }
-    return undefined;
+    const end = isParted ? endOfAside(words, start, isLoose) : undefined;
+    if (!end) return undefined;
+    const own = words.slice(start, end);
+    const ask = { action: 'remark', subject: topicOf(toPhrases(own)), words: quote(own) } as const;
+    const aside = { ask, words: own, joint: words[start - 1] };
+    const others = readFrom(end, aside);
+    return others && [aside, ...others];
   }
 
   const clauses = readFrom(0);

@@ -3,12 +3,14 @@ import {
   changesOf,
   fieldOf,
   firstValue,
+  isPicked,
   isVague,
   isWholeRide,
   type Ask,
   type Change,
 } from '../ask';
 import { isPronoun, subjectOf, type Said } from './pronouns';
+import { after } from './word';
 
 const MOST_MINUTES = 60;
 const LEAST_POWER_OR_CADENCE = 40;
@@ -52,9 +54,22 @@ function withFields(ask: Ask, previous: Ask): Ask {
   return { ...ask, changes };
 }
 
+/** "6 reps in the first set, 5 in the second" counts the reps of another set. */
+function inNextSet(ask: Ask, previous?: Ask): Ask | undefined {
+  const [counted] = previous?.subject ?? [];
+  const [set, change] = [ask.subject[0], changesOf(ask)[0]];
+  const isOfSet = fieldOf(previous) === 'count' && counted?.within && isPicked(counted.within);
+  if (!isOfSet || !counted.within || set?.part !== 'ones' || change?.figure.unit !== 'number')
+    return undefined;
+  const within = { ...counted.within, places: set.places };
+  const changes: Change[] = [{ ...change, field: 'count', isGuess: false }];
+  return { action: 'adjust', words: ask.words, subject: [{ ...counted, within }], changes };
+}
+
 function inLightOf(previous: Ask | undefined, ask: Ask): Ask {
   const { subject, words } = ask;
-  if (ask.action !== 'ditto') return previous ? withFields(ask, previous) : ask;
+  if (ask.action !== 'ditto')
+    return previous ? (inNextSet(ask, previous) ?? withFields(ask, previous)) : ask;
   if (!previous || previous.action === 'add') throw new Decline('edit.unread', { words });
   if (!ask.isReversed) return { ...previous, subject, words };
   const [taken] = changesOf(previous);
@@ -63,15 +78,30 @@ function inLightOf(previous: Ask | undefined, ask: Ask): Ask {
   return { action: 'adjust', subject, words, changes: [{ ...taken, sign: 1 }] };
 }
 
+/** The "each one" of "sprints are hard, add a rest after each one". */
+function withPlace(ask: Ask, previous?: Ask): Ask {
+  const [topic] = previous?.subject ?? [];
+  if (ask.action !== 'add' || !ask.place?.anchor || !topic || isWholeRide(topic)) return ask;
+  const { part, isEach } = ask.place.anchor;
+  const pointsBack = part === 'it' || (part === 'ones' && isEach && !!topic.level);
+  return pointsBack ? { ...ask, place: { ...ask.place, anchor: { ...topic, isEach } } } : ask;
+}
+
 /** Settles what each clause leaves to the one before it: its subject, and the units of its numbers. */
 export function inContext(clauses: Said[]): Ask[] {
   const done: Said[] = [];
   for (const said of clauses) {
     const previous = done.findLast(({ ask }) => ask.action !== 'remark' || ask.subject.length > 0);
+    // A surge leaves its effort as long as it was.
+    const isRestated =
+      previous?.ask.action === 'overlay' &&
+      fieldOf(said.ask) === 'time' &&
+      said.words.some(after('still'));
+    if (isRestated) continue;
     const ask = inLightOf(previous?.ask, said.ask);
     const subject = subjectOf({ ...said, ask }, previous);
     const isAssumed = !!previous && ask.subject.every(isPronoun) && !isAnswerTo(previous.ask, ask);
-    done.push({ ...said, ask: { ...ask, subject, isAssumed } });
+    done.push({ ...said, ask: { ...withPlace(ask, previous?.ask), subject, isAssumed } });
   }
   return done.map(({ ask }) => ask);
 }

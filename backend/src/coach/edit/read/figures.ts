@@ -83,7 +83,9 @@ const list: Rule = (cursor) => {
     const joint = cursor.take('comma', 'and', { said: 'then' });
     cursor.take('and');
     const opensAsk =
-      cursor.sees(1, 'noun', 'x', 'direction', 'level') || cursor.peek()?.after.length;
+      cursor.sees(1, 'noun', 'x', 'direction', 'level') ||
+      (cursor.sees(1, 'on') && cursor.sees(2, 'figure')) ||
+      cursor.peek()?.after.length;
     return joint && !opensAsk;
   });
   const series = inSeries(members, 'list');

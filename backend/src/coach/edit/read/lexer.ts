@@ -10,7 +10,7 @@ import { QUIET, WORDS } from './vocabulary';
 import type { Meaning, Quiet, Tag, Word } from './word';
 
 const ATOM = /\d+(?:[.:]\d+)*|\p{L}+|[-=]>|\n|\S/gu;
-const LONGEST_PHRASE = 5;
+const LONGEST_PHRASE = 6;
 
 /** A hyphen before a word, as in "warm-up" or "5-minute", is read as a space. */
 const atomsOf = (text: string) =>
@@ -52,14 +52,16 @@ const withSpellingMended = (text: string, notes: Notes) =>
   });
 
 function meaningOf(token: Token): Meaning | undefined {
-  const { tag, values, level, style, link } = token;
+  const { tag, values, level, style, link, doubt } = token;
   if (tag === 'ordinal') return { tag, value: valueOf(token) };
   if (tag === 'level') return { tag, level };
   if (tag === 'form') return { tag: 'style', style };
   const unit = (['number', 'time', 'percent', 'watts', 'rpm', 'ratio'] as const).find(
     (measure) => measure === tag,
   );
-  return unit && { tag: 'figure', unit, values, series: link && 'pair' };
+  return (
+    unit && { tag: 'figure', unit, values, series: link && 'pair', isClock: doubt === 'clock' }
+  );
 }
 
 /** In a request these are one term, and in an edit several words: "overs and unders", "warm-up only", "same time". */

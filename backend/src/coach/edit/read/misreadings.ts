@@ -7,6 +7,7 @@ type Misreading = (changes: [Change, ...Change[]], hints: Hints) => boolean;
 
 /** Nobody rides at less, or moves a power by more. */
 export const LEAST_TARGET_PCT = 40;
+export const LEAST_TARGET_WATTS = 80;
 const MOST_LONE_PCT = 25;
 const HARDEST_EASY_PCT = 90;
 
@@ -36,7 +37,11 @@ const MISREADINGS: Misreading[] = [
   // "95% too hard": a target that stands where an amount would.
   (changes) =>
     changes.some(
-      (one) => one.how === 'by' && isPercent(one) && firstValue(one.figure) >= LEAST_TARGET_PCT,
+      (one) =>
+        one.how === 'by' &&
+        one.field === 'power' &&
+        one.figure.unit !== 'watts' &&
+        firstValue(one.figure) >= LEAST_TARGET_PCT,
     ),
   // "Add 120%", "10 min more at 90%": new riding, and no change to what is there.
   ([first, ...others], { general }) =>

@@ -48,7 +48,13 @@ function goesOn(said: Said, previous: Said) {
   const pronoun = ask.subject[0]?.part;
   const field = fieldOf(ask);
   if (subject.every(isWholeRide) || action === 'remove') return false;
-  if (pronoun === 'them' || (ask.action === 'overlay' && action === 'overlay')) return true;
+  // "So it's still 60" is about the ride, and "start at 90%, up 2% each time" about all of the efforts.
+  if (pronoun === 'it' && said.words.some(after('still'))) return false;
+  if (changesOf(ask).some(({ spread }) => spread === 'stepwise') && !isSeveral(subject))
+    return false;
+  const pointsBack = said.words.some((word) => is(word, { said: ['that one', 'this one'] }));
+  if (pronoun === 'them' || pointsBack || (ask.action === 'overlay' && action === 'overlay'))
+    return true;
   // "Don't remove the cool-down, shorten it".
   if (action === 'keep')
     return pronoun === 'it' && previous.words.some((word) => is(word, 'remove'));
@@ -126,6 +132,24 @@ function withKind(selection: Selection, ask: Ask, previous?: Ask): Selection {
   return { ...selection, part, within, level: selection.places && level };
 }
 
+/** "The rest after that one". */
+function withAnchor(selection: Selection, previous?: Ask): Selection {
+  const { at } = selection;
+  const [anchor] = previous?.subject ?? [];
+  const pointsBack = at?.anchor?.part === 'it' && !!anchor && !isWholeRide(anchor);
+  return at && pointsBack ? { ...selection, at: { ...at, anchor } } : selection;
+}
+
+/** A set that opens a sentence holds for all of it: "second set: overs at 110 and unders at 92". */
+function inSameSet(selection: Selection, { joint }: Said, previous?: Said): Selection {
+  const within = previous?.ask.subject[0]?.within;
+  const opener = previous?.words.find((word) => is(word, 'noun'));
+  const isHeading = !!within && isPicked(within) && is(opener, { part: ['sets', 'blocks'] });
+  const isInSets = ['reps', 'rests', 'overs', 'unders'].includes(selection.part) && !selection.at;
+  const goesOn = isHeading && isInSets && is(joint, 'and', 'comma') && !selection.isEach;
+  return goesOn ? { ...selection, within: selection.within ?? within } : selection;
+}
+
 /** What an ask is about, given the one before it. */
 export function subjectOf(said: Said, previous?: Said): Selection[] {
   const { ask, words, joint } = said;
@@ -146,5 +170,7 @@ export function subjectOf(said: Said, previous?: Said): Selection[] {
   const countsReps =
     fieldOf(ask) === 'count' && ask.subject.some((one) => one.part === 'reps' && !one.within);
   if (followsSet && countsReps && previous?.ask.action !== 'remove') throw unclear(ask);
-  return ask.subject.map((one) => withKind(one, ask, previous?.ask));
+  return ask.subject.map((one) =>
+    inSameSet(withAnchor(withKind(one, ask, previous?.ask), previous?.ask), said, previous),
+  );
 }

@@ -1,6 +1,27 @@
 import { add, addEasyPart, addOne, replace, surge } from './adding';
-import { adjust, adjustSlice, clearCadence, ditto, handOn, keep, matchRests } from './adjusting';
-import { keepOnly, lead, merge, move, remove, repeat, reverse, split, swap } from './arranging';
+import {
+  adjust,
+  adjustSlice,
+  clearCadence,
+  ditto,
+  handOn,
+  keep,
+  makeUp,
+  matchRests,
+  startAt,
+} from './adjusting';
+import {
+  keepOnly,
+  lead,
+  merge,
+  move,
+  remove,
+  repeat,
+  reverse,
+  split,
+  stopAt,
+  swap,
+} from './arranging';
 import { Clause, WISH, type Reader } from './clause';
 import { toPhrases } from './phrases';
 import { after, all, is, JOINT, not, type Pattern, type Tag, type Word } from './word';
@@ -13,6 +34,12 @@ export const VERB = (word: Word) =>
 const RIDING: Pattern = {
   tag: ['figure', 'level', 'style', 'field', 'subject', 'place', 'slice', 'except'],
 };
+
+/** The intervals that some talk is about, which a later "it" may mean. */
+export function topicOf(phrases: Word[]) {
+  const { subject, anchor } = phrases.find((word) => word.subject ?? word.anchor) ?? {};
+  return subject ?? (anchor ? [anchor] : []);
+}
 
 /**
  * Talk that asks for nothing: "long day", "I blew up on the third one". It may speak of the workout
@@ -41,7 +68,7 @@ const remark: Reader = (clause) => {
       (word) => clause.says(all('figure', (figure) => clause.isEarlier(figure, word))),
     ),
   );
-  const subject = clause.find('subject')?.subject ?? [];
+  const subject = topicOf(clause.left);
   clause.use(...clause.left);
   return isTalk && !asks && !isTooExact && !followsAsk ? { action: 'remark', subject } : undefined;
 };
@@ -52,6 +79,8 @@ const MOST_PHRASES = 10;
 const READERS: [Reader, Tag[]][] = [
   [ditto, ['same']],
   [handOn, ['add']],
+  [makeUp, ['makeUp']],
+  [stopAt, ['stopAt']],
   [keep, ['keep', 'same', 'not', 'except']],
   [keepOnly, ['subject']],
   [clearCadence, ['field']],
@@ -59,11 +88,12 @@ const READERS: [Reader, Tag[]][] = [
   [lead, ['subject']],
   [swap, ['swap', 'reverse']],
   [reverse, ['swap', 'reverse']],
-  [split, ['split']],
+  [split, ['split', 'drop']],
   [merge, ['merge', 'adjective', 'flat']],
   [repeat, ['repeat', 'figure']],
   [matchRests, ['equal', 'half', 'factor']],
   [adjustSlice, ['slice']],
+  [startAt, ['place']],
   [surge, ['figure', 'subject']],
   [addEasyPart, ['subject']],
   [add, ['figure', 'subject', 'style']],

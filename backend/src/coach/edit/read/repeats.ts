@@ -1,5 +1,5 @@
 import { Decline, type Notes } from '../../answer';
-import { changesOf, isEasyPart, isPicked, isVague, isWholeRide, type Ask } from '../ask';
+import { changesOf, fieldOf, isEasyPart, isPicked, isVague, isWholeRide, type Ask } from '../ask';
 
 const isDeed = ({ action }: Ask) => action !== 'keep' && action !== 'remark';
 
@@ -32,8 +32,8 @@ function isSpelledOutBy(ask: Ask, next?: Ask) {
 /** Whether a complaint is answered by something else that the rider asks for. */
 const isAnswered = (ask: Ask, asks: Ask[]) =>
   !!ask.isReason &&
-  ask.action === 'adjust' &&
-  ask.changes.every(({ how }) => how === 'nudge') &&
+  (ask.action === 'merge' ||
+    (ask.action === 'adjust' && ask.changes.every(({ how }) => how === 'nudge'))) &&
   asks.some((other) => !other.isReason && isDeed(other) && ['', keyOf(other)].includes(keyOf(ask)));
 
 /** "10 min at 90%, then 5 min at 105%" gives the same intervals two values, and so must mean something else. */
@@ -52,7 +52,16 @@ function refuseClash(asks: Ask[]) {
 
 /** Leaves out what asks for nothing, or is said better by another clause, and tells the rider which. */
 export function withoutRepeats(asks: Ask[], notes: Notes): Ask[] {
-  const distinct = asks.filter((ask, index) => !isSpelledOutBy(ask, asks[index + 1]));
+  // "I have 45 min, fill it" gives the figure first.
+  const echoes = (ask: Ask, previous?: Ask) =>
+    !!previous &&
+    !isVague(previous) &&
+    keyOf(ask) === '' &&
+    fieldOf(ask) === 'time' &&
+    isSpelledOutBy(ask, previous);
+  const distinct = asks.filter(
+    (ask, index) => !isSpelledOutBy(ask, asks[index + 1]) && !echoes(ask, asks[index - 1]),
+  );
   const unused = distinct.filter((ask) => ask.action === 'remark' || isAnswered(ask, asks));
   const words = unused.map((ask) => `“${ask.words}”`).join(', ');
   if (words) notes.add('edit.unused', { words });

@@ -1,5 +1,6 @@
-import { effortFigure, isModest, type Place, type Riding } from '../ask';
-import { KIND, OLD, type Clause } from './clause';
+import { effortFigure, isModest, isPicked, type Place, type Rest, type Riding } from '../ask';
+import { about, KIND, OLD, type Clause } from './clause';
+import { LEAST_TARGET_PCT, LEAST_TARGET_WATTS } from './misreadings';
 import {
   after,
   all,
@@ -16,7 +17,7 @@ import {
   type Word,
 } from './word';
 
-const POWER = (word: Word) =>
+export const POWER = (word: Word) =>
   is(word, { unit: ['percent', 'watts', 'effort'] }, { unit: 'number', lead: 'at' });
 const LENGTH = all({ unit: ['time', 'number'] }, not(POWER));
 const REST = (word: Word) =>
@@ -25,7 +26,7 @@ const REST = (word: Word) =>
 const MOST_UNMARKED = 4;
 
 /** ", 2 min rest", "with 2 min easy between", "with 3 min recoveries at 50%". */
-function takeRest(clause: Clause): Pick<Riding, 'restTime' | 'restPower'> {
+export function takeRest(clause: Clause): Rest {
   const isLinked = (word: Word) =>
     word.lead === 'with' || is(word, clause.behind(JOINT, 'figure', KIND));
   const time = clause.take(
@@ -53,7 +54,7 @@ function takeCounts(clause: Clause): Pick<Riding, 'sets' | 'count'> {
     all({ unit: 'count' }, clause.before({ unit: 'count', lead: undefined })),
   );
   if (outer) return { sets: valueOf(outer), count: valueOf(clause.take({ unit: 'count' })) };
-  const reps: Pattern = { unit: ['number', 'count'], lead: 'of' };
+  const reps: Pattern = { unit: ['number', 'count'], lead: 'of', series: undefined };
   const sets = clause.take(all(NUMBER, clause.before(all({ part: 'sets' }, clause.before(reps)))));
   if (sets) clause.take({ part: 'sets' });
   const isUnmarked = all(
@@ -84,6 +85,12 @@ export function takeRiding(clause: Clause): Riding | undefined {
   const [name] =
     take(
       KIND,
+      all(
+        { part: 'steps' },
+        not(after('the')),
+        about((one) => !isPicked(one) && !one.isEach),
+        () => clause.says(({ anchor }) => !!anchor),
+      ),
       all({ part: 'sets' }, () => !!counts.count),
     )?.subject ?? [];
   const exact = take(all(POWER, not({ unit: 'effort' })));
@@ -102,11 +109,17 @@ export function takeRiding(clause: Clause): Riding | undefined {
         clause.before((word) => word === rpm || (word === exact && !described)),
       ),
     );
+  // "Efforts +4%" is an amount, and nothing to ride at.
+  if (
+    exact &&
+    valueOf(exact) < (exact.unit === 'watts' ? LEAST_TARGET_WATTS : LEAST_TARGET_PCT / 2)
+  )
+    return undefined;
   const style = take('style')?.style;
   if (power?.effort === 'sprint') take({ said: ['short', 'quick'] });
   if (time && counts.count) take({ said: 'each' });
   const words = quote(untaken.filter((word) => !clause.left.includes(word)));
-  const isRep = (!!name && name.part !== 'steady') || !!counts.count;
+  const isRep = (!!name && name.part !== 'steady' && name.part !== 'steps') || !!counts.count;
   const riding = { ...counts, ...rest, time: figureOf(time), power, style, isRep, words };
   return words ? { ...riding, rpm: rpm && valueOf(rpm), isPlural: name?.isPlural } : undefined;
 }

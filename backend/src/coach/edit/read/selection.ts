@@ -12,6 +12,8 @@ import {
   all,
   figureOf,
   is,
+  JOINT,
+  namingFigureOf,
   not,
   NUMBER,
   quote,
@@ -69,7 +71,16 @@ function takeNumbers(cursor: Cursor, noun: Word) {
 
 /** What stands before the noun: "the other three longer 10 min sweet spot". */
 function takeModifiers(cursor: Cursor, isEach: boolean) {
-  const isDefinite = isEach || cursor.sees(0, after('the'));
+  const isPointed = cursor.take(
+    all(
+      { said: ['this', 'that', 'these', 'those'] },
+      () =>
+        cursor.sees(1, 'ordinal') ||
+        (cursor.sees(1, all('figure', not(after('a', 'be')))) && cursor.sees(2, NAME)),
+    ),
+  );
+  const hasArticle = !!isPointed || cursor.sees(0, after('the'));
+  const isDefinite = isEach || hasArticle;
   const describesName = () => cursor.sees(1, NAME) && !cursor.peek(1)?.after.length;
   cursor.take(
     all({ said: ['this', 'that', 'these', 'those'] }, describesName, () => cursor.sees(1, 'noun')),
@@ -78,14 +89,32 @@ function takeModifiers(cursor: Cursor, isEach: boolean) {
   const isTotal = () => isDefinite && (describesName() || (isEach && !cursor.sees(1, 'direction')));
   const total = valueOf(cursor.take(all(SMALL_NUMBER, isTotal))) || undefined;
   const places = takeOrdinals(cursor);
+  // The "hard" of "the hard 2 min efforts" says no more than the figure.
+  cursor.take(
+    all(
+      { said: ['hard', 'steady'] },
+      after('the'),
+      () => cursor.sees(1, 'figure') && cursor.sees(2, NAME),
+    ),
+  );
   // A comparative picks only after "the": "the longer rests", but "longer rests, please".
   const isComparative = all(after('the'), describesName, ({ trait }) => !!trait);
   const trait = cursor.take(
     all('trait', () => !cursor.sees(1, 'of') || !cursor.sees(0, { trait: 'middle' })),
     isComparative,
   )?.trait;
-  const like = cursor.take(
-    all({ unit: ['time', 'percent', 'watts'] }, describesName, () => isDefinite && !isEach),
+  // "8 min blocks to 6 min" needs no "the".
+  const isChanged = () => cursor.index === 0 && cursor.sees(2, 'to') && cursor.sees(3, 'figure');
+  const like = figureOf(
+    cursor.take(
+      all({ unit: ['time', 'percent', 'watts'] }, describesName, () => hasArticle || isChanged()),
+      all(
+        NUMBER,
+        { series: undefined },
+        describesName,
+        (word) => isDefinite && valueOf(word) > MOST_REPS,
+      ),
+    ),
   );
   // With nothing to mark it as a part of the workout, a level is a power: "make it tempo".
   const isPart = ({ isPlural }: Word) =>
@@ -100,7 +129,7 @@ function takeModifiers(cursor: Cursor, isEach: boolean) {
   return {
     isOther,
     named,
-    picks: { total, places, trait, like: figureOf(like), level: named?.level },
+    picks: { total, places, trait, like: like && [like], level: named?.level },
   };
 }
 
@@ -109,10 +138,47 @@ function takeLikeness(cursor: Cursor, noun?: Word) {
   const power =
     is(noun, after('the')) && cursor.take('at') && cursor.take({ unit: ['percent', 'watts'] });
   const describes = noun?.part === 'ones' || cursor.sees(0, after('be', 'make'));
-  return power && describes ? figureOf(power) : undefined;
+  const figure = power && describes ? figureOf(power) : undefined;
+  return figure && [figure];
+}
+
+const hasSaid = (cursor: Cursor, ...patterns: Pattern[]) =>
+  cursor.since(0).some((word) => is(word, ...patterns));
+
+/** Intervals known by their figures alone: "the 120", "the 95s", "the 10 minutes at 65%". */
+function takeFigures(cursor: Cursor): Selection | undefined {
+  const start = cursor.index;
+  const isName = all(
+    after('the'),
+    { unit: ['number', 'time', 'percent', 'watts'], series: undefined },
+    // "The two" are two intervals, and "to the hour" is a length.
+    ({ said, unit, isPlural }) =>
+      unit === 'number' ? /\d/.test(said) || !!isPlural : said !== 'hour' || !cursor.sees(-1, 'to'),
+  );
+  const figure = namingFigureOf(
+    cursor.sees(1, NAME, 'ordinal', 'direction') && !cursor.sees(1, { isVerb: true })
+      ? undefined
+      : cursor.take(isName),
+  );
+  if (!figure) return undefined;
+  // In "do the 10 min at 65%" that is the new power.
+  const power = cursor.attempt(() => {
+    const said = cursor.take('at') && cursor.take({ unit: ['percent', 'watts', 'number'] });
+    const isOld = cursor.peek() ?? hasSaid(cursor, 'remove', 'unwanted', 'drop', 'repeat');
+    return isOld && !cursor.sees(0, JOINT) ? figureOf(said) : undefined;
+  });
+  return {
+    part: 'ones',
+    like: power ? [figure, power] : [figure],
+    words: quote(cursor.since(start)),
+  };
 }
 
 export function takeSelection(cursor: Cursor): Selection | undefined {
+  return cursor.attempt(takeNamed) ?? cursor.attempt(takeFigures);
+}
+
+function takeNamed(cursor: Cursor): Selection | undefined {
   const start = cursor.index;
   const isDefinite = cursor.sees(0, after('the'));
   const isEach = !!cursor.take('each');
@@ -125,6 +191,13 @@ export function takeSelection(cursor: Cursor): Selection | undefined {
   if (noun && cursor.index === start + 1 && is(noun, all(NUMBERED, not(after('the', 'a')))))
     picks.places = cursor.attempt(() => takeNumbers(cursor, noun));
   if (noun?.part === 'them') cursor.take('each');
+  // "Each warm-up step".
+  const steps =
+    is(noun, { part: ['warmup', 'cooldown'] }) && cursor.take({ said: ['step', 'steps'] });
+  if (noun?.part && steps) {
+    const [words, { isPlural }] = [quote(cursor.since(start)), steps];
+    return { part: 'steps', isPlural, isEach, ...picks, within: { part: noun.part, words }, words };
+  }
   if (is(noun, { said: ['other', 'remaining'] })) cursor.take(SMALL_NUMBER);
 
   if (!hasPicks && !picks.like) picks.like = cursor.attempt(() => takeLikeness(cursor, noun));
@@ -137,12 +210,12 @@ export function takeSelection(cursor: Cursor): Selection | undefined {
   const plain = { part, isPlural, isEach, ...picks, words: '' };
   // "Add three sprints in the middle" says where they go, and "the sprints in the middle" which.
   const saysWhere = !isDefinite && cursor.sees(0, 'in') && cursor.sees(1, { trait: 'middle' });
-  const selection = saysWhere && isPlural ? plain : qualified(cursor, plain);
+  const selection = saysWhere && isPlural ? plain : qualified(cursor, plain, isDefinite);
   return { ...selection, words: quote(cursor.since(start)) };
 }
 
 function takeWithin(cursor: Cursor, { part }: Selection) {
-  const isPer = part === 'reps' && cursor.sees(0, 'each');
+  const isPer = part === 'reps' && cursor.sees(0, 'each', all({ said: 'set' }, after('a')));
   const link = isPer ? undefined : cursor.take('of', 'in', 'from', 'to', 'on', 'off');
   const whole = isPer || link ? takeSelection(cursor) : undefined;
   if (!whole || part === 'it' || part === 'ride' || whole.part === 'it') return undefined;
@@ -157,7 +230,8 @@ function within(selection: Selection, whole: Selection): Selection {
   const isRestOf = selection.part === 'rests' && !selection.isPlural;
   if (isRestOf && (whole.part === 'ride' || whole.part === 'reps'))
     return { ...selection, part: 'others' };
-  if (whole.part === 'ride') return selection;
+  if (whole.part === 'ride' || (selection.part === 'sets' && whole.part === 'them'))
+    return selection;
   if (whole.part === 'ones' && whole.trait === 'middle') return { ...selection, trait: 'middle' };
   // "The last of the sprints" is "the last sprint".
   const isOneOf = selection.part === 'ones' && whole.isPlural && !isPicked(whole) && !whole.within;
@@ -166,8 +240,25 @@ function within(selection: Selection, whole: Selection): Selection {
     : { ...selection, within: whole };
 }
 
-function qualified(cursor: Cursor, plain: Selection): Selection {
-  const at = plain.part === 'rests' ? cursor.attempt(takeBeside) : undefined;
+/** "The steady bit after the sprints" says which, unless the words say where it is to go. */
+function takeWhere(cursor: Cursor): Place | undefined {
+  const isMoved = hasSaid(cursor, 'move', 'put', 'add', 'repeat', 'swap');
+  const end = cursor.attempt(() => cursor.take('at') && cursor.take('start', 'end'));
+  const place = end ? { relation: end.tag as Place['relation'] } : takeBeside(cursor);
+  const isChanged = !!cursor.peek() || hasSaid(cursor, 'remove', 'unwanted', 'drop', 'direction');
+  return isChanged && !isMoved && !cursor.sees(0, 'of') && place?.relation !== 'between'
+    ? place
+    : undefined;
+}
+
+function qualified(cursor: Cursor, plain: Selection, isDefinite: boolean): Selection {
+  const isPlaceable = isDefinite && ['reps', 'steady', 'steps', 'blocks'].includes(plain.part);
+  const at =
+    plain.part === 'rests'
+      ? cursor.attempt(takeBeside)
+      : isPlaceable
+        ? cursor.attempt(takeWhere)
+        : undefined;
   const whole = cursor.attempt(() => takeWithin(cursor, plain));
   const isAllBut = all({ said: 'but' }, () => !!plain.isEach || plain.part === 'everything');
   const except = cursor.attempt(() => cursor.take('except', isAllBut) && takeSubject(cursor));
@@ -184,7 +275,12 @@ export function takeSubject(cursor: Cursor): Selection[] | undefined {
     // A comma joins only a list that "and" ends.
     return is(joint, 'comma') && list?.length === 1 ? undefined : list;
   });
-  return first && [first, ...(others ?? [])];
+  // "The sprints and the rests between them".
+  const besideFirst = (one: Selection) =>
+    one.at?.anchor && ['it', 'them'].includes(one.at.anchor.part)
+      ? { ...one, at: { ...one.at, anchor: first } }
+      : one;
+  return first && [first, ...(others ?? []).map(besideFirst)];
 }
 
 export function takeBeside(cursor: Cursor): Place | undefined {
@@ -195,8 +291,9 @@ export function takeBeside(cursor: Cursor): Place | undefined {
   if (numbers)
     return { relation, anchor: { part: 'reps', places: numbers.values, words: numbers.said } };
   const anchor = cursor.attempt(takeSelection);
-  // "Between the warm-up and the first interval" is after the warm-up.
-  const isOfTwo =
-    anchor?.part === 'warmup' && cursor.attempt(() => cursor.take('and') && takeSelection(cursor));
+  // "Between the last interval and the cool-down" is after the first of the two.
+  if (!anchor) cursor.take(all({ said: ['two', '2'] }, after('the')));
+  const isOne = anchor?.part === 'warmup' || (anchor?.places?.length === 1 && !anchor.within);
+  const isOfTwo = isOne && cursor.attempt(() => cursor.take('and') && takeSelection(cursor));
   return { relation: isOfTwo ? 'after' : relation, anchor };
 }

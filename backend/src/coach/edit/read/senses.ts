@@ -40,7 +40,7 @@ const SENSES: Sense[] = [
   { word: all({ said: 'ones' }, BARE), before: all('direction', BARE), means: { tag: 'noun', part: 'them', isPlural: true } },
   { word: 'one', means: { tag: 'figure', unit: 'number', values: [1] } },
   // "Set the rests to 3 min", "ride it at 160 W", "break it in two".
-  { word: all({ said: ['set', 'ride'] }, BARE), before: 'opens', next: OBJECT, means: { tag: 'change' } },
+  { word: all({ said: ['set', 'ride', 'spin', 'round'] }, BARE), before: 'opens', next: OBJECT, means: { tag: 'change' } },
   { word: all({ said: 'set' }, BARE), before: 'opens', next: 'to', means: { tag: 'change' } },
   { word: all({ said: 'break' }, BARE), before: 'opens', next: OBJECT, means: { tag: 'split' } },
   // "Keep it under 70 min", but "1 min under".
@@ -51,6 +51,17 @@ const SENSES: Sense[] = [
   { word: 'off', before: not(TIME, NUMBER), next: 'at', means: RESTS },
   { word: 'on', before: 'opens', next: 'at', means: REPS },
   { word: all({ style: ['overUnder', 'pyramid'] }, after('the')), means: REPS },
+  { word: { style: 'overUnder' }, before: (word) => is(word, NUMBER, 'direction', 'add'), next: { said: ['per', 'to', 'in'] }, means: REPS },
+  { word: all({ said: 'ramp' }, after('the')), means: REPS },
+  // "The cool-down can go", but "it can go up to 70%". "Bit more", but "the hard bit".
+  { word: { said: 'can go' }, next: (word) => is(word, 'direction', 'to'), means: IDLE },
+  { word: all({ said: ['bit', 'tad', 'touch'] }, BARE), before: 'opens', next: 'direction', means: { tag: 'degree', value: 0 } },
+  { word: all('flat', after('a')), before: { tag: ['with', 'to'] }, next: 'figure', means: IDLE },
+  // "Swap them round", "a 95 rpm target", "by a third".
+  { word: all({ said: 'round' }, BARE), before: all('noun', not({ part: ['it', 'ones'] })), next: 'closes', means: IDLE },
+  { word: { said: 'target' }, before: { unit: ['rpm', 'percent', 'watts'] }, means: IDLE },
+  { word: all({ said: 'third' }, after('a')), before: 'by', means: { tag: 'figure', unit: 'percent', values: [100 / 3] } },
+  { word: all({ said: 'quarter' }, after('a')), before: 'by', means: { tag: 'figure', unit: 'percent', values: [25] } },
   // "5 min long" and "10 min is enough" say no more than the time.
   { word: { said: ['long', 'enough', 'plenty'] }, before: { unit: ['time', 'number'] }, means: IDLE },
   // "Low cadence" has a figure of its own, unless the rider gives one.
@@ -90,5 +101,12 @@ function senseOf(word: Word, index: number, words: Word[]): Meaning | undefined 
 export const withSenses = (words: Word[]) =>
   words.map((word, index): Word => {
     const meaning = senseOf(word, index, words);
+    // "Two is plenty" is "only two".
+    if (
+      index === 0 &&
+      is(word, NUMBER) &&
+      is(words[index + 1], { said: ['is plenty', 'is enough', 'will do'] })
+    )
+      return { ...word, after: [...word.after, 'only'] };
     return meaning ? { ...meaning, text: word.text, said: word.said, after: word.after } : word;
   });

@@ -83,7 +83,12 @@ export const figureOf = (word?: Word): Figure | undefined =>
     values: word.values ?? [],
     series: word.series,
     effort: word.effort,
+    isClock: word.isClock,
   };
+
+/** Where it stands for some intervals, the `s` of "the 95s" or "two 5s" may be a plural and no unit. */
+export const namingFigureOf = (word?: Word) =>
+  figureOf(word && /^\d+s$/.test(word.said) ? { ...word, unit: 'number' } : word);
 
 export const placeOf = (word?: Word): Place | undefined =>
   word?.relation && { relation: word.relation, anchor: word.anchor };

@@ -172,7 +172,9 @@ const CHECKS: Partial<Record<Tag, Check>> = {
   start: isAt(0),
   end: isAt(-1),
   ordinal: (scene, word) =>
-    Math.abs(valueOf(word)) === 1 && isAt(valueOf(word) > 0 ? 0 : -1)(scene, word),
+    Math.abs(valueOf(word)) === 1 &&
+    scene.phrase.tokens.length > 1 &&
+    isAt(valueOf(word) > 0 ? 0 : -1)(scene, word),
   middle: isMidway,
   before: ({ phrase }) => isEnd(phrase),
   spread: isSpread,
@@ -180,6 +182,7 @@ const CHECKS: Partial<Record<Tag, Check>> = {
   sets: repeats,
   repeat: repeatsSteps,
   times: repeats,
+  split: repeats,
   everything: isOfAll,
   each: isOfEach,
   between: isBetween,
@@ -208,6 +211,7 @@ const CHECKS: Partial<Record<Tag, Check>> = {
   lower: goes(-1),
   easier: goes(-1),
   drop: goes(-1),
+  others: varies,
   progress: varies,
   ladder: varies,
   back: goesUpAndDown,

@@ -8,6 +8,7 @@ import {
   isRest,
   isLone,
   isRidden,
+  isWork,
   leavesOf,
   says,
   secondsIn,
@@ -44,7 +45,7 @@ function noteWholeRide(phrase: Piece, leaves: Piece[], intervals: Interval[], re
 /** Owns up to readings that the workout bears out, but that the rider may not have meant. */
 export function noteGuesses(phrases: Piece[], intervals: Interval[], reading: Reading) {
   const leaves = phrases.flatMap(leavesOf);
-  const statesPower = leaves.some(({ power }) => power);
+  const statesPower = leaves.some((phrase) => phrase.power && isWork(phrase));
   const statesCadence = leaves.some(({ cadence, role }) => cadence && !cadence.style && !role);
   const isOnRestsAlone = intervals.every((step) => !step.cadenceRpm || step.kind === 'recovery');
   for (const phrase of leaves) {

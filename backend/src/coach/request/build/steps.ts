@@ -43,7 +43,9 @@ function chosenSeconds(piece: Piece, setting: Setting) {
     : piece.feel
       ? 'vo2max'
       : aimOf(piece, setting);
-  const { usual, max } = LEVELS[isBrief ? 'sprint' : (piece.level?.level ?? aim)].effortSec;
+  const { min, usual, max } = LEVELS[isBrief ? 'sprint' : (piece.level?.level ?? aim)].effortSec;
+  if (says(piece, 'short') && !piece.form)
+    return (piece.level ?? piece.power) ? Math.max(min, usual / 3) : Math.min(usual, 60);
   return impliedBy(piece).seconds ?? (says(piece, 'long') ? Math.min(2 * usual, max) : usual);
 }
 
@@ -64,7 +66,9 @@ function askedPct(piece: Piece, seconds: number, { defaults }: Setting) {
   if (level?.level) return targetFor(level.level, seconds);
   if (is(feel, 'easy') || (says(piece, 'spin') && !feel && !piece.cadence)) return EASY_PCT;
   if (is(feel, 'moderate')) return targetFor('tempo');
-  const { pct } = impliedBy(piece);
+  const { pct, seconds: usualSec } = impliedBy(piece);
+  // Seiler's 4 x 16 is not ridden at the power of his 4 x 8.
+  if (pct && pct > 100 && usualSec && seconds >= 2 * usualSec) return undefined;
   if (pct && !(feel && pct < 100)) return pct;
   if (is(feel, 'allOut') && seconds <= 60) return targetFor('sprint', seconds);
   if (says(piece, 'surge') && seconds <= 30) return 150;

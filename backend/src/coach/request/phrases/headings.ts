@@ -4,12 +4,16 @@ import {
   isEnd,
   isHard,
   isLedBy,
+  isLone,
   isRidden,
+  isWork,
   namesSession,
   says,
   secondsIn,
   type Piece,
 } from '../piece';
+
+const LONGEST_END_SEC = 1200;
 
 /** The further lines under a "Warm-up" or "Cool-down" heading, where it is clear that they end. */
 function sectionUnder(heading: Piece, [first, ...following]: Piece[]) {
@@ -32,6 +36,16 @@ function canBeNamed(piece: Piece) {
   );
 }
 
+/** After a comma, as in "Warm-up, 10:00, 55%", only a time that says no more is the heading's. */
+function isUnder(heading: Piece, next: Piece) {
+  const isItsTime = isLone(next) && !isHard(next) && secondsIn(next) <= LONGEST_END_SEC;
+  const isPlain = !says(next, 'total', 'bike', 'workout') && !next.level;
+  return (
+    isLedBy(next, 'colon', 'dash', 'line') ||
+    (next.lead.join() === 'comma' && !isWork(heading) && isItsTime && isPlain)
+  );
+}
+
 /** A line that only says "Warm-up" names what follows it. One after a dash names what came before. */
 export function applyHeadings(phrases: Piece[]): Piece[] {
   const queue = [...phrases];
@@ -42,13 +56,7 @@ export function applyHeadings(phrases: Piece[]): Piece[] {
     const isHeading = !!role && !isRidden(phrase) && !namesSession(phrase);
     const isTag = isLedBy(phrase, 'dash') && !isLedBy(next, 'colon');
     if (isHeading && isTag && before?.time && !before.role && !isHard(before)) before.role = role;
-    else if (
-      isHeading &&
-      !isTag &&
-      next &&
-      isLedBy(next, 'colon', 'dash', 'line') &&
-      canBeNamed(next)
-    ) {
+    else if (isHeading && !isTag && next && isUnder(phrase, next) && canBeNamed(next)) {
       const section = sectionUnder(phrase, queue);
       if (section.some(isRidden))
         done.push({ ...phrase, parts: queue.splice(0, section.length + 1) });

@@ -8,26 +8,29 @@ import {
   isCounted,
   isLone,
   isPair,
-  says,
+  isRidden,
+  isRise,
   secondsIn,
   type Piece,
 } from '../piece';
-import { absorb } from '../structure/remarks';
 import { plainly } from '../wording/plainly';
+import { joinHalves } from './halves';
+import { countByLoneNumber, countSets } from './loneNumbers';
 import { nameRests, settleRoles } from './roles';
 import { fill, roleOf, slotOf, startsWithRole, startsWithSlot } from './slots';
+import { dropRestated, dropSpelledForms } from './titles';
 import { settleUnits } from './units';
 
 // prettier-ignore
 const SEPARATORS: Tag[] = [
   'comma', 'stop', 'colon', 'dash', 'slash', 'plus', 'then', 'precededBy', 'and', 'but', 'with',
-  'into', 'line', 'blank', 'bullet',
+  'into', 'line', 'blank', 'bullet', 'open',
 ];
 /** These belong to the phrase of whatever follows them. Other words belong to the one before. */
 // prettier-ignore
 const LEADING: Tag[] = [
   'of', 'at', 'for', 'from', 'to', 'in', 'by', 'every', 'ramp', 'alternate', 'start', 'ordinal',
-  'main', 'add', 'another', 'repeat', 'everything', 'long', 'short',
+  'main', 'add', 'another', 'repeat', 'everything', 'long', 'short', 'split',
 ];
 /** These add nothing to a request. */
 // prettier-ignore
@@ -35,8 +38,12 @@ const IDLE: Tag[] = [
   'x', 'it', 'them', 'keep', 'length', 'slightly', 'greatly', 'on',
 ];
 
+const LEAST_PCT = 20;
+
 function startsWithCount(count: Token, piece: Piece) {
-  if (count.isTrailing && isPair(piece) && !isCounted(piece)) return false;
+  // "40/20 x 8" and "10 min blocks x 3" are one phrase each.
+  const isNamed = isPair(piece) || is(piece.tokens.at(-1), 'sets', 'reps');
+  if (count.isTrailing && isNamed && !isCounted(piece)) return false;
   return !!(piece.time ?? piece.parts ?? piece.role) || (!!count.isTrailing && isCounted(piece));
 }
 
@@ -96,37 +103,51 @@ function cut(words: Token[], reading: Reading): Piece[] {
   return pieces;
 }
 
-/** "3 sets of over-unders, 12 min each" is one phrase, as "3 x 12 min over-unders" is. */
-function joinLengths(phrases: Piece[]) {
-  return phrases.filter((length, index) => {
-    const set = phrases[index - 1];
-    const isLength = isLone(length) && says(length, 'each') && !length.role && !length.pick;
-    const isPlain = !says(length, 'between', 'after', 'ordinal', 'start', 'end', 'in', 'surge');
-    if (!set || !isLength || !isPlain || length.every || length.time?.link) return true;
-    if (!isCounted(set) || hasTrailingCount(set) || (set.time ?? set.parts ?? set.role))
-      return true;
-    if (hasIntensity(set) && hasIntensity(length)) return true;
-    set.time = length.time;
-    absorb(set, length);
-    return false;
-  });
-}
-
-/** The 80 of "the first at 60 rpm, the second at 80" is a cadence too. */
-function carryCadence(phrase: Piece, before?: Piece) {
-  const followsCadence = !!(before?.pick && before.cadence) && !before.power;
-  if (!followsCadence || !phrase.pick || !phrase.power || !is(phrase.power, 'number')) return;
-  [phrase.cadence, phrase.power] = [{ ...phrase.power, tag: 'rpm' }, undefined];
+/** The 80 of "60 rpm for the first, 80 for the second" is a cadence too, and after a power it is a power. */
+function carryMeasure(phrase: Piece, before?: Piece) {
+  const areAlike = before?.pick ? !!phrase.pick : !!before?.time && isLone(phrase) && !phrase.role;
+  if (!before || !areAlike) return;
+  const { time } = phrase;
+  if (phrase.pick && time?.doubt === 'bare' && valueOf(time) >= 40 * 60 && !phrase.power) {
+    phrase.power = { ...time, tag: 'number', values: [valueOf(time) / 60], doubt: undefined };
+    phrase.time = undefined;
+  }
+  if (
+    before.cadence &&
+    !hasIntensity(before) &&
+    !phrase.cadence &&
+    phrase.power &&
+    is(phrase.power, 'number')
+  )
+    [phrase.cadence, phrase.power] = [{ ...phrase.power, tag: 'rpm' }, undefined];
 }
 
 function settle(said: Piece[], reading: Reading): Piece[] {
-  const phrases = joinLengths(said);
-  phrases.forEach((phrase, index) => carryCadence(phrase, phrases[index - 1]));
+  const phrases = joinHalves(said);
+  phrases.forEach((phrase, index) => carryMeasure(phrase, phrases[index - 1]));
   for (const phrase of phrases) {
+    // The 12% of "a 12% wall" is a slope, where nothing makes it a rise or a rest.
+    const { power } = phrase;
+    if (
+      power &&
+      is(power, 'percent') &&
+      valueOf(power) < LEAST_PCT &&
+      !isRidden(phrase) &&
+      !phrase.role &&
+      !phrase.pick &&
+      !isRise(phrase)
+    ) {
+      reading.leaveOut(power);
+      phrase.power = undefined;
+    }
     phrase.power &&= inPercent(phrase.power, secondsIn(phrase), reading);
     phrase.parts &&= settle(phrase.parts, reading);
   }
   nameRests(phrases);
+  dropRestated(phrases);
+  dropSpelledForms(phrases);
+  countSets(phrases);
+  countByLoneNumber(phrases, reading);
   settleUnits(phrases, reading);
   return settleRoles(phrases, reading);
 }

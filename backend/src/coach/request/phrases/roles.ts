@@ -2,6 +2,7 @@ import type { Reading } from '../../language/reading';
 import { is } from '../../language/token';
 import {
   hasIntensity,
+  implied,
   isAboutToday,
   isCounted,
   isCountOnly,
@@ -80,13 +81,17 @@ function readRecoveryRide(phrase: Piece, index: number, phrases: Piece[]) {
 }
 
 /** "The rest in zone 2" and "endurance to finish" are about what is left of the ride. */
-function readRemainder(phrase: Piece) {
+function readRemainder(phrase: Piece, phrases: Piece[]) {
   const word = phrase.tokens.find(
     ({ tag }) => tag === 'rest' || (tag === 'end' && isGentle(phrase)),
   );
   const isRide =
     phrase.level && phrase.level.level !== 'recovery' && (isHard(phrase) || !says(phrase, 'at'));
-  if (!word || !isRide || isRidden(phrase)) return;
+  const isSteady =
+    !!phrase.power &&
+    (says(phrase, 'steady') || !phrases.some(isEffort)) &&
+    !says(phrase, 'between');
+  if (!word || !(isRide || isSteady) || isRidden(phrase)) return;
   phrase.role = undefined;
   phrase.tokens = phrase.tokens.map((token) =>
     token === word ? { ...word, tag: 'remainder' } : token,
@@ -106,7 +111,14 @@ function readRaceWarmup(phrases: Piece[]) {
         isCounted(other) ||
         (other.time && other.goal?.style === 'climb')),
   );
-  if (!warmup || !event || hasMain || phrases.filter(isRidden).length > 1) return;
+  if (!warmup || !event) return;
+  const efforts = phrases.filter((other) => other !== warmup && isRidden(other));
+  // The efforts of "a 25 min warm-up for a race, with two sprints" are inside it.
+  if (warmup.goal && warmup.time && efforts.length > 0 && isLedBy(efforts[0], 'with')) {
+    Object.assign(warmup, { role: undefined, tokens: [...warmup.tokens, implied('total')] });
+    return;
+  }
+  if (hasMain || phrases.filter(isRidden).length > 1) return;
   warmup.role = undefined;
   warmup.form = { ...event, tag: 'form', style: 'openers' };
 }
@@ -167,7 +179,7 @@ function handBack(phrase: Piece, index: number, phrases: Piece[]) {
 export function settleRoles(phrases: Piece[], reading: Reading): Piece[] {
   phrases.forEach((phrase, index) => {
     readRecoveryRide(phrase, index, phrases);
-    readRemainder(phrase);
+    readRemainder(phrase, phrases);
     shareEndTime(phrase, phrases[index - 1], phrases[index + 1]);
     readRepeat(phrase, index, phrases);
   });

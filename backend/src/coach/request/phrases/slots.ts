@@ -49,11 +49,15 @@ const AFTER_A_LENGTH: Tag[] = [
 
 /** "On" and "over" name a step only beside its figure: "2 min over", "on = 150%". */
 export function roleOf(token: Token, near: Near, piece: Piece) {
+  const isSwitch = is(token, 'on', 'off');
+  const endsThere = !near(1) || is(near(1), ...CLAUSE_ENDS, 'and', 'slash');
   const followsPower =
-    !!piece.time && is(near(-1), 'percent', 'watts', 'hard', 'easy') && is(token, 'on', 'off');
+    isSwitch && (!!piece.time || endsThere) && is(near(-1), 'percent', 'watts', 'hard', 'easy');
+  // "Off for 3", "off 4".
+  const leadsFigure = isSwitch && piece.tokens.length === 0 && is(near(1), 'for', 'number', 'time');
   const followsFigure =
     (is(near(-1), 'time', 'number') || followsPower) && !is(near(1), 'bike', 'unknown', 'goal');
-  const isBesideFigure = followsFigure || is(near(1), 'colon', 'at');
+  const isBesideFigure = followsFigure || leadsFigure || is(near(1), 'colon', 'at');
   return ROLES[token.tag] ?? (isBesideFigure ? ROLES_BESIDE_A_FIGURE[token.tag] : undefined);
 }
 
@@ -63,7 +67,7 @@ function isBarePower(number: Token, near: Near, piece: Piece, pending: Token[]) 
   const isLength =
     is(near(1), ...AFTER_A_LENGTH) &&
     !(valueOf(number) > 60 && is(near(1), 'rest') && is(near(2), 'number', 'time'));
-  const followsTime = wantsPower && number.link !== 'slash' && !isLength;
+  const followsTime = wantsPower && number.link !== 'slash' && !isLength && valueOf(number) >= 40;
   const isLabelled =
     is(near(is(near(-1), 'colon') ? -2 : -1), 'power') ||
     (is(near(-1), 'colon') && is(near(-2), 'on', 'off', 'overs', 'unders'));

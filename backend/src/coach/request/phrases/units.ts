@@ -6,6 +6,8 @@ import {
   hasIntensity,
   isCounted,
   isEnd,
+  isGentle,
+  isHard,
   isLedBy,
   isLone,
   isPair,
@@ -23,7 +25,7 @@ import {
 const COUNTED_ROUND_SEC = 120;
 const LONGEST_RIDE_MIN = WORKOUT_LIMITS.totalSec.max / 60;
 /** From 12:30 to 1:15, the clock goes past the top of its dial. */
-const DIAL_MIN = 720;
+export const DIAL_MIN = 720;
 
 const scaled = (time: Token, factor: number): Token => ({
   ...time,
@@ -46,6 +48,8 @@ function isSeconds(piece: Piece, before?: Piece, after?: Piece) {
   if (piece.role === 'on' && after)
     return after.time?.doubt === 'bare' ? secondsIn(after) >= 600 : secondsIn(after) < 60;
   if (says(piece, 'surge')) return true;
+  const followsSeconds = !!before && !before.time?.doubt && secondsIn(before) < 60;
+  if (isGentle(piece) && followsSeconds && !isCounted(piece)) return isHard(before) && least >= 20;
   if (!isCounted(piece)) return piece.level?.level === 'sprint' && least <= 30;
   const isTooMuch = count * least > 150 && (pct === 0 || pct >= 95);
   return pct > 120 || (least >= 15 && (pct > 105 || isTooMuch));
@@ -69,8 +73,10 @@ function isHours(piece: Piece, timed: Piece[]) {
   const { time } = piece;
   if (time?.doubt !== 'clock' || time.link || isCounted(piece) || says(piece, 'reps')) return false;
   if (piece.power && statedPct(piece) > 100) return false;
+  const [first, second] = timed;
+  const isTitle = !hasIntensity(piece) && isCounted(second) && !isLedBy(second, 'then');
   const holdsOthers =
-    piece === timed[0] && (isLedBy(timed[1], 'with') || timed[1]?.role === 'warmup');
+    piece === first && (isTitle || isLedBy(second, 'with') || second?.role === 'warmup');
   const isWhole =
     timed.length === 1 ||
     (isWork(piece) && (holdsOthers || says(piece, 'total', 'bike', 'workout')));
@@ -87,6 +93,10 @@ const isSurelyTime = (piece: Piece) =>
   !!piece.form ||
   is(piece.tokens[0], 'for');
 
+/** The "30/30s" of "30/30s 2x10", which nothing else counts. */
+const isLonePair = (pair: Piece | undefined, next: Piece) =>
+  !!pair && isPair(pair) && !isCounted(pair) && !isLedBy(next, 'then', 'plus', 'and', 'line');
+
 /** The 13 of "3x13 30/15" counts reps, and the 12 of "3x12 (2 min under, 1 min over)" is minutes. */
 function countsPattern(piece: Piece, first: Piece, second?: Piece) {
   if (piece.time?.doubt !== 'bare' || !isCounted(piece) || isCounted(first)) return false;
@@ -94,7 +104,10 @@ function countsPattern(piece: Piece, first: Piece, second?: Piece) {
   const isRepLength =
     !first.role && !isPair(first) && secondsIn(first) < 60 && !hasIntensity(first);
   if (says(piece, 'sets') && isRepLength) return true;
-  const isOnOff = first.role === 'on' && !!second;
+  const isOnOff =
+    !!second &&
+    (first.role === 'on' ||
+      (says(piece, 'sets') && isHard(first) && isGentle(second) && secondsIn(first) < 60));
   const roundSec = isOnOff ? lengthOf(first, second) : isPair(first) ? 2 * secondsIn(first) : 0;
   return roundSec > 0 && (roundSec < COUNTED_ROUND_SEC || secondsIn(piece) % roundSec !== 0);
 }
@@ -140,8 +153,9 @@ export function settleUnits(pieces: Piece[], reading: Reading) {
     const [before, after] = [timed[index - 1], timed[index + 1]];
     const { time } = piece;
     if (!time) return;
+    const precedesPattern = !!after && (isPair(after) || after.role === 'on');
     const holdsPattern =
-      isCounted(piece) && !isPair(piece) && !!after && (isPair(after) || after.role === 'on');
+      isCounted(piece) && !isPair(piece) && (precedesPattern || isLonePair(before, piece));
     const isBare = time.doubt === 'bare';
     const isLarger = isPluralMinutes(piece) || isHours(piece, timed);
     const isSmaller = isBare && !holdsPattern && isSeconds(piece, before, after);
@@ -173,8 +187,10 @@ export function settleUnits(pieces: Piece[], reading: Reading) {
   });
   timed.forEach((piece, index) => {
     const [next, rest] = timed.slice(index + 1);
-    const pattern =
-      says(piece, 'sets') && timed[index - 1]?.time?.link === 'slash' ? timed[index - 1] : next;
+    const before = timed[index - 1];
+    const isOfBefore =
+      (says(piece, 'sets') && !!before && isPair(before)) || isLonePair(before, piece);
+    const pattern = isOfBefore ? before : next;
     const earlier = pieces.slice(0, pieces.indexOf(piece)).filter((one) => one.time ?? one.parts);
     const isOfPattern = !!pattern && countsPattern(piece, pattern, rest);
     if (!isOfPattern && !countsRoundBefore(piece, earlier)) return;

@@ -17,7 +17,7 @@ import {
 } from '../piece';
 import { describeAll, isEffort, nest, ownUpToRound } from './nesting';
 import { isRestOf, isSpacer } from './rests';
-import { isEffortStep, isStep, takeMainPart, takeRun } from './rounds';
+import { isEffortStep, isShortEffort, isStep, takeMainPart, takeRun } from './rounds';
 
 /** Whether a count, as in "repeat 4 times", is of the steps before it and not of those after. */
 export function countsBack(count: Piece, done: Piece[], next?: Piece) {
@@ -26,7 +26,14 @@ export function countsBack(count: Piece, done: Piece[], next?: Piece) {
   if (isEnd(last)) return false;
   const isNamed =
     says(count, 'level', 'ftp', 'goal') || (!!count.feel && isLedBy(count, 'then', 'and'));
-  const namesOwnEfforts = isNamed && !hasTrailingCount(count);
+  // "… then 5 min recovery. Four attacks." sums up a round that nothing else counts.
+  const sumsUp =
+    isLedBy(count, 'stop') &&
+    !isLedBy(count, 'then') &&
+    !hasIntensity(count) &&
+    !says(count, 'end', 'add') &&
+    !done.some(isCounted);
+  const namesOwnEfforts = isNamed && !hasTrailingCount(count) && !sumsUp;
   if (namesOwnEfforts && (count.lead.join() !== 'comma' || hasIntensity(firstLeaf(last))))
     return false;
   if (!next || !isRiddenWork(next) || isCountOnly(next)) return true;
@@ -47,7 +54,8 @@ export function repeatRun(count: Piece, done: Piece[], reading: Reading) {
   const [before, last] = [done.at(-2), done.at(-1)];
   // In "4 sets of 2 min under, 1 min over, 3 times each" the later count is the inner one.
   const isInner =
-    says(count, 'each') || (says(last, 'sets') && !says(count, 'sets') && count.lead.length === 0);
+    says(count, 'each', 'set') ||
+    (says(last, 'sets') && !says(count, 'sets') && count.lead.length === 0);
   if (last?.parts && isCounted(last) && isInner) {
     last.parts = [{ ...nest(count, last.parts), between: last.between }];
     last.between = undefined;
@@ -63,9 +71,12 @@ export function repeatRun(count: Piece, done: Piece[], reading: Reading) {
     (isRestOf(last) || (isLone(last) && isGentle(last))) &&
     (isCounted(before) || !!before?.parts);
   const rest = last && before && (isSpacer(last) || isAfterSet) ? done.pop() : undefined;
-  const run = says(count, 'everything')
-    ? takeMainPart(done)
-    : takeRun(done, count.lead.length === 0);
+  // A count in a sentence of its own takes in a short effort that leads into the set.
+  const hasLeadIn = isLedBy(count, 'stop') && isCounted(done.at(-1)) && isShortEffort(done.at(-2));
+  const run =
+    says(count, 'everything') || hasLeadIn
+      ? takeMainPart(done)
+      : takeRun(done, count.lead.length === 0);
   describeAll(run.filter(isEffort), count);
   const leavesEffort = done.slice(-2).some(isEffortStep) && !isLedBy(run[0], 'then', 'blank');
   // After "2 rounds of A, rest, then B" the count could be of B alone.

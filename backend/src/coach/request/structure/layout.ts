@@ -33,7 +33,7 @@ import { isSpacer } from './rests';
 import { findRide } from './ride';
 import { spreadEfforts, spreadSurges } from './spread';
 import { unfoldStaircase } from './staircase';
-import { ownUpToStrays } from './strays';
+import { ownUpToStrays, withoutStrayTimes } from './strays';
 import { isRideLength, mergeWishes, openRound } from './unspecified';
 
 /** A request sorted into the parts of a ride. */
@@ -191,7 +191,7 @@ export function layOut(
   );
   const tooShortSec = hasBothEnds ? 0 : ride ? 901 : 300;
   const { blocks: sorted, steady } = sortMain(
-    spreadSurges(main, surgeHost, seconds),
+    spreadSurges(withoutStrayTimes(main, reading), surgeHost, seconds),
     around,
     tooShortSec,
   );

@@ -127,7 +127,8 @@ export function attachRemarks(pieces: Piece[]): Piece[] {
   // "3x10, then 2x5, all at 95%" describes every effort that has no figure of its own.
   for (const remark of general) {
     const reaches = (piece: Piece) =>
-      isCounted(piece) || (!!piece.time && (!!piece.cadence || says(remark, 'each')));
+      isCounted(piece) ||
+      (!!piece.time && (!!piece.cadence || piece.role === 'on' || says(remark, 'each')));
     for (const piece of ridden.filter(
       (other) => isWork(other) && reaches(other) && !hasIntensity(other),
     ))

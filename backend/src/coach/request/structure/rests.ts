@@ -30,7 +30,7 @@ export function isRestOf(piece: Piece, effort?: Piece) {
   const isEasy = hasIntensity(piece) ? isGentle(piece) : says(piece, 'spin');
   const isEasier = !effort || !hasIntensity(effort) || statedPct(piece) < statedPct(effort);
   if (!isEasy || !isEasier) return false;
-  if (isLedBy(piece, 'with', 'slash')) return secondsIn(piece) <= 2 * LONG_REST_SEC;
+  if (isLedBy(piece, 'with', 'slash', 'open')) return secondsIn(piece) <= 2 * LONG_REST_SEC;
   const isRestful = statedPct(piece) <= RESTFUL_PCT && !isLedBy(piece, 'then', 'plus', 'line');
   return isRestful ? secondsIn(piece) < 2 * LONG_REST_SEC : secondsIn(piece) <= LONG_REST_SEC;
 }

@@ -7,13 +7,17 @@ import {
   isHard,
   isLedBy,
   isLone,
+  isOverUnder,
   isPair,
+  isRest,
   isRidden,
   isWork,
+  lengthOf,
   says,
   secondsIn,
   type Piece,
 } from '../piece';
+import { isSpacer } from './rests';
 
 const MIN = 60;
 /** A pattern such as 30/30s is ridden for at most this long without a break. */
@@ -34,7 +38,7 @@ const isPattern = (piece?: Piece) =>
   !!piece &&
   (isPair(piece) || !!piece.parts || says(piece, 'on', 'off', 'over', 'under', 'alternate'));
 
-function isOneStep({ piece, seconds }: Candidate) {
+function isOneStep({ piece, seconds, next }: Candidate) {
   const isPlain =
     isLone(piece) &&
     !piece.role &&
@@ -44,7 +48,9 @@ function isOneStep({ piece, seconds }: Candidate) {
   const isEffort = says(piece, 'rep', 'reps')
     ? seconds < 20 * MIN
     : piece.form?.style === 'ftpTest' && seconds <= 20 * MIN;
-  return !isPlain || isEffort || says(piece, 'ordinal');
+  const isRestedAfter = !!next && isRest(next) && !isSpacer(next) && !says(piece, 'total');
+  const isHeld = isHard(piece) && says(piece, 'at') && isRestedAfter;
+  return !isPlain || isEffort || isHeld || says(piece, 'ordinal');
 }
 
 const isCalledTotal = ({ piece, seconds, next }: Candidate) =>
@@ -59,13 +65,14 @@ function hasRoomForOthers({ piece, seconds, others, hasParts }: Candidate) {
 
 /** "20 min of 30/30s", "1 min on, 1 min off for 20 min". */
 function isPatternBlock({ piece, seconds, before, next, others }: Candidate) {
-  const alternates = !!before && others.some((other) => says(other, 'alternate'));
+  const alternates = (!!before || !!piece.form) && others.some((other) => says(other, 'alternate'));
   if (alternates && says(piece, 'for') && seconds <= 2 * LONGEST_BLOCK_SEC) return true;
   const spansNext = isPattern(next) || says(next, 'of') || (isLedBy(next, 'colon') && !isEnd(next));
   const followsSteps =
     isPattern(before) || (!!before && !isCounted(before) && !hasIntensity(piece));
   const spansBefore = says(piece, 'for') && followsSteps;
-  return (spansNext || spansBefore) && !isCounted(next) && seconds <= LONGEST_BLOCK_SEC;
+  const longestSec = isOverUnder(piece) ? 30 * MIN : LONGEST_BLOCK_SEC;
+  return (spansNext || spansBefore) && !isCounted(next) && seconds <= longestSec;
 }
 
 const isBetweenEnds = ({ before, next }: Candidate) =>
@@ -91,8 +98,12 @@ function isInSequence({ piece, next }: Candidate) {
 const isHeading = ({ piece, before, next }: Candidate) =>
   !before && !piece.power && next?.role === 'warmup' && isLedBy(next, 'line', 'blank');
 
-const isCalledRide = ({ piece, before }: Candidate) =>
-  says(piece, 'in', 'bike', 'workout') || (!!before?.every && says(piece, 'for', 'of'));
+/** The "ride" of "ride 20 min at 250 W" is a verb, where the other steps leave it no room. */
+function isCalledRide({ piece, seconds, before, others }: Candidate) {
+  const isOneOfSteps = hasIntensity(piece) && lengthOf(...others) >= seconds;
+  const isNamed = says(piece, 'in', 'bike', 'workout') && !isOneOfSteps;
+  return isNamed || (!!before?.every && says(piece, 'for', 'of'));
+}
 
 /** "2 h Z2 with 3x15", where "20 min at 90% with a surge every 2 min" is one effort. */
 function holdsTheOthers({ piece, seconds, before, next, others }: Candidate) {

@@ -27,7 +27,8 @@ export const isStep = (piece?: Piece): piece is Piece =>
 
 export const isEffortStep = (piece?: Piece) => isStep(piece) && isHard(piece);
 
-const isShortEffort = (piece?: Piece) => isEffortStep(piece) && secondsIn(piece) <= SHORT_STEP_SEC;
+export const isShortEffort = (piece?: Piece) =>
+  isEffortStep(piece) && secondsIn(piece) <= SHORT_STEP_SEC;
 
 const isNamedEffort = (piece: Piece) => !!piece.role && isWork(piece);
 
@@ -47,7 +48,11 @@ export function takePattern(head: Piece, queue: Piece[]): Piece[] | undefined {
   if (!head.time || !isStep(first) || isRest(first) || isLedBy(first, 'then', 'blank'))
     return undefined;
   const isOwnStep =
-    hasIntensity(head) && !head.form && !isCounted(head) && isLedBy(first, 'line', 'comma', 'plus');
+    hasIntensity(head) &&
+    !head.form &&
+    !isCounted(head) &&
+    isLedBy(first, 'line', 'comma', 'plus') &&
+    (hasIntensity(first) || !says(first, 'alternate'));
   const isEmptySet = isCounted(head) && !hasIntensity(head);
   if (isOwnStep || !(isCued(head, first) || isEmptySet)) return undefined;
 
@@ -95,7 +100,9 @@ export const goesOnAlike = (members: Piece[], next?: Piece) =>
 export function joinsRound(head: Piece, members: Piece[], queue: Piece[]) {
   const [next] = queue;
   const last = members.at(-1);
-  if (!isStep(next) || isSpacer(next) || says(next, 'main', 'ordinal', 'end')) return false;
+  if (!isStep(next) || isSpacer(next) || says(next, 'main', 'ordinal')) return false;
+  // "Finish with a sprint" ends the round where its rest is still to come, and else the ride.
+  if (says(next, 'end') && !(queue[1] && isSpacer(queue[1]))) return false;
   if (!last) return true;
   if (isLedBy(next, 'blank', 'stop', 'precededBy') || last.parts) return false;
   if (isLedBy(next, 'into') && secondsIn(next) >= 3 * SHORT_STEP_SEC) return false;

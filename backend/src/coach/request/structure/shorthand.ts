@@ -24,7 +24,7 @@ function rungsBetween([first = 0, last = 0]: number[]) {
 
 function rungsOf(piece: Piece, { values }: Token) {
   const isPyramid = piece.form?.style === 'pyramid';
-  if (values.length < (isPyramid || says(piece, 'ladder') ? 2 : 3)) return undefined;
+  if (values.length < (isPyramid || says(piece, 'ladder', 'back') ? 2 : 3)) return undefined;
   const rungs = values.length === 2 ? rungsBetween(values) : values;
   const returns = says(piece, 'back') || (isPyramid && values.length === 2);
   return returns && rungs[0] !== rungs.at(-1) ? [...rungs, ...rungs.toReversed().slice(1)] : rungs;

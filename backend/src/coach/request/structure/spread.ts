@@ -42,7 +42,8 @@ export function spreadEfforts(blocks: Piece[], steady: Piece | undefined, rideSe
   return blocks.map((piece) => {
     const isOpen = isCounted(piece) ? !hasOwnRest(piece) : isBrief(piece) && !isRidden(piece);
     const { every } = firstLeaf(piece);
-    const isSpread = says(piece, 'spread') || !!(steady && every);
+    const isSpread =
+      says(piece, 'spread') || says(firstLeaf(piece), 'spread') || !!(steady && every);
     if (!isSpread || !isOpen) return piece;
     const set = piece.parts
       ? piece

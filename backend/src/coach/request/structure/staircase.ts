@@ -15,23 +15,36 @@ import {
 } from '../piece';
 
 const USUAL_TOP_PCT = 150;
+const LONGEST_STAIR_SEC = 600;
 
 /** Writes out "start at 60% and go up 5% every 3 min until 100%". */
 export function unfoldStaircase(phrases: Piece[]): Piece[] {
-  const rise = phrases.find((piece) => isRise(piece) && (piece.every ?? piece.time));
-  if (!rise || phrases.some((piece) => piece.counts.length > 0)) return phrases;
+  const rise = phrases.find(isRise);
+  // "3 min steps from 150 to 275 W" gives their length apart from the rise.
+  const stair = phrases.find(
+    (piece) =>
+      piece !== rise &&
+      !!piece.time &&
+      !piece.role &&
+      says(piece, 'ramp') &&
+      secondsIn(piece) <= LONGEST_STAIR_SEC,
+  );
+  const stairSec = valueOf(rise?.every ?? rise?.time ?? stair?.time);
+  if (!rise || !stairSec || phrases.some((piece) => piece.counts.length > 0)) return phrases;
   const at = phrases.indexOf(rise);
-  const isFigure = (piece: Piece) => !!piece.power && !piece.role;
-  const isStart = (piece: Piece) => isFigure(piece) && !isRidden(piece);
+  const isFigure = (piece: Piece) => !!piece.power && !piece.role && piece !== rise;
+  const isStart = (piece: Piece) => isFigure(piece) && (!isRidden(piece) || piece === stair);
   const first =
     phrases.slice(0, at).findLast(isStart) ??
     phrases.find((piece) => isStart(piece) && says(piece, 'from', 'start'));
-  const last = phrases.slice(at + 1).find((piece) => isFigure(piece) && says(piece, 'to'));
+  const last = phrases
+    .slice(at + 1)
+    .find((piece) => isFigure(piece) && says(piece, 'to', 'end', 'pick'));
   const span = phrases.find(
-    (piece) => !!piece.time && (piece === rise ? !!rise.every : says(piece, 'for')),
+    (piece) =>
+      !!piece.time && piece !== stair && (piece === rise ? !!rise.every : says(piece, 'for')),
   );
 
-  const stairSec = valueOf(rise.every ?? rise.time);
   const fromPct = first ? valueOf(first.power) : EASY_PCT;
   const toPct = last?.power ? valueOf(last.power) : (first?.power?.values[1] ?? USUAL_TOP_PCT);
   const stride = Math.max(valueOf(rise.power), 0.5) * (toPct < fromPct ? -1 : 1);
@@ -46,7 +59,7 @@ export function unfoldStaircase(phrases: Piece[]): Piece[] {
     }),
   );
   const isSpent = (piece: Piece) =>
-    [first, last, span].includes(piece) || piece.form?.style === 'rampTest';
+    [first, last, span, stair].includes(piece) || piece.form?.style === 'rampTest';
   return phrases.flatMap((piece) => {
     if (piece === rise) return emptyPiece({ parts, tokens: [...rise.tokens, implied('start')] });
     return isSpent(piece) ? [] : piece;

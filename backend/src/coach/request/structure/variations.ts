@@ -3,6 +3,7 @@ import { valueOf } from '../../language/token';
 import {
   directionOf,
   emptyPiece,
+  hasIntensity,
   implied,
   isCounted,
   isRidden,
@@ -12,6 +13,7 @@ import {
   secondsIn,
   type Piece,
 } from '../piece';
+import { describe } from './remarks';
 
 const USUAL_RISE_PCT = 3;
 
@@ -37,6 +39,14 @@ export function attachVariations(phrases: Piece[], { notes }: Reading): Piece[] 
     if (isCounted(phrase) && says(phrase, 'each') && says(phrase, 'rep')) takeOwnTurns(phrase);
     const set = phrases.slice(0, index).findLast((other) => isCounted(other) && isWork(other));
     if (!set || isCounted(phrase) || !isWork(phrase)) return true;
+    // Where the others are told by way of the first, its power is the set's.
+    const isBase = phrase.pick?.values.join() === '1' && !isRise(phrase) && phrases.some(isRise);
+    if (isBase) set.power ??= phrase.power;
+    // "The middle one at 103%, the other two at 93%".
+    if (says(phrase, 'others') && set.exceptions && !isRidden(phrase) && !hasIntensity(set)) {
+      describe(set, phrase);
+      return false;
+    }
     const exceptions = phrase.pick ? [phrase] : byTurns(phrase, set);
     const saysChange =
       !phrase.power &&

@@ -1,3 +1,4 @@
+import { WORKOUT_LIMITS } from '@smart-trainer/core/workout/limits';
 import type { Reading } from '../../language/reading';
 import {
   CLAUSE_ENDS,
@@ -13,6 +14,7 @@ import {
   type Tag,
   type Token,
 } from '../../language/token';
+import { DIAL_MIN } from '../phrases/units';
 import type { Style } from '../../sessions/mainSets';
 
 const BREAKS: Tag[] = [...CLAUSE_ENDS, 'dash'];
@@ -28,6 +30,8 @@ const EFFORTS: Tag[] = [
   'watts',
 ];
 
+const MOST_PICKED = WORKOUT_LIMITS.intervalCount.max;
+
 const asGoal = (token: Token, style: Style): Token => ({
   ...token,
   tag: 'goal',
@@ -40,6 +44,8 @@ const saysEffort = (tokens: Token[]) => has(tokens, ...EFFORTS, 'time');
 function setOtherDayAside(clause: Token[], all: Token[], reading: Reading): Token[] {
   const marker = clause.findLast((token) => is(token, 'earlier', 'did', 'tomorrow'));
   if (!marker) return clause;
+  // "As long as the effort you just did" is about today.
+  if (is(marker, 'did') && marker === clause.at(-1)) return clause.slice(0, -1);
   const others = all.filter((token) => !clause.includes(token));
   const start = is(clause[0], ...BREAKS) ? 1 : 0;
   const at = clause.indexOf(marker);
@@ -71,11 +77,28 @@ function setOtherDayAside(clause: Token[], all: Token[], reading: Reading): Toke
     : has(aside, 'count') && !saysEffort(others);
   if (isTheRequest) return clause.filter((token) => token !== marker);
   const hasOwnTime = has([...others, ...after], 'time');
-  if (has(aside, 'count', 'number', 'percent', 'watts') || (has(aside, 'time') && !hasOwnTime))
+  if (
+    has(aside, 'count', 'number', 'percent', 'watts', 'rests', 'ratio') ||
+    (has(aside, 'time') && !hasOwnTime)
+  )
     reading.leaveOut(...aside);
   if (!has([...others, ...after], ...EFFORTS))
     reading.notes.add('note.readAsReason', { words: reading.quote(aside) });
   return asReason('recovery');
+}
+
+/** The test of "FTP test on Friday, so 45 min easy" is not today's. "Tuesday: 4x8" has nothing else to ride. */
+function isOfNamedDay(clause: Token[], next: Token | undefined, all: Token[], reading: Reading) {
+  const said = clause.filter((token) => !is(token, ...BREAKS));
+  const day = reading.days.find(
+    ({ from }) => from > (said[0]?.from ?? Infinity) && from < (next?.from ?? Infinity),
+  );
+  if (!day || has(said, 'for') || !has(said, ...EFFORTS)) return false;
+  const others = all.filter((token) => !clause.includes(token));
+  const isContrasted = /\b(today|tonight|now)\b/.test(reading.text.slice(next?.from ?? Infinity));
+  return has(others, 'level', 'easy', 'form', 'goal', 'percent', 'watts')
+    ? isContrasted || !has(said, 'time', 'count', 'level')
+    : isContrasted && has(others, 'count');
 }
 
 /** "A 40 km time trial", "before my race" and "after a long day" describe no effort. */
@@ -94,6 +117,25 @@ const cause =
     return [[asGoal(token, 'recovery')], is(near(2), 'goal', 'bike', 'workout', 'sport') ? 3 : 2];
   };
 
+/** "It's 6:15 and I must be off by 7" leaves 45 min. */
+function timeLeft(tokens: Token[], { text }: Reading): Token[] {
+  const follows = (words: RegExp) => (token: Token) =>
+    (token.doubt === 'clock' || is(token, 'number', 'otherUnit')) &&
+    words.test(text.slice(0, token.from));
+  const [now, end] = [/\b(its|it is)( now)? $/, /\b(at|by|until|till) $/].map((words) =>
+    tokens.find(follows(words)),
+  );
+  if (now?.doubt !== 'clock' || !end || end.from < now.from) return tokens;
+  const endMin = valueOf(end) * (end.doubt === 'clock' || valueOf(end) > 24 ? 1 : 60);
+  const seconds = ((endMin - valueOf(now) + DIAL_MIN) % DIAL_MIN) * 60;
+  return tokens.flatMap((token): Token[] => {
+    if (token.from < now.from || token.from > end.from) return [token];
+    const time: Token = { tag: 'time', values: [seconds], from: now.from, to: end.to };
+    if (token === now) return [{ ...time, tag: 'total', values: [] }, time];
+    return is(token, 'unknown', 'condition') ? [token] : [];
+  });
+}
+
 /** "Half of it" is so many minutes, and "the second half" the last so many. */
 const halfOf =
   (rideSec: number): Rule =>
@@ -109,6 +151,21 @@ const halfOf =
     if (!next || !is(token, 'ordinal') || !(isHalf || isHour)) return undefined;
     const position = { ...token, values: [valueOf(token) === 1 ? 1 : -1] };
     return [[position, { ...next, tag: 'time', values: [rideSec / 2] }], 2];
+  };
+
+/** "The first half of the reps" picks rounds of the set. */
+const halfOfRounds =
+  (rounds: number): Rule =>
+  (token, near) => {
+    if (!is(token, 'ordinal') || !is(near(1), 'number') || valueOf(near(1)) !== 0.5)
+      return undefined;
+    const sign = valueOf(token) === 1 ? 1 : -1;
+    const length = Math.min(MOST_PICKED, sign > 0 ? Math.ceil(rounds / 2) : Math.floor(rounds / 2));
+    const values = Array.from({ length }, (_, index) => sign * (index + 1));
+    return fuse(near, is(near(2), 'of') && is(near(3), 'reps', 'them') ? 4 : 2, {
+      tag: 'pick',
+      values,
+    });
   };
 
 /** Takes out what is no part of today's ride, and turns it into a goal where it is one. */
@@ -136,6 +193,14 @@ export function readCircumstances(
   };
   const times = flatten(tokens).filter((token) => is(token, 'time') && valueOf(token) >= 1800);
   const rideSec = Math.max(0, ...times.map(valueOf)) || prefilledSec;
-  const all = rewrite(tokens, statedFtp, ailment, cause(reading), halfOf(rideSec));
-  return splitBefore(all, ...BREAKS).flatMap((clause) => setOtherDayAside(clause, all, reading));
+  const rounds = valueOf(tokens.find((token) => is(token, 'count')));
+  const isOfRounds =
+    rounds > 1 && /half of (the reps|the intervals|the efforts|them)/.test(reading.text);
+  const half = isOfRounds ? halfOfRounds(rounds) : halfOf(rideSec);
+  const all = rewrite(timeLeft(tokens, reading), statedFtp, ailment, cause(reading), half);
+  return splitBefore(all, ...BREAKS).flatMap((clause, index, clauses) =>
+    isOfNamedDay(clause, clauses[index + 1]?.[0], all, reading)
+      ? clause.filter((token) => is(token, ...BREAKS, 'unknown', 'condition'))
+      : setOtherDayAside(clause, all, reading),
+  );
 }

@@ -57,9 +57,10 @@ const glue: Rule = (token, near) => {
   const next = near(1);
   if (next && is(token, 'between') && next.values.length === 2)
     return [[{ ...next, link: 'dash' }], 2];
+  if (is(token, 'others') && is(next, 'number', 'count')) return fuse(near, 2, {});
   if (is(token, 'everything') && is(next, 'with')) return fuse(near, 2, {});
-  if (is(token, 'between') && (is(next, 'form', 'goal', 'surge') || next?.level === 'sprint'))
-    return fuse(near, 2, {});
+  const namesEfforts = is(next, 'form', 'goal', 'surge', 'ramp') || next?.level === 'sprint';
+  if (is(token, 'between') && namesEfforts) return fuse(near, 2, {});
   const defines = is(near(-1), 'hard', 'easy') && is(next, 'percent', 'watts');
   return is(token, 'colon') && defines ? [[], 1] : undefined;
 };
@@ -106,6 +107,8 @@ const effortLength: Rule = (token, near) => {
 
 /** "The last one", "the first two at 90%" and "the third at 100%" pick rounds of a set. */
 const pick: Rule = (token, near) => {
+  if (is(token, 'middle') && is(near(1), 'rep') && !is(near(-1), 'in'))
+    return fuse(near, 1, { tag: 'pick' });
   if (!is(token, 'ordinal')) return undefined;
   const isAlone = is(near(-1), 'for') && !is(near(1), 'time', 'number');
   const isSeveral =
@@ -141,12 +144,13 @@ const order: Rule = (token, near) => {
   return fuse(near, 1, { tag: is(token, 'before') ? 'then' : 'precededBy' });
 };
 
-/** The label of "Step 2: 5 min at 90%", and the title of "10-20-30: 30 s easy, …". */
-const label: Rule = (token, near) => {
-  if (is(token, 'number') && !near(-1) && is(near(1), 'colon') && token.values.length > 2)
-    return [[], 2];
-  return is(token, 'rep', 'set') && is(near(1), 'number') && is(near(2), 'colon', 'dash')
-    ? [[], 3]
+/** "Duration 1:45" is the ride's, where "Duration: 3 min" is an effort's. */
+const duration: Rule = (token, near) => {
+  const time = near(skipPast(near, 1, ['colon', 'of']));
+  const isOfRide = is(time, 'time') && (valueOf(time) >= 1800 || time?.doubt === 'clock');
+  const startsClause = !near(-1) || is(near(-1), ...CLAUSE_ENDS, 'bike', 'workout');
+  return is(token, 'length') && startsClause && isOfRide
+    ? fuse(near, 1, { tag: 'total' })
     : undefined;
 };
 
@@ -191,10 +195,8 @@ export function plainly(tokens: Token[], reading: Reading): Token[] {
     const isPair = times.length === 1 && times[0]?.values.length === 2;
     if (isCounted && hasSteps && !isPair) return [[token], 1];
     const joint = (tag: Tag): Token[] => (isCounted ? [] : [{ ...token, tag, inner: undefined }]);
-    return [
-      [...joint(hasSteps ? 'colon' : 'dash'), ...plainly(token.inner, reading), ...joint('comma')],
-      1,
-    ];
+    const lead = [...joint(hasSteps ? 'colon' : 'dash'), ...joint('open')];
+    return [[...lead, ...plainly(token.inner, reading), ...joint('comma')], 1];
   };
 
   const rules = [
@@ -208,7 +210,7 @@ export function plainly(tokens: Token[], reading: Reading): Token[] {
     pick,
     when,
     order,
-    label,
+    duration,
   ];
   return rewrite(tokens, ...rules, exertion, posture, alternative, brackets);
 }

@@ -35,7 +35,8 @@ const unwantedBy = (token?: Token) => token && (UNWANTED[token.tag] ?? token.lev
 function listGoesOn(near: Near, at: number) {
   const isOfEnds = is(near(at - 1), 'warmup', 'cooldown') && is(near(at + 1), 'warmup', 'cooldown');
   const isJoined = is(near(at), 'or', 'slash') || (is(near(at), 'and', 'comma') && isOfEnds);
-  return isJoined && !!unwantedBy(near(at + 1)) && !is(near(at + 2), 'time');
+  const next = skipPast(near, at + 1, ['workout', 'too']);
+  return isJoined && !!unwantedBy(near(next)) && !is(near(next + 1), 'time');
 }
 
 /** Takes out negations: "no sprints", "without warm-up or cool-down", "nothing too hard". */
@@ -59,6 +60,7 @@ export function takeRefusals(tokens: Token[], reading: Reading) {
       is(first, 'percent', 'watts', 'time') &&
       [near(-1), near(-2)].some((said) => said?.tag === first?.tag);
     if (isContrast) return [[], at + 1];
+    if (is(first, 'count') && is(near(at + 1), 'time', 'number')) return [[], at + 2];
     if (!unwantedBy(first)) {
       const refused = first && !is(first, ...CLAUSE_ENDS) ? [first] : [];
       reading.leaveOut(token, ...refused);
@@ -71,6 +73,7 @@ export function takeRefusals(tokens: Token[], reading: Reading) {
       // The noun of "no hard efforts" refuses nothing more.
       if (is(near(at), 'reps', 'rep', 'power') || (refused === 'hard' && near(at)?.level)) at++;
       if (!listGoesOn(near, at)) break;
+      at = skipPast(near, at + 1, ['workout', 'too']) - 1;
     }
     return fuse(near, skipPast(near, at, ['between']), { tag: 'comma' });
   };

@@ -37,7 +37,10 @@ function isOtherSport(all: Token[]) {
     is(token, 'sport') &&
     !has(all.slice(Math.max(0, index - 3), index), 'after', 'before', 'not', 'instead');
   const hasCadence = all.some((token) => is(token, 'rpm') && !token.style);
-  return all.some(isAsked) && !hasCadence && !has(all, 'percent', 'watts', 'bike');
+  const isOnBike = all.some(
+    (token, index) => is(token, 'bike', 'spin') && !is(all[index - 1], 'not'),
+  );
+  return all.some(isAsked) && !hasCadence && !isOnBike && !has(all, 'percent', 'watts');
 }
 
 function isOffTopic(all: Token[]) {
@@ -61,6 +64,8 @@ function isByDistance(all: Token[]) {
 /** Declines what is no request for a trainer workout, or cannot be ridden as one. */
 export function screenRequest(all: Token[], reading: Reading) {
   if (has(all, 'file')) throw new Decline('decline.file');
+  if (reading.days.filter(({ to }) => reading.text[to] === ':').length > 1)
+    throw new Decline('decline.week');
   if (isForeign(all)) throw new Decline('decline.language');
   if (isOtherSport(all)) throw new Decline('decline.sport');
   if (isOffTopic(all)) throw new Decline('decline.offTopic');

@@ -1,0 +1,45 @@
+import { after, is, JOINT, quote, type Word } from './word';
+
+const MOST_SKIPPED = 3;
+
+/** Whether a strange word changes what those around it mean: "the uphill ones", "stand up", "kids are up". */
+function carriesSense(word: Word, next: Word | undefined, opensClause: boolean) {
+  const mayPick = is(word, after('the')) && !is(next, { part: ['warmup', 'cooldown', 'ride'] });
+  const isOfStatement =
+    is(word, after('be')) || is(next, after('be')) || (opensClause && word.said.endsWith('ing'));
+  return mayPick || isOfStatement || is(next, { said: ['up', 'down', 'back'] });
+}
+
+/**
+ * An instruction without the few words that the coach does not know, each with its preposition, and
+ * those words as typed. A clause that has many, or is a statement, stays whole.
+ */
+export function withoutStrangers(words: Word[]) {
+  const clauses: Word[][] = [[]];
+  for (const word of words) {
+    if (is(word, JOINT)) clauses.push([word], []);
+    else clauses.at(-1)?.push(word);
+  }
+  const skipped: string[] = [];
+  const known = clauses.flatMap((clause) => {
+    const strangers = clause.filter((word) => is(word, 'unknown', 'story'));
+    const isAsk = clause.some((word) => is(word, 'figure', 'direction', 'remove', 'add'));
+    const isSafe = (word: Word) =>
+      !carriesSense(word, clause[clause.indexOf(word) + 1], word === clause[0]);
+    if (!isAsk || strangers.length > MOST_SKIPPED || !strangers.every(isSafe)) return clause;
+    const leads = (word: Word, index: number) =>
+      is(word, 'for', 'to', 'in', 'with', 'of') &&
+      strangers.includes(clause[index + 1] as Word) &&
+      !is(clause[index + 2], 'figure');
+    skipped.push(...strangers.map((word) => quote([{ ...word, text: word.said }])));
+    return clause
+      .map((word, index) => {
+        const before = clause[index - 1];
+        return before && strangers.includes(before)
+          ? { ...word, after: [...before.after, ...word.after] }
+          : word;
+      })
+      .filter((word, index) => !strangers.includes(clause[index] as Word) && !leads(word, index));
+  });
+  return { known, skipped };
+}
