@@ -26,12 +26,40 @@ test.each(CASES.filter(({ text }) => unmet.includes(text)))(
 
 const REQUESTS = CASES.filter(({ ask }) => ask === request);
 
-test('leaves nine right answers in ten without a note of doubt', async () => {
-  const right = REQUESTS.filter(({ label }) => !/declined|doubted|!/.test(label));
+// Long requests hold talk that the coach does not know, and rightly quotes.
+test('leaves nine in ten right answers to short requests without a note of doubt', async () => {
+  const short = REQUESTS.filter(({ text }) => text.length <= 70);
+  const right = short.filter(({ label }) => !/declined|doubted|!/.test(label));
   const answers = await Promise.all(right.map(({ text }) => request(text)));
   const doubted = answers.filter((answer) => failedClaims('doubted', answer).length === 0);
   expect(doubted.length / right.length).toBeLessThan(0.1);
 });
+
+test.each([
+  [
+    '3 sets of 8 x 40/20 at 120%, 4 min between sets, last set at 125%',
+    '8 x (40 s at 125% + 20 s at 50%)',
+  ],
+  [
+    '2x12 over-unders: 3 min at 90%, 1 min at 110%',
+    '2 x (3 x (3 min at 90% + 1 min at 110%)) with 5 min at 50% between',
+  ],
+  [
+    '4x6 at 103%, rests two minutes shorter than the efforts',
+    '4 x 6 min at 103% with 4 min at 50% between',
+  ],
+  ['20 min ramp from 60% to 100%, then 2x5 at 110%', '20 min from 60% to 100%'],
+])('reads back “%s”', async (text, riding) => {
+  const { notes } = await request(text);
+  expect(notes.at(-1)).toMatch(/^Check my reading/);
+  expect(notes.at(-1)).toContain(riding);
+});
+
+test.each(['5x4 at 110%, 3 min rests', '90 min zone 2', '10 min easy, 20 min at 90%, 5 min easy'])(
+  'has no need to read back “%s”',
+  async (text) =>
+    expect((await request(text)).notes).not.toContainEqual(expect.stringMatching(/^Check/)),
+);
 
 test.each(['zorblax', 'unless', 'backwards', '±'])(
   'never passes over %s in silence',

@@ -126,16 +126,20 @@ export type Action =
   | { action: 'add'; riding: Riding; place?: Place }
   | { action: 'replace'; riding: Riding }
   | { action: 'overlay'; slice: Slice; changes: Change[] }
+  | { action: 'match'; model: Selection }
+  | { action: 'transfer'; time: Figure; from: Selection[] }
   | { action: 'remove' }
+  | { action: 'stop' }
   | { action: 'keep'; field?: Field; isException?: boolean; givers?: Selection[] }
   | { action: 'move'; place: Place }
   | { action: 'swap' }
   | { action: 'reverse' }
   | { action: 'lead' }
-  | { action: 'repeat'; times: number; rest?: Rest }
+  | { action: 'repeat'; times: number; rest?: Rest; place?: Place }
   | {
       action: 'split';
-      pieces: number;
+      /** Absent where their length says how many. */
+      pieces?: number;
       time?: Figure;
       restTime?: Figure;
       restPower?: Figure;
@@ -187,8 +191,8 @@ export const isEasyPart = (selection: Selection) =>
 export const isPicked = (selection: Selection) =>
   !!(selection.places ?? selection.trait ?? selection.like ?? selection.except);
 
-export const isWholeRide = ({ part, except }: Selection) =>
-  (part === 'ride' || part === 'everything' || part === 'it') && !except;
+export const isWholeRide = ({ part, except, like }: Selection) =>
+  (part === 'ride' || part === 'everything' || part === 'it') && !(except ?? like);
 
 export const isEasyEffort = (effort?: Effort) =>
   effort === 'easy' || effort === 'recovery' || effort === 'endurance';

@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { builtInCoach } from '../builtInCoach';
 import { change } from '../testing/ask';
 import { EDITS } from '../testing/cases';
+import { write } from '../testing/notation';
 
 const ask = (instruction, intervals) =>
   builtInCoach.edit({ instruction, name: 'Mine', intervals, ftpWatts: 250 });
@@ -102,6 +103,14 @@ test('keeps every interval as it is when it moves, swaps or reverses them', asyn
   );
 });
 
+test('follows six changes in one breath', async () => {
+  const { intervals } = await change(
+    'threshold',
+    'warm up 15 min, efforts 8 min at 102%, rests 3 min at 55%, one more rep, cadence 95 on the efforts, and cool down 5 min',
+  );
+  expect(write(intervals)).toBe('w15@60 4x(8@102/95 r3@55)- c5@45');
+});
+
 test.each(['zigzag', 'unless'])('never passes over “%s”, wherever it stands', async (stranger) => {
   await fc.assert(
     fc.asyncProperty(fc.constantFrom(...EDITS), fc.nat(), async ({ text, ask: edit }, place) => {
@@ -134,6 +143,8 @@ test.each([
     'rests 5 min, 4 reps',
     'I did not act on “rests 5 min”, since the workout is already like that.',
   ],
+  ['threshold', 'id like to see 300 watts on the efforts', 'I did not act on “see”.'],
+  ['threshold', 'efforts 14 min, no wait, 13', 'I read “13” as taking the place of “14 min”.'],
   ['threshold', 'long day, drop a rep', 'I did not act on “long day”.'],
 ])('on %s, answers “%s” with “%s”', async (base, instruction, note) => {
   expect((await change(base, instruction)).notes).toContain(note);

@@ -67,6 +67,12 @@ export function takeBounds(tokens: Token[], { ftpWatts }: Reading) {
   function limit(side: Side, near: Near, at: number, isExclusive = false): ReturnType<Rule> {
     const figure = near(at);
     if (figure && is(figure, 'rpm')) return [[figure], at + 1];
+    // The 105 of "cadence no lower than 95 and no higher than 105" is no power.
+    const cadence = clauseBefore(near).find((word) => is(word, 'rpm'));
+    if (cadence && figure && is(figure, 'number')) {
+      cadence.values = [valueOf(cadence), valueOf(figure)];
+      return [[], at + 1];
+    }
     if (figure && isPower(figure)) {
       bounds[side] = pctOf(figure, side, isExclusive);
       return [[], at + 1];
@@ -136,5 +142,20 @@ export function takeBounds(tokens: Token[], { ftpWatts }: Reading) {
     return isCeiling || is(near(1), 'rpm') ? limit('max', near, 1, true) : undefined;
   };
 
-  return { bounds, tokens: rewrite(tokens, negated, worded, sided) };
+  /** "Keep the whole ride between 60 and 75%" holds of its warm-up too. */
+  const banded: Rule = (token, near) => {
+    const band = near(1);
+    const isOfAll =
+      has(clauseBefore(near), 'keep') && has(clauseBefore(near), 'total', 'everything');
+    if (
+      is(token, 'between') &&
+      band?.values.length === 2 &&
+      is(band, 'percent', 'watts') &&
+      isOfAll
+    )
+      [bounds.min, bounds.max] = [pctOf(band, 'min', false), pctOf(band, 'max', false)];
+    return undefined;
+  };
+
+  return { bounds, tokens: rewrite(tokens, negated, worded, sided, banded) };
 }

@@ -48,7 +48,7 @@ function countsWhatFollows(near: Near) {
   // In "10 easy 20 min tempo" the ten is minutes. In "for three 8 min tempo efforts" it is not.
   const isMinutes = is(near(1), 'easy', 'level') || is(near(-1), ...TAKE_A_FIGURE);
   const noun = is(near(1), 'time') ? near(skipPast(near, 2, ADJECTIVES)) : undefined;
-  return isFew && (isPluralName(counted) || !isMinutes || is(noun, 'reps', 'sets'));
+  return isFew && (isPluralName(counted) || !isMinutes || is(noun, ...NOUNS));
 }
 
 /** Whether all that follows "4 times" is a rest, so that the count is of what came before. */
@@ -116,8 +116,11 @@ export const findCount: Rule = (token, near) => {
     return count(2, !is(further, 'time', 'number', 'group') || precedesRest(near));
   if (is(next, 'more') && is(further, 'times')) return count(3, true, valueOf(token) + 1);
   // In "50 min, 20 of them at tempo" the twenty is minutes.
-  const isShare = is(near(3), 'warmup', 'cooldown') || (is(near(3), 'at') && valueOf(token) >= 15);
+  const isShare =
+    is(near(3), 'warmup', 'cooldown') || (is(near(3), 'at', 'level') && valueOf(token) >= 15);
   if (is(next, 'of') && is(further, 'them') && !isShare) return count(3, false);
+  // "3 – 12 min efforts".
+  if (is(next, 'dash') && is(further, 'time') && is(near(3), 'reps')) return count(2, false);
   const countsGroup = is(next, 'group') && !is(before, 'count', 'of');
   return countsGroup || countsWhatFollows(near) ? count(1, false) : undefined;
 };

@@ -63,7 +63,8 @@ export const spotLookalike: Rule = (token, near) => {
   if (is(token, 'ratio') && is(near(1), 'to') && valueOf(near(2)) === 0.5) return [[], 2];
   if (!is(token, 'number')) return undefined;
 
-  const isIntensityFactor = areWithin(token, 0.51, 1.39) && !token.values.includes(1);
+  const isShare = is(near(1), 'of') && !isFtp(noun);
+  const isIntensityFactor = areWithin(token, 0.51, 1.39) && !token.values.includes(1) && !isShare;
   if (isIntensityFactor) {
     const values = token.values.map((value) => Math.round(value * 100));
     // The "IF" of "0.85 IF" is no condition.
@@ -111,6 +112,9 @@ export const relateToFtp =
   (token, near) => {
     const power = (length: number, values: number[]) =>
       fuse(near, length, { tag: 'percent', values, level: undefined });
+    // "At least 50 W under FTP" is a ceiling.
+    if (is(token, 'least') && sideOf(near(2)) < 0 && isFtp(near(3)))
+      return fuse(near, 1, { tag: 'max' });
     const [side, further] = [sideOf(near(1)), near(2)];
     const isOffsetLast = isFtp(token) && is(near(1), 'plus', 'dash', 'drop');
     // "2 min 5% below FTP, 1 min 5% above" names it once.
@@ -124,7 +128,9 @@ export const relateToFtp =
     const length = is(near(1), 'of', 'x', 'times') ? 3 : 2;
     const ftp = near(length - 1);
     if (is(token, 'percent') && isFtp(ftp)) return power(length, token.values);
-    if (is(token, 'double') && is(ftp, 'ftp')) return power(length, [200]);
+    const isDouble =
+      is(token, 'double') || (is(token, 'count') && is(near(-1), 'at') && valueOf(token) === 2);
+    if (isDouble && is(ftp, 'ftp')) return power(length, [200]);
     if (!is(token, 'number') || !is(ftp, 'ftp') || is(near(-1), 'x')) return undefined;
     const isFraction = valueOf(token) < 2 && !Number.isInteger(valueOf(token));
     if (isFraction) return power(length, [valueOf(token) * 100]);
@@ -138,4 +144,11 @@ export const compareWithLast: Rule = (token, near) => {
   if (!isLast || !is(token, 'above', 'below')) return undefined;
   const direction = { ...token, tag: is(token, 'above') ? 'harder' : 'easier' } as const;
   return [[direction, { ...last, tag: 'progress', values: [] }], is(near(2), 'rep') ? 3 : 2];
+};
+
+/** A ratio is of work to rest, unless the rider names them the other way round. */
+export const turnRatio = (text: string): Rule => {
+  const isTurned = /\b(rest|recovery)[ -]?(to|:|\/)[ -]?work\b/.test(text);
+  return (token, near) =>
+    isTurned && is(token, 'ratio') ? fuse(near, 1, { values: [1 / valueOf(token)] }) : undefined;
 };

@@ -1,7 +1,14 @@
 import type { Notes } from '../answer';
 import { parse } from './grammar';
 import { joinNumberWords } from './numberWords';
-import { compareWithLast, labelNumber, readZone, relateToFtp, spotLookalike } from './quantities';
+import {
+  compareWithLast,
+  labelNumber,
+  readZone,
+  relateToFtp,
+  spotLookalike,
+  turnRatio,
+} from './quantities';
 import { dropDirection, dropLastComma, joinSeries, punctuateList } from './series';
 import { tidy } from './tidy';
 import { flatten, is, rewrite, valueOf, type Rule, type Token } from './token';
@@ -62,6 +69,7 @@ export class Reading {
       readZone,
       relateToFtp(ftpWatts),
       compareWithLast,
+      turnRatio(this.text),
     ];
     this.tokens = stages.reduce((tokens, stage) => rewrite(tokens, stage), parsed);
   }

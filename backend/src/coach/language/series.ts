@@ -43,6 +43,9 @@ function areStrangers(first: Token, last: Token, near: Near) {
     return true;
   if (is(first, 'number') && is(near(-1), 'x') && !is(last, 'number', 'time')) return true;
   if (!is(last, 'time')) return false;
+  const isWide = valueOf(first) * 60 * 2 < valueOf(last);
+  if (is(first, 'number') && is(near(1), 'dash') && isSpaced && isWide && is(near(3), 'reps'))
+    return true;
   const isOfWarmup = is(near(is(near(-1), 'colon', 'for') ? -2 : -1), 'warmup');
   if (isOfWarmup && is(first, 'time') && is(near(1), 'comma')) return true;
   const isPower = is(near(-1), 'at') || (is(near(-1), 'time') && valueOf(first) >= 40);

@@ -18,7 +18,7 @@ const cadence = (style: Style, rpm: number, phrases: string): Entry => [
 export const TERMS: Entry[] = [
   level('recovery', `active recovery|recovery ride|recovery spin|recovery day|recovery session|recovery pace
     |recovery workout|rest day|flush|shakeout|shake out|coffee ride|cafe ride|leg loosener`),
-  level('endurance', 'endurance|aerobic|base|base miles|lsd|conversational|able to talk|able to chat|talking pace|all day|fatmax|lt1|all day pace|ironman pace|ironman effort'),
+  level('endurance', 'endurance|aerobic|base|base miles|lsd|conversational|able to talk|able to chat|talking pace|chatting pace|nose breathing|all day|fatmax|lt1|all day pace|ironman pace|ironman effort'),
   level('tempo', 'tempo|70.3 pace|half ironman pace|half ironman effort'),
   level('sweetSpot', 'sweet spot|sweet spots|sweet spotty|sweetspot|sst|ss|subthreshold|sub threshold'),
   level('threshold', `threshold|thresh|tresh|thr|lactate threshold|anaerobic threshold|lt|lt2|tt pace
@@ -45,7 +45,7 @@ export const TERMS: Entry[] = [
 
   goal('recovery', `tired|sore|fatigued|exhausted|knackered|awful|terrible|wrecked|cooked|fried|toast|shattered|dead
     |heavy|trashed|smashed|drained|hungover|hangover|stiff|loosen up|loosen
-    |slept badly|bad sleep|not feeling great|not feeling good|not feeling it|first ride back|no sleep|no energy|low energy|worn out|unwind|destroyed|shot|run down|sleepy`),
+    |slept badly|bad sleep|not feeling great|not feeling good|not feeling it|first ride back|no sleep|no energy|low energy|worn out|unwind|destroyed|shot|run down|sleepy|hard day|tough day|rough day`),
   goal('steady', `lose weight|lose some weight|weight loss|burn fat|burn some fat|fat burning|fat burn|fat burner|fat loss|film|movie
     |netflix|tv|podcast|beginner|new to cycling|out of shape|unfit|novice|starting out|getting back|coming back|week off|time off|comeback|fasted|stamina
     |ease me back|ease back in|new to this|heart healthy|heart rate low|low heart rate|havent ridden|no idea what im doing`),
@@ -54,7 +54,7 @@ export const TERMS: Entry[] = [
   goal('threshold', 'time trial|time trials|tt|time trialling|breakaway|get faster|sprint tri|sprint triathlon'),
   goal('climb', `climb|climbs|climbing|climber|hill|hills|hilly|mountain|mountains|alpine|alps|alpe
     |alpe dhuez|ventoux|uphill|ascent`),
-  goal('race', `group surges|keep getting dropped|getting dropped|get dropped|race|races|racing|crit|crits|criterium|cyclocross|cx|mtb|xc|attack|attacks|punchy|event
+  goal('race', `group surges|when the group surges|keep getting dropped|getting dropped|get dropped|race|races|racing|crit|crits|criterium|cyclocross|cx|mtb|xc|attack|attacks|punchy|event
     |rolling hills|rolling terrain|race simulation|race sim|group ride|mountain bike|marathon mountain bike|mtb marathon|bike marathon`),
   goal('mixed', 'something different|mix|mixed|variety|varied|fun|a bit of everything|kitchen sink|fartlek|interesting|spin class|spinning class'),
 
@@ -97,7 +97,7 @@ export const NUMBERS: Entry[] = [
   valued('number', 'two thirds', 2 / 3),
   valued('fraction', 'and a half|and half', 0.5),
   valued('fraction', 'and a quarter', 0.25),
-  valued('fraction', 'and three quarters', 0.75),
+  valued('fraction', 'and three quarters|and three quarter', 0.75),
   valued('ordinal', 'last|final|previous|one before', -1),
   valued('ordinal', 'second last|second to last|penultimate|next to last', -2),
   valued('ratio', 'third of the time|third of the interval|third of the effort', 1 / 3),

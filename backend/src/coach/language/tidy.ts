@@ -9,6 +9,7 @@ const SPELLINGS: [RegExp, string][] = [
   [/\r\n?|[\u0085\u2028\u2029]/g, '\n'],
   [/[^\S\n]+|\p{Cc}(?<!\n)/gu, ' '],
   [/^ +| +$/gm, ''],
+  [/\.{2,}(?=\d)/g, '$& '],
   // Bullets and numbered lists.
   [/^(?:[*•·] |•|\d{1,2}[.)] )/gm, '- '],
   [/(?<=\p{L})'(?=\p{L})/gu, ''],
@@ -18,10 +19,14 @@ const SPELLINGS: [RegExp, string][] = [
   [/(?<=@ ?\d{2,3}),(?=\d+ ?[sm'"])/g, ', '],
   [/(?<![\d.]|\d,)(\d+),(\d{1,2})(?!,?\d)/g, '$1.$2'],
   [/(?:(\d) )?1(?:⁄2|\/2(?= ?h))/g, '$1.5'],
+  [/(?:(\d) )?1(?:⁄4|\/4(?= ?(?:h|of)))/g, '$1.25'],
+  [/(?:(\d) )?3(?:⁄4|\/4(?= ?(?:h|of)))/g, '$1.75'],
+  [/(?<=\.\d+) of an(?= hour)/g, ''],
+  [/(?<![\d ]|\d )%(\d{2,3})\b|(?<=\D )%(\d{2,3})\b/g, '$1$2%'],
   [/(?<![\d ] |\d)w\/(?!kg|[ou]\b)|(?<= )w\/(?=[ \d])|(?<=\D\d{1,2} )w\/(?!kg|[ou]\b)/g, 'with '],
   // An arrow between two powers is a ramp, and between two steps a "then".
   [/(?<=\d[%w]?) ?(?:→|->) ?(?=\d+ ?[%w])/g, ' to '],
-  [/(?<=\S) > (?=\d+ ?(?:x|['"]|m(?:in)?\b))/g, ' then '],
+  [/ > (?=\d+ ?(?:x|['"]|m(?:in)?\b|% ?\d)|.* > |cool)/g, ' then '],
   // In "3x10 w 5 min rest" it is no unit.
   [/(?<=\d ?x ?\d{1,2} )w(?= \d)/g, 'with'],
 ];
@@ -29,5 +34,5 @@ const SPELLINGS: [RegExp, string][] = [
 export const tidy = (text: string) =>
   SPELLINGS.reduce(
     (tidied, [pattern, spelling]) => tidied.replace(pattern, spelling),
-    text.replaceAll('´', "'").replaceAll('½', ' ½').normalize('NFKD').toLowerCase(),
+    text.replaceAll('´', "'").replace(/[¼½¾]/g, ' $&').normalize('NFKD').toLowerCase(),
   ).trim();

@@ -61,8 +61,15 @@ export const KNOWN_WORDS = new Set(
 function longestMatch<Value>(atoms: Atom[], start: number, meanings: Map<string, Value>) {
   let key = '';
   let match: { meaning: Value; length: number } | undefined;
-  for (const [index, { text }] of atoms.slice(start, start + LONGEST_PHRASE).entries()) {
-    if (!KNOWN_WORDS.has(text)) break;
+  for (const [index, { text, from, to }] of atoms.slice(start, start + LONGEST_PHRASE).entries()) {
+    // The 2 of "LT 2x14" is no part of "LT2".
+    const isCount =
+      index > 0 &&
+      atoms[start + index + 1]?.text === 'x' &&
+      atoms[start + index + 1]?.from === to &&
+      isNumeral(text) &&
+      atoms[start + index - 1]?.to !== from;
+    if (!KNOWN_WORDS.has(text) || isCount) break;
     key = index === 0 ? text : `${key} ${text}`;
     const meaning = meanings.get(key);
     if (meaning) match = { meaning, length: index + 1 };

@@ -35,7 +35,7 @@ export const WORDS = {
   reps: `reps|intervals|efforts|repeats|repetitions|digs|pieces|bouts|segments|hard bits|hard parts
     |hard ones|chunks|peaks|work intervals|work periods|work parts|work bits|ints|ons|drills|lots|rungs|pulls|lifts|pushes`,
   set: 'set|block|round',
-  sets: 'sets|blocks|rounds|series|cycles|rotations|loops|circuits',
+  sets: 'sets|blocks|rounds|groups|series|cycles|rotations|turns|loops|circuits',
   warmup: `warmup|warm up|warmups|warm ups|warming up|warm|wu|w/u|wup|warm me up|spin up to start
     |w up|to warm up|as a warm up|as warm up`,
   cooldown: `cooldown|cool down|cooldowns|cool downs|cooling down|cool|cool off|warm down|warmdown
@@ -58,7 +58,7 @@ export const WORDS = {
   after: 'after|following',
   before: 'before|ahead of|prior to',
   each: 'each|per|apiece|each one|every one|each time|all of them|both',
-  others: 'others|other|other ones|rest of them',
+  others: 'others|other|other ones|outer|rest of them',
   odd: 'odd|odds|odd numbered',
   even: 'even ones|even reps|even intervals|even efforts|even numbered|evens|every other one|every other rep|every other interval',
   every: 'every|once every|one every',
@@ -77,6 +77,7 @@ export const WORDS = {
   ramp: `work up|working up|builds|negative split|negative splits|ramp|ramps|ramping|ramped|ramp up|ramp down|building|build up|build to|build from|rising|gradually
     |stepping up|step up|stepped|steps|progressive|progressively|progression|ascending|increasing|gradual
     |stages|fades|fade down|slide down|creep up|creep|creeping|slide|sliding|fade to|fading|climbing from|ramp back|ramp back down|ramping back|ramping down|ramping up`,
+  sum: 'adding up to|add up to|that add up to|totalling|totaling',
   split: 'split|divide|chop',
   progress: 'increments|than the last|than the previous|than the one before',
   ladder:
@@ -89,10 +90,10 @@ export const WORDS = {
 
   easy: `easy|easiest|easily|ez|light|lightly|gentle|gently|soft|chill|relaxed|relaxing|mellow|lazy|slow
     |low intensity|low power|ticking over|tick over|ease me in|ease in|low key|comfortable|leisurely|calm
-    |turning the pedals|turn the pedals|turn the legs over|move a bit|blood moving|blood flowing`,
+    |turning the pedals|turning the pedals over|turn the pedals|turn the legs over|move a bit|blood moving|blood flowing`,
   moderate: 'moderate|moderately|medium|comfortably hard|brisk|moderately hard',
   hard: `blast|hardest|toughest|sharp|hard|tough|intense|brutal|savage|nasty|killer|strong|fast|high intensity|challenging|spicy
-    |difficult|suffer|suffering|sufferfest|hurt me|make it hurt|it to hurt|destroy me|smash|smash me|wreck me
+    |difficult|suffer|suffering|sufferfest|hurt me|not for the faint hearted|make it hurt|it to hurt|destroy me|smash|smash me|wreck me
     |challenge|make it count|hard as you like|kill me|bring the pain|draining|taxing|strenuous|steep|crazy|scary|punishing|sweaty|sweat|break a sweat`,
   allOut:
     'all out|allout|flat out|full gas|maximal|max effort|max efforts|as hard as possible|as hard as i can|hard as i can hold|as hard as you can|full send',
@@ -116,7 +117,7 @@ export const WORDS = {
   /** Sums that the coach does not do. */
   relative: 'short of|shy of|of that|half that|twice that|double that',
   condition: 'if|unless|depending|in case',
-  not: `no|not|without|w/o|never|dont|do not|nothing|none|avoid|avoiding|skip|skipping|hate|cant
+  not: `no|not|without|without any|w/o|never|dont|do not|nothing|none|avoid|avoiding|skip|skipping|hate|cant
     |cannot|wont|zero|neither|nor|sick of|tired of|bored of|anything but|shouldnt|doesnt|isnt|not so
     |arent`,
   above: 'above|more than|higher than|harder than|exceed|exceeding|beyond|past|greater than|>',
@@ -150,8 +151,8 @@ export const WORDS = {
   it: 'it|this',
   them: 'them|those|these|they|theyre|ones',
 
-  earlier: `yesterday|yesterdays|last night|last week|last weekend|last time|earlier|days ago`,
-  did: 'did|ive had|ive been|been on my feet|slept|rode|raced|ran|just finished|just did|just done',
+  earlier: `yesterday|yesterdays|last night|last week|last weekend|last time|earlier|days ago|ago`,
+  did: 'did|ive had|ive been|been on my feet|slept|rode|raced|ran|failed|just finished|just did|just done',
   otherDay: `monday|tuesday|wednesday|thursday|friday|saturday|sunday|saturdays|sundays|mon|tue|tues|wed|thu|thur|thurs|fri|weekend|next week
     |next month|next year|later this week|coming up|upcoming|soon`,
   warmedUp: 'already warm|warmed up|already warmed up|warm already',
@@ -193,12 +194,12 @@ export const WORDS = {
     |at the top of|of time|this time|goal|aim|nice|good|great|decent|proper|simple|basic|classic|big
     |standard|usual|normal|typical|regular|cheeky|lovely|old|new|favourite|favorite|better
     |say|always|obviously|immediately|right away|straight away|respectively|in that order|real|whatsoever|at all|suit|lasts|takes
-    |theres|thinking|plenty|enough|see|saw|found|mean|going on|sort|a full|ha|er|erm|anyhow|once through|where|most of|somewhere|routine|absolutely|completely|set me up|has me down for|fix that|fix it|coming|in a row|season is|'|"|#|_`,
+    |theres|thinking|plenty|enough|see|saw|found|mean|going on|sort|a full|ha|er|erm|anyhow|once through|included|thats the lot|where|most of|somewhere|routine|absolutely|completely|set me up|has me down for|fix that|fix it|coming|in a row|season is|'|"|#|_`,
   /** The rider's life, which is no part of the ride either. */
   smallTalk: `today|todays|tonight|now|morning|evening|afternoon|night|day|month|week|season|winter
     |january|february|march|april|june|july|august|september|october|november|december
     |summer|spring|autumn|lunch|lunchtime
-    |lunch break|breakfast|dinner|coffee|bed|before work|after work|from work|meeting|meetings|office
+    |lunch break|breakfast|dinner|coffee|bed|before work|after work|from work|at work|work call|chest day|ate|meeting|meetings|office
     |job|school|home|house|garage|shed|basement|pain cave|outside|rain|raining|snow|snowing|kid|kids
     |long day|long week|school run|club run|napping|mum|mom|dad|baby|wife|husband|partner|family|friend|friends|buddy|club|coach|says|said|told|football|wrote|gave|prescribed|suggested|wanted|man|woman|guy|lady|rider|riders|cyclist|cyclists|racer|team|teammate|hot|humid|freezing|dark|windy
     |wet|weather is bad|stuck|gym|hotel|holiday|vacation|streak|year|plans|dog|shower|commute|awake|woke

@@ -4,7 +4,7 @@ import type { GenerateTask } from '../coach';
 import { takeBounds } from '../language/bounds';
 import { findCount } from '../language/counts';
 import { Reading } from '../language/reading';
-import { flatten, rewrite } from '../language/token';
+import { flatten, is, rewrite, type Tag } from '../language/token';
 import { hasWarningSigns } from '../language/warningSigns';
 import { compose } from '../outline/compose';
 import { nameOf } from '../outline/name';
@@ -19,6 +19,8 @@ import { readCircumstances } from './wording/circumstances';
 import { applyCorrections } from './wording/corrections';
 import { takeRefusals } from './wording/refusals';
 import { screenRequest } from './wording/screen';
+
+const NEVER_USED: Tag[] = ['unknown', 'condition', 'relative'];
 
 /** Each stage has a folder: wording -> phrases -> structure -> build -> audit. */
 export function generate({ prompt, focus, minutes, ftpWatts }: GenerateTask, notes: Notes): Built {
@@ -44,7 +46,9 @@ export function generate({ prompt, focus, minutes, ftpWatts }: GenerateTask, not
   noteUnrideable(intervals, notes);
   noteOverlong(bounds, intervals, notes);
   reading.leaveOut(...unhonoured(phrases, wishes, intervals));
+  // Whatever stage passed over them, these words were never understood.
+  reading.leaveOut(...flatten(reading.tokens).filter((word) => is(word, ...NEVER_USED)));
   reading.reportUnused();
-  readBack(phrases, outline, totalSeconds(intervals), notes);
+  readBack(phrases, outline, totalSeconds(intervals), reading);
   return { name, intervals };
 }

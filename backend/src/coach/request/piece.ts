@@ -68,6 +68,9 @@ export const isLedBy = (piece: Piece | undefined, ...tags: Tag[]) =>
   piece?.lead.some((tag) => tags.includes(tag)) ?? false;
 
 export const secondsIn = (piece?: Piece) => (piece?.time ? middleOf(piece.time) : 0);
+/** The length of a rest that is told by way of its effort. */
+export const shareOf = (ratio: Token | undefined, effortSec: number) =>
+  effortSec * valueOf(ratio) + (ratio?.values[1] ?? 0);
 export const firstLeaf = (piece: Piece): Piece =>
   piece.parts?.[0] ? firstLeaf(piece.parts[0]) : piece;
 export const leavesOf = (piece: Piece): Piece[] => piece.parts?.flatMap(leavesOf) ?? [piece];
@@ -141,7 +144,7 @@ export const isAboutToday = (goal?: Token) =>
   goal?.style === 'recovery' || goal?.style === 'openers';
 
 const hasOrdinal = (piece: Piece, position: number) =>
-  piece.tokens.some((token) => is(token, 'ordinal') && valueOf(token) === position);
+  piece.tokens.some((token) => is(token, 'ordinal') && token.values.includes(position));
 export const saysFirst = (piece: Piece) => says(piece, 'start') || hasOrdinal(piece, 1);
 export const saysLast = (piece: Piece) => says(piece, 'end') || hasOrdinal(piece, -1);
 

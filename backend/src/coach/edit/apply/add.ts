@@ -1,5 +1,6 @@
 import { totalSeconds, type Step } from '@smart-trainer/core/workout/intervals';
 import { Decline } from '../../answer';
+import { RESTFUL_PCT } from '../../outline/anatomy';
 import { drawBookend, usualBookendSec, type End } from '../../outline/bookends';
 import { shareOut } from '../../outline/expand';
 import { EASY_PCT, recovery } from '../../outline/outline';
@@ -42,13 +43,14 @@ function spreadThrough(reps: Group[], draft: Draft) {
   return true;
 }
 
-/** The rep that new riding takes after: the last of its level, or else the last of all. */
+/** The rep that new riding takes after: the last of its level or length, or else the last of all. */
 function modelFor({ power, isRep, time }: Riding, draft: Draft) {
   const level = levelIn(power);
   const { reps } = draft.anatomy;
   if (draft.isEndurance || time?.series === 'pair') return undefined;
   if (level) return find({ ...EFFORTS, level }, draft).findLast((group) => reps.includes(group));
-  return isRep ? reps.at(-1) : undefined;
+  const asLong = time && reps.findLast((rep) => totalSeconds(rep) === secondsIn(time));
+  return isRep ? (asLong ?? reps.at(-1)) : undefined;
 }
 
 /** "At the end of the last interval" and "after each" are ridden straight on. */
@@ -87,6 +89,9 @@ export function add({ riding: said, place }: Pick<Ask<'add'>, 'riding' | 'place'
   const added = isNamed
     ? namedSession(riding, ROOM_SEC, draft)
     : build(riding, count, model, draft);
+  // Easy riding straight after an effort is its recovery.
+  if (place?.relation === 'after' && place.anchor?.isEach)
+    for (const step of added) if (step.targetPct <= RESTFUL_PCT) step.kind = 'recovery';
   const isAnywhere = !place || place.relation === 'spread' || place.relation === 'middle';
   if (isAnywhere && draft.isEndurance && added.some(isHard)) {
     const staysTogether = isNamed || isOnOff || !!restTime;

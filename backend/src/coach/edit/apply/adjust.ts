@@ -1,6 +1,14 @@
 import { areSameSteps, totalSeconds } from '@smart-trainer/core/workout/intervals';
 import { Decline } from '../../answer';
-import { isEasyPart, isPicked, isSeries, namesOne, type Change, type Selection } from '../ask';
+import {
+  isEasyPart,
+  isEnd,
+  isPicked,
+  isSeries,
+  namesOne,
+  type Change,
+  type Selection,
+} from '../ask';
 import { addIfMissing } from './add';
 import { changeCount } from './count';
 import type { Draft } from './draft';
@@ -51,7 +59,8 @@ function refuseLevelling(groups: Group[], selection: Selection, change: Change, 
   const { how, spread, figure, field } = change;
   if (how !== 'to' || spread || isSeries(figure) || field === 'cadence' || isEasyPart(selection))
     return;
-  if (selection.part === 'everything') throw new Decline('edit.which', { words: selection.words });
+  if (selection.part === 'everything' && !selection.like)
+    throw new Decline('edit.which', { words: selection.words });
   const isSpecific = selection.isEach || isPicked(selection) || selection.part === 'steps';
   if (areUnlike(groups) && !isSpecific) throw new Decline('edit.unlike');
   if (field === 'power' && groups.some(isUneven) && !draft.isEndurance && !figure.effort)
@@ -103,4 +112,8 @@ export function adjustPart(named: Selection, asked: Change[], isFlat: boolean, d
     const rebuilt = timed?.map((group) => group.filter((step) => step.kind !== 'recovery'));
     if (other) applyChange(isRebuilt && rebuilt ? rebuilt : other.groups, other.change, draft);
   }
+  if (isFlat && isEnd(selection))
+    for (const end of select(selection, draft))
+      if (!isUneven(end) && end[0])
+        draft.rebuild(end, [{ ...end[0], durationSec: totalSeconds(end) }]);
 }

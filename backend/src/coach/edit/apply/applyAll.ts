@@ -2,21 +2,21 @@ import { clamp } from '@smart-trainer/core/range';
 import { areSameSteps } from '@smart-trainer/core/workout/intervals';
 import { changesOf, isPicked, type Ask } from '../ask';
 import { add } from './add';
-import { remove, repeat } from './count';
+import { remove, repeat, stop } from './count';
 import { merge, overlay, split } from './divide';
 import { copyOf, type Draft } from './draft';
 import { keep } from './keep';
 import { lead, move, reverse, swap } from './order';
 import { replace } from './replace';
 import { resize } from './resize';
-import { adjust } from './scope';
+import { adjust, match, transfer } from './scope';
 import { find } from './select';
 
 type Deed = Exclude<Ask['action'], 'keep' | 'ditto' | 'remark'>;
 
 // prettier-ignore
 const DEEDS: { [Name in Deed]: (ask: Ask<Name>, draft: Draft) => void } = {
-  adjust, add, replace, overlay, remove, repeat, move, swap, reverse, lead, split, merge,
+  adjust, match, transfer, stop, add, replace, overlay, remove, repeat, move, swap, reverse, lead, split, merge,
 };
 
 const perform = <Name extends Deed>(deed: Name, ask: Ask<Name>, draft: Draft) =>
@@ -52,7 +52,13 @@ export function applyAll(asks: Ask[], draft: Draft) {
   const checks = asks.flatMap((ask) =>
     ask.action === 'keep' && !ask.isException ? [keep(ask, deeds, draft)] : [],
   );
+  const present = deeds.filter(({ subject }) =>
+    subject.every((one) => find(one, draft).length > 0),
+  );
   for (const deed of deeds) {
+    // "Join them up, no breaks": what is to go has gone already.
+    const isGone = deed.subject.every((one) => find(one, draft).length === 0);
+    if (deed.action === 'remove' && isGone && present.includes(deed)) continue;
     const keptBefore = new Set(draft.kept);
     const exceptions = exceptionsTo(deed, asks).map((exception) => keep(exception, deeds, draft));
     const before = { steps: copyOf(draft.steps), wantedSec: draft.wantedSec };

@@ -14,7 +14,8 @@ import {
 } from '../ask';
 import { copyOf, type Draft } from './draft';
 import { areUnlike, isOneSet, type Group } from './groups';
-import { select, withoutKept } from './select';
+import { indexesOf, insertApart } from './places';
+import { select, selectAll, withoutKept } from './select';
 import { newCount, pctIn, secondsIn } from './values';
 
 /** A count up to so many times that of one set is for each set. */
@@ -116,11 +117,22 @@ export function remove({ subject }: Ask<'remove'>, draft: Draft) {
   removeGroups(groups, draft);
 }
 
-export function repeat({ subject, times, rest, words }: Ask<'repeat'>, draft: Draft) {
+/** Goes straight from some intervals to the cool-down. */
+export function stop({ subject }: Ask<'stop'>, draft: Draft) {
+  draft.remove(
+    draft.steps.slice(draft.indexAfter(selectAll(subject, draft).flat()), draft.mainEnd),
+  );
+}
+
+export function repeat({ subject, times, rest, place, words }: Ask<'repeat'>, draft: Draft) {
   const [selection = { part: 'main', words }, ...others] = subject.filter(
     (one) => !isWholeRide(one),
   );
   const steps = select(selection, draft).flat();
   if (others.length > 0 || draft.hasEffortsAmong(steps)) throw new Decline('edit.which', { words });
-  setCount([draft.spanOf(steps)], times, draft, rest);
+  const [span, [index, ...more] = []] = [draft.spanOf(steps), place && indexesOf(place, draft)];
+  if (index === undefined || index === draft.indexAfter(span))
+    return void setCount([span], times, draft, rest);
+  if (more.length > 0 || times !== 2 || rest?.restTime) throw new Decline('edit.where');
+  insertApart(index, copyOf(span), draft.restFor(span), draft);
 }

@@ -1,7 +1,7 @@
 import { totalSeconds, type Step } from '@smart-trainer/core/workout/intervals';
 import { WORKOUT_LIMITS } from '@smart-trainer/core/workout/limits';
 import { Decline } from '../../answer';
-import { shareOut } from '../../outline/expand';
+import { refuseTooMany, shareOut } from '../../outline/expand';
 import { recovery } from '../../outline/outline';
 import { withSurges } from '../../sessions/overlay';
 import { isWholeRide, type Ask } from '../ask';
@@ -14,13 +14,15 @@ const LONGEST_SPLIT_REST_SEC = 120;
 const SURGE_SEC = 15;
 
 export function split(ask: Ask<'split'>, draft: Draft) {
-  const { subject, pieces, time, power, restTime, restPower, words } = ask;
+  const { subject, time, power, restTime, restPower, words } = ask;
   const groups = selectAll(subject, draft);
+  const pieces = ask.pieces ?? totalSeconds(groups[0] ?? []) / (time ? secondsIn(time) : NaN);
+  refuseTooMany(pieces);
   // "Split them into 4 x 10" of 2 x 20 is four in all.
   const isInAll = !!time && pieces * secondsIn(time) === totalSeconds(groups.flat());
   const each = isInAll ? pieces / groups.length : pieces;
   const isOfRide = subject.some(isWholeRide) && groups.length > 1 && !isInAll;
-  if (isOfRide || !Number.isInteger(each) || groups.some(isUneven))
+  if (isOfRide || pieces < 2 || !Number.isInteger(each) || groups.some(isUneven))
     throw new Decline('edit.which', { words });
   if (power && power.values.length !== each) throw new Decline('edit.listLength', { count: each });
   // The rests that were already there are then among those of the new set.

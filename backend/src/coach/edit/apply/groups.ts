@@ -1,5 +1,5 @@
 import { totalSeconds, type Step } from '@smart-trainer/core/workout/intervals';
-import { LEVEL_ORDER, levelOf, type Level } from '../../sessions/levels';
+import { LEVEL_ORDER, levelOf, LEVELS, type Level } from '../../sessions/levels';
 import { isEnd, isPicked, type Part, type Selection } from '../ask';
 import type { Draft } from './draft';
 
@@ -50,7 +50,11 @@ export function poolOf(selection: Selection, draft: Draft): Group[] {
   const hasSets = sets.length > 1;
   const inSets = () => sets.map((set) => draft.spanOf(set.flat()));
   const isTheSet = !isPlural && !isPicked(selection) && isOneSet(draft);
-  const riding = () => [...filler, ...rests.filter((step) => at ?? step.kind === 'work')];
+  const isCalledEasy = selection.words.includes('easy');
+  const ends = () => [warmup, cooldown].filter((end) => end.length > 0);
+  const isRiding = (step: Step) =>
+    filler.includes(step) ||
+    (rests.includes(step) && (step.kind === 'work' || (at && isCalledEasy)));
   // A ramp or a warm-up has no rests, so its intervals are its steps.
   const intervals = () => {
     // So are those of a steady ride, which has no efforts to number.
@@ -60,21 +64,35 @@ export function poolOf(selection: Selection, draft: Draft): Group[] {
         ? part === 'reps' && !within && draft.isByHand
         : draft.isEndurance && efforts.length === 1);
     if ((within && isEnd(within)) || isOfRows) return singly(draft.steps);
+    // Beside VO2max efforts, a tempo block is none of "the hard ones".
+    const hard = reps.filter((rep) => peakOf(rep) > LEVELS.tempo.topPct);
+    if (
+      areUnlike(reps) &&
+      !selection.trait &&
+      /\bhard (rep|effort|one|interval)/.test(selection.words)
+    )
+      return hard;
     return reps.length === 1 && (isPicked(selection) || isEach) ? singly(efforts) : reps;
   };
   const pools: Partial<Record<Part, () => Group[]>> = {
     warmup: () => [warmup],
     cooldown: () => [cooldown],
-    ends: () => [warmup, cooldown].filter((end) => end.length > 0),
-    rests: () => singly(rests),
+    ends,
+    rests: () => (rests.length === 0 && isCalledEasy ? ends() : singly(rests)),
     setRests: () => singly(hasSets ? setRests : rests),
     overs: () => sideOf(reps, 1),
     unders: () => sideOf(reps, -1),
-    steady: () => singly(draft.isSteady ? efforts : riding()),
+    steady: () => singly(draft.isSteady ? efforts : draft.steps.filter(isRiding)),
     sets: () => (hasSets || isTheSet ? inSets() : reps),
-    blocks: () => (hasSets ? inSets() : reps),
+    blocks: () => (hasSets ? inSets() : draft.isEndurance ? intervals() : reps),
     main: () => [draft.spanOf(efforts)],
-    steps: () => singly(within ? draft.steps : efforts),
+    // "The opening bit" of a hand-made ride is its first row, where "the first step" of a ramp is not.
+    steps: () =>
+      singly(
+        within || (selection.places && draft.isByHand && !/\b(step|stage)/.test(selection.words))
+          ? draft.steps
+          : efforts,
+      ),
     everything: () => singly(draft.steps),
     ride: () => singly(draft.steps),
     others: () => [],

@@ -67,9 +67,7 @@ export function move({ subject: [selection = EFFORTS], place }: Ask<'move'>, dra
   if (
     index === undefined ||
     others.length > 0 ||
-    (isEnd(selection) &&
-      place.anchor &&
-      draft.isEffort(draft.steps.slice(index)) === (selection.part === 'cooldown'))
+    (isEnd(selection) && place.anchor && index > draft.mainStart && index < draft.mainEnd)
   )
     throw new Decline('edit.where');
   if (index >= draft.indexOf(run) && index <= draft.indexAfter(run)) return;

@@ -28,8 +28,11 @@ function elasticOf(draft: Draft): Step[] {
 
 function grow(extraSec: number, draft: Draft) {
   const { cooldown, warmup } = draft.anatomy;
-  const ends =
-    extraSec < LEAST_BLOCK_SEC ? [cooldown, warmup].filter((end) => isFree(end, draft)) : [];
+  const free = [cooldown, warmup].filter((end) => end.length > 0 && isFree(end, draft));
+  const isOnlyEnd =
+    free.length === 1 &&
+    draft.steps.every((step) => draft.kept.has(step) || free[0]?.includes(step));
+  const ends = extraSec < LEAST_BLOCK_SEC || isOnlyEnd ? free : [];
   const steps = [elasticOf(draft), ...ends].find((group) => group.length > 0);
   if (steps) return scaleTo(steps, totalSeconds(steps) + extraSec);
   draft.insert(draft.mainEnd, [work(extraSec, ENDURANCE_PCT)]);

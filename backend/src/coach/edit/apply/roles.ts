@@ -47,7 +47,12 @@ export function withRoles(written: readonly Step[]): Step[] {
   const isByHand = steps.every((step) => step.kind === 'work' || step.kind === 'recovery');
   name('warmup', steps, isByHand ? ENDURANCE_TOP_PCT : RESTFUL_PCT);
   name('cooldown', steps.toReversed(), EASIEST_FILLER_PCT - 1);
-  for (const step of anatomyOf(steps).rests)
+  const { rests, efforts } = anatomyOf(steps);
+  // The last effort may have a rest like the others.
+  const after = steps[steps.findLastIndex((step) => efforts.includes(step)) + 1];
+  const trailing =
+    after && after !== steps.at(-1) && rests.some((rest) => isSameStep(rest, after)) ? [after] : [];
+  for (const step of [...rests, ...trailing])
     if (step.targetPct <= RESTFUL_PCT) step.kind = 'recovery';
   return steps;
 }

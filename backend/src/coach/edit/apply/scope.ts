@@ -16,15 +16,17 @@ import {
   levelIn,
   type Ask,
   type Change,
+  type Figure,
   type Selection,
 } from '../ask';
 import { adjustPart } from './adjust';
 import type { Draft } from './draft';
 import { replace } from './replace';
-import { EFFORTS, find, isLike } from './select';
+import { EFFORTS, find, isLike, select } from './select';
 import { newSeconds, secondsIn } from './values';
 
 const LEAST_RIDE_CHANGE_SEC = 60;
+const NEAR_PCT = 20;
 const MOST_USUAL_REPS = 20;
 const EVERYTHING: Selection = { part: 'everything', words: 'everything' };
 
@@ -75,6 +77,15 @@ function subjectByValue({ from, field, spread }: Change, draft: Draft) {
   return (['reps', 'rests', 'overs', 'unders', 'warmup', 'cooldown'] as const)
     .map((part): Selection => ({ part, like: [from], words: '' }))
     .find((selection) => find(selection, draft).length > 0);
+}
+
+/** A bare number is of the kind that it replaces: "20 s is too short, make those 40", "the 65% part to 58". */
+function inFieldOfOld(change: Change, [selection]: Selection[]): Change {
+  const old = change.from ?? selection?.like?.at(-1);
+  if (!change.isGuess || change.how !== 'to' || !old) return change;
+  if (old === change.from && old.unit === 'time') return { ...change, field: 'time' };
+  const isNear = Math.abs(firstValue(change.figure) - firstValue(old)) <= NEAR_PCT;
+  return old.unit === 'percent' && isNear ? { ...change, field: 'power' } : change;
 }
 
 /** A bare number's field is a guess, and the rider is told. "Intervals to 5" is too near a count to guess at. */
@@ -144,11 +155,19 @@ function adjustRide(said: Ask<'adjust'>, draft: Draft) {
 }
 
 /** Finds what an adjustment is about, where the rider's words leave that open, and makes it. */
-export function adjust(ask: Ask<'adjust'>, draft: Draft) {
+export function adjust(said: Ask<'adjust'>, draft: Draft) {
+  const ask = {
+    ...said,
+    changes: said.changes.map((change) => inFieldOfOld(change, said.subject)),
+  };
   const { changes, isFlat = false } = ask;
   const isUnnamed = ask.subject.every(isWholeRide);
   const byValue = changes
-    .map((change) => isUnnamed && subjectByValue(change, draft))
+    .map(
+      (change) =>
+        ask.subject.every((one) => isWholeRide(one) || one.part === 'them') &&
+        subjectByValue(change, draft),
+    )
     .find((found) => found);
   for (const change of changes) if (change.isGuess && !byValue) ownUpToGuess(change, ask, draft);
   if (changeKind(ask, draft)) return;
@@ -156,4 +175,26 @@ export function adjust(ask: Ask<'adjust'>, draft: Draft) {
   if (!byValue) ownUpToSubject(ask, ask.subject.map(({ words }) => words).join(', '), draft);
   for (const selection of byValue ? [byValue] : ask.subject)
     adjustPart(selection, changes, isFlat, draft);
+}
+
+/** Gives some intervals the length of others, which must all have the one length. */
+export function match({ subject, model, words }: Ask<'match'>, draft: Draft) {
+  const [seconds = 0, ...others] = new Set(select(model, draft).map(totalSeconds));
+  if (others.length > 0) throw new Decline('edit.which', { words: model.words });
+  const figure: Figure = { unit: 'time', values: [seconds] };
+  adjust(
+    { action: 'adjust', subject, words, changes: [{ field: 'time', how: 'to', sign: 0, figure }] },
+    draft,
+  );
+}
+
+/** Takes time from one part and gives it to another. */
+export function transfer({ subject, from, time, words }: Ask<'transfer'>, draft: Draft) {
+  for (const [part, sign] of [
+    [from, -1],
+    [subject, 1],
+  ] as const) {
+    const changes: Change[] = [{ field: 'time', how: 'by', sign, figure: time, spread: 'total' }];
+    adjust({ action: 'adjust', subject: part, words, changes }, draft);
+  }
 }

@@ -43,6 +43,14 @@ export const add: Reader = (clause) => {
   const riding = takeRiding(clause);
   if (!riding) return undefined;
   const place = takeExactPlace(clause, riding);
+  clause.take(
+    all(
+      'comma',
+      clause.behind((word) => word === clause.phrases[0] && is(word, 'place')),
+    ),
+  );
+  // "Top it up to 55 min" gives no length to add.
+  if (clause.says(all(TIME, { lead: 'to' }))) return undefined;
   // "Add 5%" brings no riding.
   const isDescribed = !!(riding.style ?? riding.power?.effort ?? (riding.power && riding.time));
   // "Add 5 min at the end" is more riding, where "5 min to the end of the cool-down" is more of that.
@@ -114,7 +122,7 @@ export const addEasyPart: Reader = (clause) => {
 
 /** "Add a rep", "another set", "a fourth interval". */
 export const addOne: Reader = (clause) => {
-  const verbs = clause.takeAll('add');
+  clause.takeAll('add', 'have');
   const isIndefinite =
     clause.says(
       after('a'),
@@ -122,7 +130,10 @@ export const addOne: Reader = (clause) => {
     ) && !clause.says({ lead: 'to', tag: 'subject' });
   clause.takeAll('put', 'same', 'in', 'on', { relation: 'end', anchor: undefined });
   const [one, second] = clause.takeSubject();
-  if (!one || second || verbs.length === 0 || !isIndefinite || isEasyPart(one)) return undefined;
+  // "A fourth block" needs no verb.
+  const isAsked =
+    clause.says('add') || (clause.says(all('subject', after('a'))) && (one?.places?.[0] ?? 0) > 1);
+  if (!one || second || !isAsked || !isIndefinite || isEasyPart(one)) return undefined;
   const { places: [place = -1, ...more] = [], ...kind } = one;
   if (more.length > 0 || one.isPlural || one.isEach || one.trait || isWholeRide(one))
     return undefined;

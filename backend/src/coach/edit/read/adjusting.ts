@@ -9,13 +9,15 @@ import {
 } from '../ask';
 import { takeChanges } from './changes';
 import { about, WISH, type Clause, type Reader } from './clause';
-import { after, all, is, placeOf, TIME, type Word } from './word';
+import { after, all, is, not, NUMBER, placeOf, TIME, type Word } from './word';
 
 /** Takes the words that mean no more than "make": "put the rests at 60%", "keep it under an hour". */
 function takePlainVerbs(clause: Clause) {
   clause.takeAll('change', 'put', 'have');
   if (clause.says('figure', 'direction', 'adjective')) clause.takeAll('keep');
   if (clause.says({ tag: 'figure', lead: 'to' })) clause.take('swap');
+  if (clause.says({ unit: 'time', lead: 'to' }, { series: 'pair', lead: 'to' }))
+    clause.take('scale', 'reverse');
   if (clause.says({ part: 'rests' }) && clause.says({ tag: 'figure', lead: 'with' }))
     clause.take('replace');
   if (clause.says({ tag: 'direction', isVerb: true })) clause.take('out');
@@ -49,6 +51,15 @@ export const adjust: Reader = (clause) => {
   takePlainVerbs(clause);
   const subject = takeImpliedSubject(clause, clause.takeSubject());
   const isFlat = !!clause.take('flat');
+  // "Cadence on the reps, 105".
+  if (clause.says('field'))
+    clause.take(
+      all(
+        'comma',
+        clause.behind('subject'),
+        clause.before(all(NUMBER, (word) => word === clause.phrases.at(-1))),
+      ),
+    );
   if (subject[0]?.part === 'rests' && clause.says({ relation: 'between' })) clause.take('off');
   // "Shorter and harder intervals" says both of the intervals.
   if (!subject.every(isWholeRide) && !subject.some(isEasyPart))
@@ -65,7 +76,13 @@ export const adjust: Reader = (clause) => {
     after('a'),
     clause.before(all({ lead: undefined }, about(isEasyPart))),
   );
-  clause.take(all({ said: ['add', 'insert', 'include', 'put in'] }, clause.before(wholeLength)));
+  clause.take(
+    all(
+      'add',
+      not({ said: ['+', 'plus', 'another', 'extra', 'additional'] }),
+      clause.before(wholeLength),
+    ),
+  );
   // A longer ride is filled with endurance riding in any case.
   if (subject.every(isWholeRide) && clause.says({ field: 'time', sign: 1 }))
     clause.take(({ lead, effort }) => lead === 'with' && isEasyEffort(effort));
@@ -87,6 +104,18 @@ export const matchRests: Reader = (clause) => {
   if (!isOfRests || !(isEqual ?? (share && efforts))) return undefined;
   const figure = { unit: 'ratio' as const, values: [share ? (share.value ?? 0.5) : 1] };
   return { action: 'adjust', subject, changes: [{ field: 'time', how: 'to', sign: 0, figure }] };
+};
+
+/** "The cool-down as long as the warm-up". */
+export const match: Reader = (clause) => {
+  takePlainVerbs(clause);
+  clause.take('for');
+  const [subject, models] = [clause.take('subject')?.subject, clause.take('subject')?.subject];
+  const [model, another] = models ?? [];
+  const isOfLength = /long|length/.test(clause.take('equal')?.said ?? '');
+  return subject && model && !another && isOfLength
+    ? { action: 'match', model, subject }
+    : undefined;
 };
 
 /** "Remove the cadence targets". To "drop the cadence" is to lower it. */

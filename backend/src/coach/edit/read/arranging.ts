@@ -1,7 +1,7 @@
 import { isEasyPart, isPicked, isSide, type Change, type Selection } from '../ask';
 import { KIND, type Reader } from './clause';
 import { POWER, takePlace, takeRest } from './riding';
-import { MOST_REPS } from './selection';
+import { MOST_REPS } from './modifiers';
 import {
   after,
   all,
@@ -48,15 +48,31 @@ export const remove: Reader = (clause) => {
   };
 };
 
-/** "Stop after the third" and "stop at 100%" remove the efforts that follow. */
+/** "Get rid of the final six minutes", where the ride ends in a step of that length. */
+export const removeEdge: Reader = (clause) => {
+  const [verb, word] = [clause.take('remove', 'drop'), clause.take('slice')];
+  if (!verb || !word?.slice?.seconds) return undefined;
+  const { side, seconds } = word.slice;
+  const within: Selection = {
+    part: 'everything',
+    places: [side === 'start' ? 1 : -1],
+    words: word.said,
+  };
+  const like = [{ unit: 'time' as const, values: [seconds] }];
+  return { action: 'remove', subject: [{ part: 'everything', like, within, words: word.said }] };
+};
+
+/** "Stop after the third" and "stop at 100%" go from there to the cool-down. */
 export const stopAt: Reader = (clause) => {
   const verb = clause.take('stopAt');
   const power = figureOf(clause.take({ unit: ['percent', 'watts'] }));
   const words = quote(clause.phrases);
-  const anchor = power ? { part: 'steps' as const, like: [power], words } : clause.takeSubject()[0];
+  const named = clause.take({ relation: 'after' })?.anchor ?? clause.takeSubject()[0];
+  const anchor = power ? { part: 'steps' as const, like: [power], words } : named;
+  // After "stop at the third", this only says so again.
+  if (!anchor && verb?.said.includes('straight')) return { action: 'remark', subject: [] };
   if (!verb || !anchor || !isPicked(anchor)) return undefined;
-  const at = { relation: 'after', anchor } as const;
-  return { action: 'remove', subject: [{ part: 'reps', isEach: true, at, words }] };
+  return { action: 'stop', subject: [anchor] };
 };
 
 /** "Keep only the first two", "just do the sprints". */
@@ -80,6 +96,15 @@ export const move: Reader = (clause) => {
   const isPlain = subject.length === 1 && (!isVerb || clause.says({ lead: 'with' }));
   const dangles = !place?.anchor && (place?.relation === 'before' || place?.relation === 'after');
   return place && isPlain && !dangles ? { action: 'move', place, subject } : undefined;
+};
+
+/** "Move 5 min from the cool-down to the warm-up". */
+export const transfer: Reader = (clause) => {
+  clause.take('move');
+  const time = figureOf(clause.take(TIME));
+  const from = clause.take({ tag: 'subject', lead: 'from' })?.subject;
+  const subject = clause.take({ tag: 'subject', lead: ['to', 'for'] })?.subject;
+  return time && from && subject && { action: 'transfer', time, from, subject };
 };
 
 /** "Start each set on the over", "overs first". */
@@ -120,12 +145,15 @@ export const repeat: Reader = (clause) => {
   const [verb] = clause.takeAll('repeat');
   const times = clause.take({ unit: 'count' });
   const rest = takeRest(clause);
-  clause.take('in', { lead: 'in', tag: 'subject', part: 'ride' });
+  clause.take('in', 'change', { lead: 'in', tag: 'subject', part: 'ride' });
+  const place = placeOf(clause.take({ relation: ['before', 'after', 'start', 'end'] }));
   const subject = clause.takeSubject();
   clause.take('total');
   const isBlock = (one: Selection) => isPicked(one) || (!one.isPlural && one.part !== 'reps');
   const isAsked = verb ?? (times && subject.length > 0 && subject.every(isBlock));
-  return isAsked ? { action: 'repeat', times: valueOf(times) || 2, rest, subject } : undefined;
+  return isAsked
+    ? { action: 'repeat', times: valueOf(times) || 2, rest, place, subject }
+    : undefined;
 };
 
 /** "Split each one into 2 x 5 min with a minute between". */
@@ -143,11 +171,13 @@ export const split: Reader = (clause) => {
   const count = clause.take({ unit: ['count', 'number'] });
   // "2 sets of 3" groups the efforts, and does not cut each in two.
   if (clause.says(all({ part: 'sets' }, clause.before(NUMBER)))) return undefined;
-  const time = count && clause.take(TIME, NUMBER);
-  if (count)
+  const time = count ? clause.take(TIME, NUMBER) : clause.take(all(TIME, { lead: 'to' }));
+  if (power) clause.take('comma');
+  const size = count ?? time;
+  if (size)
     clause.take(
       all(
-        (word) => clause.isEarlier(count, word),
+        (word) => clause.isEarlier(size, word),
         (word) => is(word, KIND, { part: 'steps' }),
       ),
     );
@@ -155,7 +185,7 @@ export const split: Reader = (clause) => {
   if (!Number.isInteger(pieces) || pieces < 2 || pieces > MOST_REPS) return undefined;
   return {
     action: 'split',
-    pieces,
+    pieces: size === time && time ? undefined : pieces,
     time: namingFigureOf(time),
     power: figureOf(power),
     restTime: figureOf(rest),

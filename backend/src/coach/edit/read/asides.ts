@@ -1,7 +1,17 @@
 import { VERB } from './readers';
 import { after, all, is, JOINT, type Pattern, type Word } from './word';
 
-const CAUSES = ['because', 'since', 'cos', 'cause', 'coz', 'cuz', 'as im', 'as i', 'so that'];
+export const CAUSES = [
+  'because',
+  'since',
+  'cos',
+  'cause',
+  'coz',
+  'cuz',
+  'as im',
+  'as i',
+  'so that',
+];
 const RIDING: Pattern = { tag: ['figure', 'noun', 'field', 'level', 'style', 'ordinal', 'trait'] };
 
 const isPronoun: Pattern = { part: ['it', 'them'] };
@@ -26,7 +36,9 @@ export function endOfAside(words: Word[], start: number, isLoose: boolean) {
 
   const opening = first.text.trim();
   const isOfRider = /^(i|im|ive|my|we)\b/.test(opening) && !isOrder(first);
-  const isCause = is(before, { said: CAUSES }) || (is(next, { said: 'so' }) && !isOrder(first));
+  const isCause =
+    is(before, { said: CAUSES }) ||
+    ([next, words[end + 1]].some((word) => is(word, { said: 'so' })) && !isOrder(first));
   const isOutcome =
     is(before, { said: 'to' }) ||
     (is(before, { said: 'so' }) && (isOfRider || is(first, isPronoun)));

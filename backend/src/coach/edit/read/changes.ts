@@ -99,6 +99,7 @@ function qualified(change: Change, { clause, isOfRide, isOfEasyPart }: Hints): C
     return { ...change, spread: 'total' };
   // "30 s more rest each time" is the same for all of them.
   if (isOfEasyPart) clause.take({ said: 'each time' });
+  clause.take(all('ramp', clause.before('ramp')));
   const [spread] = (['stepwise', 'ramp', 'alternate'] as const).filter((tag) => clause.take(tag));
   return { ...change, spread };
 }

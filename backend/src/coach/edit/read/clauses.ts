@@ -1,15 +1,13 @@
 import { Decline } from '../../answer';
 import { fieldOf, isVague } from '../ask';
-import { endOfAside, opensPurpose } from './asides';
+import { CAUSES, endOfAside, opensPurpose } from './asides';
 import type { Said } from './pronouns';
 import { toPhrases } from './phrases';
-import { readClause, topicOf, VERB } from './readers';
+import { topicOf, VERB, type ClauseReader } from './readers';
 import { after, all, is, JOINT, not, quote, TIME, type Pattern, type Word } from './word';
 
 const LONGEST_CLAUSE = 18;
 const MOST_JOINTS = 3;
-/** Keeps the costliest text quick. Six changes in one breath take about half of it. */
-const MOST_TRIES = 80;
 
 const OPENER = (word: Word) => is(word, VERB, after('speaker', 'make'), 'not', 'except');
 const PHRASE_START: Pattern = {
@@ -77,8 +75,11 @@ function givesReason(words: Word[], start: number, end: number) {
   const [before, first] = [words[start - 1], words[start]];
   const isOutcome =
     is(before, { said: ['so', 'so that'] }) &&
-    is(first, all({ part: ['it', 'them'] }, not(after('make'))));
-  const isCause = links('by', words[end], words[end + 1]) || is(words[end], { said: 'so' });
+    is(first, all({ part: ['it', 'them', 'ride'] }, not(after('make'))), 'total', 'atMost');
+  const isCause =
+    links('by', words[end], words[end + 1]) ||
+    is(words[end], { said: 'so' }) ||
+    is(before, { said: CAUSES });
   return (
     isOutcome ||
     isCause ||
@@ -91,12 +92,11 @@ function givesReason(words: Word[], start: number, end: number) {
  * Cuts words into clauses so that each is read whole, taking the longest first. Nothing is passed
  * over: where no such cut exists, the instruction is declined and the sticking point quoted.
  */
-export function toClauses(words: Word[], isLoose = false): Said[] {
+export function toClauses(words: Word[], readClause: ClauseReader, isLoose: boolean): Said[] {
   const deadEnds = new Set<string>();
-  let [furthest, tries] = [0, 0];
+  let furthest = 0;
 
   function readBetween(start: number, end: number, previous?: Said): Said | undefined {
-    if (++tries > MOST_TRIES) throw new Decline('edit.tooMuch');
     const joint = words[start - 1];
     const own = withSharedVerb(words.slice(start, end), joint, previous);
     const found = readClause(own);
@@ -126,7 +126,8 @@ export function toClauses(words: Word[], isLoose = false): Said[] {
       deadEnds.add(`${start}-${end}`);
     }
     const end = isParted ? endOfAside(words, start, isLoose) : undefined;
-    if (!end) return undefined;
+    if (!end || deadEnds.has(`aside ${start}`)) return undefined;
+    deadEnds.add(`aside ${start}`);
     const own = words.slice(start, end);
     const ask = { action: 'remark', subject: topicOf(toPhrases(own)), words: quote(own) } as const;
     const aside = { ask, words: own, joint: words[start - 1] };

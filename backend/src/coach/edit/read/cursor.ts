@@ -27,6 +27,10 @@ export class Cursor {
     return result;
   }
 
+  hasSaid(...patterns: Pattern[]) {
+    return this.since(0).some((word) => is(word, ...patterns));
+  }
+
   since(start: number) {
     return this.words.slice(start, this.index);
   }

@@ -1,7 +1,7 @@
 import type { Level } from '../../sessions/levels';
 import type { Figure } from '../ask';
 import { fuseAll, type Cursor, type Rule } from './cursor';
-import { MOST_REPS } from './selection';
+import { MOST_REPS } from './modifiers';
 import {
   all,
   is,
@@ -79,14 +79,17 @@ const looseRange: Rule = (cursor) => {
 
 /** 95, 98 and 101% */
 const list: Rule = (cursor) => {
+  const isBareList = [0, 1, 2].every((offset) => cursor.sees(offset, NUMBER));
   const members = takeMembers(cursor, () => {
     const joint = cursor.take('comma', 'and', { said: 'then' });
     cursor.take('and');
+    // "75 80 85 90" has no commas.
+    if (!joint) return isBareList;
     const opensAsk =
       cursor.sees(1, 'noun', 'x', 'direction', 'level') ||
       (cursor.sees(1, 'on') && cursor.sees(2, 'figure')) ||
       cursor.peek()?.after.length;
-    return joint && !opensAsk;
+    return !opensAsk;
   });
   const series = inSeries(members, 'list');
   const values = series?.values ?? [];

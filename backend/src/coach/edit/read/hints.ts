@@ -1,6 +1,14 @@
-import { isEasyPart, isPicked, isWholeRide, type Field, type Figure, type Selection } from '../ask';
+import {
+  firstValue,
+  isEasyPart,
+  isPicked,
+  isWholeRide,
+  type Field,
+  type Figure,
+  type Selection,
+} from '../ask';
 import { COUNTABLE, type Clause } from './clause';
-import { MOST_REPS } from './selection';
+import { MOST_REPS } from './modifiers';
 import { after, all, is, valueOf, type Word } from './word';
 
 const FIELDS: Partial<Record<Figure['unit'], Field>> = {
@@ -118,6 +126,11 @@ export class Hints {
     if (word.lead === 'by' && !this.isOfEasyPart && this.general?.leans) return this.general.leans;
     if (this.isOfRide && this.general?.leans === 'power' && value > 60) return 'power';
     if (this.isOfRide) return value <= 60 || (value % 15 === 0 && value <= 180) ? 'time' : 'power';
+    const isOfPower = this.subject.some(({ like }) =>
+      like?.some((one) => one.unit !== 'time' && firstValue(one) > 45),
+    );
+    if (isOfPower && word.lead === 'to' && value >= LEAST_POWER && this.general?.leans === 'power')
+      return 'power';
     const isRestTime = this.subject[0]?.part === 'rests' && USUAL_REST_SECONDS.includes(value);
     return isRestTime || value < (this.isOfEasyPart ? LEAST_POWER : 61) ? 'time' : 'power';
   }
@@ -135,6 +148,8 @@ export class Hints {
     if (isQuantity && this.clause.says(COUNTABLE) && this.subject.every(isPlural)) return 'count';
     if (word.leans) return is(word, 'drop') && this.isOfEasyPart ? 'time' : word.leans;
     if (this.isOfEasyPart || isSteady) return 'time';
-    return word.isComplaint && this.isOfRide ? 'power' : undefined;
+    // "Give me more".
+    const isAlone = this.clause.phrases.length === 1 && is(word, after('make'));
+    return (word.isComplaint ?? isAlone) && this.isOfRide ? 'power' : undefined;
   }
 }

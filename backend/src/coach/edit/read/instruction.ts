@@ -6,6 +6,7 @@ import { withCorrections, withFigureForThat } from './corrections';
 import { withFigures } from './figures';
 import { toWords } from './lexer';
 import type { Said } from './pronouns';
+import { clauseReader } from './readers';
 import { withoutRepeats } from './repeats';
 import { withSenses } from './senses';
 import { withoutStrangers } from './strangers';
@@ -16,9 +17,9 @@ const MOST_TERMS = 24;
 
 const asksSomething = (clauses: Said[]) => clauses.some(({ ask }) => ask.action !== 'remark');
 
-function tryClauses(words: Word[], isLoose: boolean) {
+function tryClauses(...task: Parameters<typeof toClauses>) {
   try {
-    return toClauses(words, isLoose);
+    return toClauses(...task);
   } catch (error) {
     if (error instanceof Decline) return error;
     throw error;
@@ -27,10 +28,11 @@ function tryClauses(words: Word[], isLoose: boolean) {
 
 /** Every word is used if that can be done. Failing that, a few strange ones are left out, and named. */
 function readClauses(words: Word[], notes: Notes): Said[] {
-  const strict = tryClauses(words, false);
+  const reader = clauseReader();
+  const strict = tryClauses(words, reader, false);
   if (!(strict instanceof Decline) && asksSomething(strict)) return strict;
   const { known, skipped } = withoutStrangers(words);
-  const loose = tryClauses(known, true);
+  const loose = tryClauses(known, reader, true);
   if (loose instanceof Decline || !asksSomething(loose)) {
     if (strict instanceof Decline) throw strict;
     return strict;
@@ -43,8 +45,10 @@ function readClauses(words: Word[], notes: Notes): Said[] {
 /** Text -> words -> clauses -> asks. A clause counts only if one of `readers.ts` uses every word of it. */
 export function readInstruction(instruction: string, notes: Notes): Ask[] {
   const words = toWords(instruction, notes);
-  for (const { tag } of words)
+  for (const [index, { tag, said }] of words.entries()) {
     if (tag === 'rename' || tag === 'undo') throw new Decline(`edit.${tag}`);
+    if (said === 'call it' && words[index + 1]?.tag !== 'figure') throw new Decline('edit.rename');
+  }
   if (words.filter(({ tag }) => tag === 'figure' || tag === 'noun').length > MOST_TERMS)
     throw new Decline('edit.tooMuch');
   const meant = withFigures(withFigureForThat(withCorrections(withSenses(words), notes)));

@@ -47,6 +47,8 @@ const MISREADINGS: Misreading[] = [
   ([first, ...others], { general }) =>
     is(general, 'add', 'remove', 'off', { said: ['more', 'less'] }) &&
     (isTarget(first) || (first.field === 'time' && others.some(setsPower))),
+  // "Add some cadence drills": new riding too, and no cadence to hold throughout.
+  (_, { clause }) => clause.says(({ said }) => said.includes('drill')),
   // "30 min longer with tempo", "easier by making the rests longer": a means, and not a second change.
   ([first, ...others], { clause, isOfRide }) =>
     isOfRide &&

@@ -6,7 +6,8 @@
  */
 import { isWholeRide, type Place } from '../ask';
 import { fuseAll, type Cursor, type Rule } from './cursor';
-import { NAME, takeBeside, takeSelection, takeSubject } from './selection';
+import { NAME } from './modifiers';
+import { takeBeside, takeSelection, takeSubject } from './selection';
 import { after, all, is, TIME, valueOf, type Word } from './word';
 
 const slice: Rule = (cursor) => {

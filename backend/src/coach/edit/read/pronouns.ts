@@ -52,7 +52,9 @@ function goesOn(said: Said, previous: Said) {
   if (pronoun === 'it' && said.words.some(after('still'))) return false;
   if (changesOf(ask).some(({ spread }) => spread === 'stepwise') && !isSeveral(subject))
     return false;
-  const pointsBack = said.words.some((word) => is(word, { said: ['that one', 'this one'] }));
+  const pointsBack = said.words.some((word) =>
+    is(word, { said: ['that one', 'this one', 'that part', 'that bit'] }),
+  );
   if (pronoun === 'them' || pointsBack || (ask.action === 'overlay' && action === 'overlay'))
     return true;
   // "Don't remove the cool-down, shorten it".
@@ -90,7 +92,9 @@ function afterAddition({ ask, words, joint }: Said, previous: Ask): Selection[] 
   if (isOfRide || ask.action === 'remark') return ask.subject;
 
   const isOneRep = !!count && firstValue(count.figure) === 1;
-  const isOfNew = pronoun === 'it' || is(words[0], after('only')) || joint?.said === 'but';
+  const isSpelledOut = changesOf(ask).length > 1 && is(words[0], TIME) && joint?.said === ',';
+  const isOfNew =
+    isSpelledOut || pronoun === 'it' || is(words[0], after('only')) || joint?.said === 'but';
   if (isOneRep && pronoun === 'them')
     return previous.subject.map((one) => ({ ...one, isPlural: true }));
   if (isOneRep && isOfNew) return previous.subject.map((one) => ({ ...one, places: [-1] }));

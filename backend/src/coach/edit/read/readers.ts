@@ -1,3 +1,5 @@
+import { Decline } from '../../answer';
+import type { Selection } from '../ask';
 import { add, addEasyPart, addOne, replace, surge } from './adding';
 import {
   adjust,
@@ -7,6 +9,7 @@ import {
   handOn,
   keep,
   makeUp,
+  match,
   matchRests,
   startAt,
 } from './adjusting';
@@ -16,15 +19,30 @@ import {
   merge,
   move,
   remove,
+  removeEdge,
   repeat,
   reverse,
   split,
   stopAt,
   swap,
+  transfer,
 } from './arranging';
 import { Clause, WISH, type Reader } from './clause';
+import { LEAST_TARGET_PCT } from './misreadings';
 import { toPhrases } from './phrases';
-import { after, all, is, JOINT, not, type Pattern, type Tag, type Word } from './word';
+import {
+  after,
+  all,
+  figureOf,
+  is,
+  JOINT,
+  not,
+  placeOf,
+  valueOf,
+  type Pattern,
+  type Tag,
+  type Word,
+} from './word';
 
 // prettier-ignore
 export const VERB = (word: Word) =>
@@ -36,9 +54,16 @@ const RIDING: Pattern = {
 };
 
 /** The intervals that some talk is about, which a later "it" may mean. */
-export function topicOf(phrases: Word[]) {
-  const { subject, anchor } = phrases.find((word) => word.subject ?? word.anchor) ?? {};
-  return subject ?? (anchor ? [anchor] : []);
+export function topicOf(phrases: Word[]): Selection[] {
+  const topic = phrases.find((word) => word.subject ?? word.anchor);
+  const words = topic?.text.trim() ?? '';
+  if (topic?.relation === 'between') return [{ part: 'rests', at: placeOf(topic), words }];
+  if (topic) return topic.subject ?? [topic.anchor ?? []].flat();
+  const power = phrases.find(
+    (word) => is(word, { unit: ['percent', 'number'] }) && valueOf(word) >= LEAST_TARGET_PCT,
+  );
+  const like = figureOf(power);
+  return like ? [{ part: 'ones', like: [like], words: power?.said ?? '' }] : [];
 }
 
 /**
@@ -79,11 +104,13 @@ const MOST_PHRASES = 10;
 const READERS: [Reader, Tag[]][] = [
   [ditto, ['same']],
   [handOn, ['add']],
+  [transfer, ['move']],
   [makeUp, ['makeUp']],
   [stopAt, ['stopAt']],
   [keep, ['keep', 'same', 'not', 'except']],
   [keepOnly, ['subject']],
   [clearCadence, ['field']],
+  [removeEdge, ['slice']],
   [remove, ['remove', 'drop', 'unwanted', 'out', 'off', 'put']],
   [lead, ['subject']],
   [swap, ['swap', 'reverse']],
@@ -92,12 +119,13 @@ const READERS: [Reader, Tag[]][] = [
   [merge, ['merge', 'adjective', 'flat']],
   [repeat, ['repeat', 'figure']],
   [matchRests, ['equal', 'half', 'factor']],
+  [match, ['equal']],
   [adjustSlice, ['slice']],
   [startAt, ['place']],
   [surge, ['figure', 'subject']],
   [addEasyPart, ['subject']],
   [add, ['figure', 'subject', 'style']],
-  [addOne, ['add']],
+  [addOne, ['add', 'subject']],
   [replace, ['figure', 'subject', 'style']],
   [move, ['subject']],
   [adjust, ['figure', 'direction', 'adjective', 'drop', 'add', 'factor', 'half', 'ramp']],
@@ -109,13 +137,32 @@ function readWhole(reader: Reader, phrases: Word[]) {
   return clause.left.length === 0 ? found : undefined;
 }
 
-export function readClause(words: Word[]) {
+function readClause(words: Word[]) {
   const phrases = toPhrases(words.filter(not('idle')));
   const tags = new Set(phrases.map(({ tag }) => tag));
-  const mayAsk = phrases.length <= MOST_PHRASES && !tags.has('unknown');
+  const mayAsk = phrases.length <= MOST_PHRASES && !tags.has('unknown') && !tags.has('story');
   for (const [reader, causes] of mayAsk ? READERS : []) {
     const found = causes.some((tag) => tags.has(tag)) && readWhole(reader, phrases);
     if (found) return found;
   }
   return readWhole(remark, phrases);
 }
+
+/** Keeps the costliest text quick, and leaves room for six changes in one breath. */
+const MOST_TRIES = 60;
+
+/** Reads the clauses of one instruction, each wording once, however many ways it is cut. */
+export function clauseReader() {
+  const read = new Map<string, ReturnType<typeof readClause>>();
+  return (words: Word[]) => {
+    // Only a remark has room for talk, and it has none for a joint.
+    const hasTalk = words.some((word) => is(word, 'unknown', 'story'));
+    if (words.some((word) => is(word, 'doubt') || (hasTalk && is(word, JOINT)))) return undefined;
+    const key = words.map(({ tag, text }) => tag + text).join();
+    if (!read.has(key)) read.set(key, readClause(words));
+    if (read.size > MOST_TRIES) throw new Decline('edit.tooMuch');
+    return read.get(key);
+  };
+}
+
+export type ClauseReader = ReturnType<typeof clauseReader>;

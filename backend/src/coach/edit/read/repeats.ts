@@ -50,8 +50,21 @@ function refuseClash(asks: Ask[]) {
   }
 }
 
+/** In "lengthen the cool-down so that the ride is 55 min", the first ask says which part gives. */
+function withGiver(asks: Ask[]): Ask[] {
+  const isLength = (ask: Ask) =>
+    ask.isReason && fieldOf(ask) === 'time' && !isVague(ask) && ask.subject.every(isWholeRide);
+  return asks.map((ask, index) => {
+    const next = asks[index + 1];
+    const gives =
+      isVague(ask) && fieldOf(ask) === 'time' && keyOf(ask) !== '' && !!next && isLength(next);
+    return gives ? { action: 'keep', subject: [], givers: ask.subject, words: ask.words } : ask;
+  });
+}
+
 /** Leaves out what asks for nothing, or is said better by another clause, and tells the rider which. */
-export function withoutRepeats(asks: Ask[], notes: Notes): Ask[] {
+export function withoutRepeats(said: Ask[], notes: Notes): Ask[] {
+  const asks = withGiver(said);
   // "I have 45 min, fill it" gives the figure first.
   const echoes = (ask: Ask, previous?: Ask) =>
     !!previous &&

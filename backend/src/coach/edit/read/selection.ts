@@ -7,180 +7,32 @@
  */
 import { isPicked, type Part, type Place, type Selection } from '../ask';
 import type { Cursor } from './cursor';
-import {
-  after,
-  all,
-  figureOf,
-  is,
-  JOINT,
-  namingFigureOf,
-  not,
-  NUMBER,
-  quote,
-  valueOf,
-  type Pattern,
-  type Word,
-} from './word';
+import { takeByFigures, takeBySet, takeLikeness } from './likeness';
+import { SMALL_NUMBER, takeModifiers, takeNumbers } from './modifiers';
+import { after, all, is, not, NUMBER, quote, type Pattern } from './word';
 
-/** No workout has more reps than this, so a larger number is a power or a time. */
-export const MOST_REPS = 30;
-
-export const NAME: Pattern = { tag: ['noun', 'level'] };
-const PART_VERB: Pattern = (word) =>
-  is(
-    word,
-    'remove',
-    'unwanted',
-    'not',
-    'keep',
-    { field: 'time' },
-    { said: ['more', 'less', 'drop', 'cut'] },
-  );
 const NUMBERED: Pattern = { part: ['reps', 'sets', 'blocks', 'steps'] };
-const SMALL_NUMBER = all(NUMBER, ({ values = [] }) =>
-  values.every((value) => Number.isInteger(value) && value <= MOST_REPS),
-);
 
-const run = (from: number, to: number) =>
-  Array.from({ length: Math.max(0, to - from + 1) }, (_, index) => from + index);
-
-function takeOrdinals(cursor: Cursor): number[] | undefined {
-  const place = cursor.take('ordinal')?.value;
-  if (place === undefined) return undefined;
-  const several = Math.abs(place) === 1 && valueOf(cursor.take(SMALL_NUMBER));
-  if (several) return place > 0 ? run(1, several) : run(-several, -1);
-  const others = cursor.attempt(() =>
-    cursor.take('and', 'comma') && !cursor.sees(0, after('make'))
-      ? takeOrdinals(cursor)
-      : undefined,
-  );
-  return [place, ...(others ?? [])];
-}
-
-/** Interval 2, rep number 3, reps 2 and 4, reps 2-4, reps 2 to 4. */
-function takeNumbers(cursor: Cursor, noun: Word) {
-  cursor.take({ said: 'number' });
-  const number = cursor.take(all(SMALL_NUMBER, not(after('be', 'make'))));
-  if (!number) return undefined;
-  const [first = 0, second = 0] = number.values ?? [];
-  if (number.series === 'range') return run(first, second);
-  if (number.series ?? !noun.isPlural) return number.values;
-  const last = cursor.take('to', { said: 'through' }) && cursor.take(SMALL_NUMBER);
-  return last && run(first, valueOf(last));
-}
-
-/** What stands before the noun: "the other three longer 10 min sweet spot". */
-function takeModifiers(cursor: Cursor, isEach: boolean) {
-  const isPointed = cursor.take(
-    all(
-      { said: ['this', 'that', 'these', 'those'] },
-      () =>
-        cursor.sees(1, 'ordinal') ||
-        (cursor.sees(1, all('figure', not(after('a', 'be')))) && cursor.sees(2, NAME)),
-    ),
-  );
-  const hasArticle = !!isPointed || cursor.sees(0, after('the'));
-  const isDefinite = isEach || hasArticle;
-  const describesName = () => cursor.sees(1, NAME) && !cursor.peek(1)?.after.length;
-  cursor.take(
-    all({ said: ['this', 'that', 'these', 'those'] }, describesName, () => cursor.sees(1, 'noun')),
-  );
-  const isOther = !!cursor.take(all({ part: 'others' }, describesName));
-  const isTotal = () => isDefinite && (describesName() || (isEach && !cursor.sees(1, 'direction')));
-  const total = valueOf(cursor.take(all(SMALL_NUMBER, isTotal))) || undefined;
-  const places = takeOrdinals(cursor);
-  // The "hard" of "the hard 2 min efforts" says no more than the figure.
-  cursor.take(
-    all(
-      { said: ['hard', 'steady'] },
-      after('the'),
-      () => cursor.sees(1, 'figure') && cursor.sees(2, NAME),
-    ),
-  );
-  // A comparative picks only after "the": "the longer rests", but "longer rests, please".
-  const isComparative = all(after('the'), describesName, ({ trait }) => !!trait);
-  const trait = cursor.take(
-    all('trait', () => !cursor.sees(1, 'of') || !cursor.sees(0, { trait: 'middle' })),
-    isComparative,
-  )?.trait;
-  // "8 min blocks to 6 min" needs no "the".
-  const isChanged = () => cursor.index === 0 && cursor.sees(2, 'to') && cursor.sees(3, 'figure');
-  const like = figureOf(
-    cursor.take(
-      all({ unit: ['time', 'percent', 'watts'] }, describesName, () => hasArticle || isChanged()),
-      all(
-        NUMBER,
-        { series: undefined },
-        describesName,
-        (word) => isDefinite && valueOf(word) > MOST_REPS,
-      ),
-    ),
-  );
-  // With nothing to mark it as a part of the workout, a level is a power: "make it tempo".
-  const isPart = ({ isPlural }: Word) =>
-    isDefinite ||
-    !!places ||
-    !!isPlural ||
-    cursor.sees(-1, PART_VERB) ||
-    cursor.sees(1, all('noun', not({ part: 'ride' })));
-  const opensClause = () =>
-    cursor.index === 0 && cursor.sees(1, 'figure', 'direction', 'degree', 'to', 'at');
-  const named = cursor.take(all('level', isPart), all('level', opensClause));
-  return {
-    isOther,
-    named,
-    picks: { total, places, trait, like: like && [like], level: named?.level },
-  };
-}
-
-/** "The one at 100%", and "the efforts at 98% should be…". */
-function takeLikeness(cursor: Cursor, noun?: Word) {
-  const power =
-    is(noun, after('the')) && cursor.take('at') && cursor.take({ unit: ['percent', 'watts'] });
-  const describes = noun?.part === 'ones' || cursor.sees(0, after('be', 'make'));
-  const figure = power && describes ? figureOf(power) : undefined;
-  return figure && [figure];
-}
-
-const hasSaid = (cursor: Cursor, ...patterns: Pattern[]) =>
-  cursor.since(0).some((word) => is(word, ...patterns));
-
-/** Intervals known by their figures alone: "the 120", "the 95s", "the 10 minutes at 65%". */
-function takeFigures(cursor: Cursor): Selection | undefined {
+/** "Number three". */
+function takeByNumber(cursor: Cursor): Selection | undefined {
   const start = cursor.index;
-  const isName = all(
-    after('the'),
-    { unit: ['number', 'time', 'percent', 'watts'], series: undefined },
-    // "The two" are two intervals, and "to the hour" is a length.
-    ({ said, unit, isPlural }) =>
-      unit === 'number' ? /\d/.test(said) || !!isPlural : said !== 'hour' || !cursor.sees(-1, 'to'),
-  );
-  const figure = namingFigureOf(
-    cursor.sees(1, NAME, 'ordinal', 'direction') && !cursor.sees(1, { isVerb: true })
-      ? undefined
-      : cursor.take(isName),
-  );
-  if (!figure) return undefined;
-  // In "do the 10 min at 65%" that is the new power.
-  const power = cursor.attempt(() => {
-    const said = cursor.take('at') && cursor.take({ unit: ['percent', 'watts', 'number'] });
-    const isOld = cursor.peek() ?? hasSaid(cursor, 'remove', 'unwanted', 'drop', 'repeat');
-    return isOld && !cursor.sees(0, JOINT) ? figureOf(said) : undefined;
-  });
-  return {
-    part: 'ones',
-    like: power ? [figure, power] : [figure],
-    words: quote(cursor.since(start)),
-  };
+  const places = cursor.take({ said: ['number', 'numbers'] }) && cursor.take(SMALL_NUMBER)?.values;
+  return places && { part: 'ones', places, words: quote(cursor.since(start)) };
 }
 
 export function takeSelection(cursor: Cursor): Selection | undefined {
-  return cursor.attempt(takeNamed) ?? cursor.attempt(takeFigures);
+  return (
+    cursor.attempt(takeNamed) ??
+    cursor.attempt(takeByNumber) ??
+    cursor.attempt(takeByFigures) ??
+    cursor.attempt(takeBySet)
+  );
 }
 
 function takeNamed(cursor: Cursor): Selection | undefined {
   const start = cursor.index;
   const isDefinite = cursor.sees(0, after('the'));
+  const isPer = cursor.sees(0, { said: 'per' }) && cursor.sees(-1, NUMBER);
   const isEach = !!cursor.take('each');
   if (isEach) cursor.take('of');
   const { isOther, named, picks } = takeModifiers(cursor, isEach);
@@ -211,7 +63,11 @@ function takeNamed(cursor: Cursor): Selection | undefined {
   // "Add three sprints in the middle" says where they go, and "the sprints in the middle" which.
   const saysWhere = !isDefinite && cursor.sees(0, 'in') && cursor.sees(1, { trait: 'middle' });
   const selection = saysWhere && isPlural ? plain : qualified(cursor, plain, isDefinite);
-  return { ...selection, words: quote(cursor.since(start)) };
+  const words = quote(cursor.since(start));
+  // "10 per set" counts the reps of each.
+  return isPer && part === 'sets'
+    ? { part: 'reps', isPlural: true, within: { ...selection, words }, words }
+    : { ...selection, words };
 }
 
 function takeWithin(cursor: Cursor, { part }: Selection) {
@@ -242,10 +98,10 @@ function within(selection: Selection, whole: Selection): Selection {
 
 /** "The steady bit after the sprints" says which, unless the words say where it is to go. */
 function takeWhere(cursor: Cursor): Place | undefined {
-  const isMoved = hasSaid(cursor, 'move', 'put', 'add', 'repeat', 'swap');
+  const isMoved = cursor.hasSaid('move', 'put', 'add', 'repeat', 'swap');
   const end = cursor.attempt(() => cursor.take('at') && cursor.take('start', 'end'));
   const place = end ? { relation: end.tag as Place['relation'] } : takeBeside(cursor);
-  const isChanged = !!cursor.peek() || hasSaid(cursor, 'remove', 'unwanted', 'drop', 'direction');
+  const isChanged = !!cursor.peek() || cursor.hasSaid('remove', 'unwanted', 'drop', 'direction');
   return isChanged && !isMoved && !cursor.sees(0, 'of') && place?.relation !== 'between'
     ? place
     : undefined;
@@ -275,6 +131,8 @@ export function takeSubject(cursor: Cursor): Selection[] | undefined {
     // A comma joins only a list that "and" ends.
     return is(joint, 'comma') && list?.length === 1 ? undefined : list;
   });
+  // "Warm-up and cool-down both 10 min".
+  if (others && cursor.sees(1, 'figure', 'at', 'to')) cursor.take('each');
   // "The sprints and the rests between them".
   const besideFirst = (one: Selection) =>
     one.at?.anchor && ['it', 'them'].includes(one.at.anchor.part)

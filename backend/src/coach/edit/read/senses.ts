@@ -25,16 +25,24 @@ interface Sense {
 
 const BARE = not(after('a', 'the'));
 const OBJECT = (word: Word) => is(word, 'noun', 'field', 'each', 'ordinal', after('the'));
-const DESCRIBER = (word: Word) => is(word, 'ordinal', 'each', 'level', TIME) || !!word.trait;
+const DESCRIBER = (word: Word) =>
+  is(word, 'ordinal', 'each', 'level', TIME, all('figure', after('the'))) || !!word.trait;
+const STYLED_RPM = all(
+  { unit: 'rpm' },
+  ({ said }) => !/\d|rpm$/.test(said) || /^(low|high) /.test(said),
+);
 const IDLE: Meaning = { tag: 'idle' };
 const ONES: Meaning = { tag: 'noun', part: 'ones' };
 const REPS: Meaning = { tag: 'noun', part: 'reps', isPlural: true };
+const REPS_EACH: Meaning = { tag: 'each' };
+const QUARTER: Meaning = { tag: 'figure', unit: 'percent', values: [25] };
 const RESTS: Meaning = { tag: 'noun', part: 'rests', isPlural: true };
 
 /** Words whose meaning depends on their neighbours. The first row that fits decides. */
 // prettier-ignore
 const SENSES: Sense[] = [
   // "The last one", but "one more".
+  { word: 'one', before: all(TIME, after('a')), next: 'closes', means: IDLE },
   { word: all('one', after('the')), means: ONES },
   { word: all('one', not(after('make', 'only'))), before: DESCRIBER, means: ONES },
   { word: all({ said: 'ones' }, BARE), before: all('direction', BARE), means: { tag: 'noun', part: 'them', isPlural: true } },
@@ -57,11 +65,19 @@ const SENSES: Sense[] = [
   { word: { said: 'can go' }, next: (word) => is(word, 'direction', 'to'), means: IDLE },
   { word: all({ said: ['bit', 'tad', 'touch'] }, BARE), before: 'opens', next: 'direction', means: { tag: 'degree', value: 0 } },
   { word: all('flat', after('a')), before: { tag: ['with', 'to'] }, next: 'figure', means: IDLE },
+  // "The long stretch", "a 36 min cut of this", "a five-minute one", "3 min a step".
+  { word: { said: 'stretch' }, before: (word) => DESCRIBER(word) || is(word, { unit: 'percent' }), next: not('noun'), means: { tag: 'noun', part: 'steps' } },
+  { word: { said: 'cut' }, before: all(TIME, after('a')), means: { tag: 'noun', part: 'ride' } },
+  { word: all({ part: ['reps', 'steps'] }, after('a')), before: TIME, next: 'closes', means: REPS_EACH },
   // "Swap them round", "a 95 rpm target", "by a third".
   { word: all({ said: 'round' }, BARE), before: all('noun', not({ part: ['it', 'ones'] })), next: 'closes', means: IDLE },
+  { word: all({ said: 'target' }, after('a')), next: 'of', means: IDLE },
+  { word: { said: 'set' }, before: 'opens', next: after('a'), means: { tag: 'change' } },
+  { word: { said: 'a little' }, next: 'level', means: IDLE },
   { word: { said: 'target' }, before: { unit: ['rpm', 'percent', 'watts'] }, means: IDLE },
   { word: all({ said: 'third' }, after('a')), before: 'by', means: { tag: 'figure', unit: 'percent', values: [100 / 3] } },
-  { word: all({ said: 'quarter' }, after('a')), before: 'by', means: { tag: 'figure', unit: 'percent', values: [25] } },
+  { word: all({ said: 'quarter' }, after('a')), before: 'by', means: QUARTER },
+  { word: all({ said: 'quarter' }, after('a')), next: { tag: ['direction', 'off'] }, means: QUARTER },
   // "5 min long" and "10 min is enough" say no more than the time.
   { word: { said: ['long', 'enough', 'plenty'] }, before: { unit: ['time', 'number'] }, means: IDLE },
   // "Low cadence" has a figure of its own, unless the rider gives one.
@@ -101,6 +117,18 @@ function senseOf(word: Word, index: number, words: Word[]): Meaning | undefined 
 export const withSenses = (words: Word[]) =>
   words.map((word, index): Word => {
     const meaning = senseOf(word, index, words);
+    // "Grind" and "big gear" have a cadence of their own, unless the rider gives one.
+    if (!meaning && is(word, STYLED_RPM) && words.some(all({ unit: 'rpm' }, not(STYLED_RPM))))
+      return { ...word, tag: 'idle', unit: undefined };
+    // So in "high cadence on the reps, 105".
+    const last = words.at(-1);
+    if (
+      is(word, STYLED_RPM) &&
+      is(last, NUMBER) &&
+      is(words.at(-2), 'comma') &&
+      valueOf(last) >= 40
+    )
+      return { ...word, tag: 'field', field: 'cadence', unit: undefined };
     // "Two is plenty" is "only two".
     if (
       index === 0 &&

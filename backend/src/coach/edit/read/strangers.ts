@@ -2,12 +2,19 @@ import { after, is, JOINT, quote, type Word } from './word';
 
 const MOST_SKIPPED = 3;
 
-/** Whether a strange word changes what those around it mean: "the uphill ones", "stand up", "kids are up". */
-function carriesSense(word: Word, next: Word | undefined, opensClause: boolean) {
-  const mayPick = is(word, after('the')) && !is(next, { part: ['warmup', 'cooldown', 'ride'] });
+/** Whether a strange word changes what those around it mean: "the uphill ones", "stand up", "more often". */
+function carriesSense(word: Word, clause: Word[]) {
+  const at = clause.indexOf(word);
+  const [before, next] = [clause[at - 1], clause[at + 1]];
+  const mayPick =
+    is(word, after('the')) &&
+    !/\bmy /.test(word.text) &&
+    !is(next, { part: ['warmup', 'cooldown', 'ride'] });
   const isOfStatement =
-    is(word, after('be')) || is(next, after('be')) || (opensClause && word.said.endsWith('ing'));
-  return mayPick || isOfStatement || is(next, { said: ['up', 'down', 'back'] });
+    is(word, after('be')) || is(next, after('be')) || (!before && word.said.endsWith('ing'));
+  const isCompared = is(before, { said: ['more', 'less'] });
+  const particle = is(next, { part: ['it', 'them'] }) ? clause[at + 2] : next;
+  return mayPick || isOfStatement || isCompared || is(particle, { said: ['up', 'down', 'back'] });
 }
 
 /**
@@ -24,8 +31,7 @@ export function withoutStrangers(words: Word[]) {
   const known = clauses.flatMap((clause) => {
     const strangers = clause.filter((word) => is(word, 'unknown', 'story'));
     const isAsk = clause.some((word) => is(word, 'figure', 'direction', 'remove', 'add'));
-    const isSafe = (word: Word) =>
-      !carriesSense(word, clause[clause.indexOf(word) + 1], word === clause[0]);
+    const isSafe = (word: Word) => !carriesSense(word, clause);
     if (!isAsk || strangers.length > MOST_SKIPPED || !strangers.every(isSafe)) return clause;
     const leads = (word: Word, index: number) =>
       is(word, 'for', 'to', 'in', 'with', 'of') &&

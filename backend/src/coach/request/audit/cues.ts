@@ -14,6 +14,7 @@ import {
   isRise,
   isWork,
   says,
+  shareOf,
 } from '../piece';
 import type { Ridden } from './ridden';
 import { comesRound, isAt, isMidway, isSpread } from './places';
@@ -153,7 +154,7 @@ const isShareOfEffort: Check = ({ ridden }, ratio) =>
     const rest = ridden.steps[ridden.indexOf(rep.at(-1)) + 1];
     return (
       rest?.kind === 'recovery' &&
-      Math.abs(rest.durationSec - totalSeconds(rep) * valueOf(ratio)) <= 1
+      Math.abs(rest.durationSec - shareOf(ratio, totalSeconds(rep))) <= 1
     );
   });
 
@@ -183,6 +184,7 @@ const CHECKS: Partial<Record<Tag, Check>> = {
   repeat: repeatsSteps,
   times: repeats,
   split: repeats,
+  sum: repeats,
   everything: isOfAll,
   each: isOfEach,
   between: isBetween,

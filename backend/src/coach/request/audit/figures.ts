@@ -60,6 +60,10 @@ export function toClaims(phrases: Piece[], ridden: Ridden, outerTimes = 1): Clai
 /** "The last one at 105%": every rep or set that it picks is so. */
 function pickHolds(phrase: Piece, pick: Token, ridden: Ridden) {
   const { reps, sets } = ridden.anatomy;
+  if (pick.link === 'after') {
+    const rep = reps.find((_, index) => isPicked(pick, index, reps.length));
+    return ridden.steps[ridden.indexOf(rep?.at(-1)) + 1]?.durationSec === valueOf(phrase.time);
+  }
   const holdsIn = (rounds: Stretch[]) => {
     const picked = rounds.filter((_, index) => isPicked(pick, index, rounds.length));
     const isSo = (round: Stretch) =>

@@ -1,16 +1,17 @@
-import type { Notes } from '../../answer';
+import { SHORTEST_RIDE_SEC } from '../../language/bounds';
+import type { Reading } from '../../language/reading';
+import { flatten, is, type Tag } from '../../language/token';
 import { isSet, type Outline, type OutlineStep, type Part } from '../../outline/outline';
 import { asSets, sayParts } from '../../outline/say';
 import {
   hasIntensity,
   isCounted,
   isEnd,
+  isGentle,
   isLone,
   isRest,
   isRidden,
-  isRise,
   namesSession,
-  says,
   secondsIn,
   type Piece,
 } from '../piece';
@@ -18,28 +19,36 @@ import { isRestOf } from '../structure/rests';
 
 const MOST_PARTS = 12;
 
+/** The words of a plain request: figures, the names of parts and efforts, and what links them. */
+// prettier-ignore
+const PLAIN: Tag[] = [
+  'number', 'time', 'percent', 'watts', 'rpm', 'level', 'ftp', 'form', 'goal', 'easy', 'moderate',
+  'hard', 'allOut', 'steady', 'spin', 'warmup', 'cooldown', 'rest', 'rests', 'recovery', 'on', 'off',
+  'between', 'x', 'times', 'rep', 'reps', 'set', 'sets', 'main', 'total', 'bike', 'workout', 'at',
+  'of', 'for', 'with', 'and', 'then', 'plus', 'comma', 'stop', 'colon', 'dash', 'slash', 'line',
+  'blank', 'bullet', 'it', 'them', 'each', 'in', 'keep', 'power', 'cadence', 'ramp', 'from',
+];
+
 const withInner = (phrases: Piece[]): Piece[] =>
   phrases.flatMap((phrase) => [phrase, ...withInner(phrase.parts ?? [])]);
 
 /** Whether the phrases can fit together in one way only: one effort or set and its rest, or a bare list of steps. */
-function isPlain(said: Piece[], totalSec: number, hasSets: boolean) {
-  const main = withInner(said).filter(
-    (phrase) => !isEnd(phrase) && !(isLone(phrase) && secondsIn(phrase) === totalSec),
-  );
-  if (main.some((phrase) => phrase.pick ?? phrase.every ?? (isRise(phrase) || undefined)))
-    return false;
+function hasPlainShape(main: Piece[], hasSets: boolean) {
   const ridden = main.filter(isRidden);
+  const isStep = (phrase: Piece) => isLone(phrase) && (hasIntensity(phrase) || isRest(phrase));
   const isList =
     !hasSets &&
-    ridden.every((step) => isLone(step) && (hasIntensity(step) || isRest(step))) &&
-    !main.some((phrase) => says(phrase, 'repeat', 'alternate', 'for', 'each', 'ordinal'));
-  const efforts = ridden.filter((phrase) => !isRestOf(phrase) && phrase.time);
-  const isOneSet =
-    efforts.length <= 1 &&
-    ridden.filter((phrase) => isRestOf(phrase)).length <= 1 &&
-    ridden.filter(isCounted).length <= 1 &&
-    main.filter((phrase) => !isRestOf(phrase) && namesSession(phrase)).length <= 2;
-  return ridden.length === 0 || isList || isOneSet;
+    ridden.length > 0 &&
+    main.every((one) => isStep(one) || !namesSession(one)) &&
+    ridden.every(isStep);
+  const efforts = main.filter((phrase) => !isRestOf(phrase));
+  const areSingle = [
+    efforts.filter(({ time }) => time),
+    efforts.filter(hasIntensity),
+    ridden.filter((phrase) => isRestOf(phrase)),
+    ridden.filter(isCounted),
+  ].every((alike) => alike.length <= 1);
+  return isList || areSingle;
 }
 
 /** Runs of loose steps, such as the rounds of a set that has an exception, are told as sets too. */
@@ -55,10 +64,24 @@ function condensed(parts: Part[]): Part[] {
 }
 
 /**
- * The audit checks each phrase, but phrases that are each borne out can still be put together wrongly,
- * and only the rider can tell. The Editor shows no nesting, so the coach says how it nested them.
+ * Phrases that each pass the audit can still be put together wrongly, and only the rider can tell. So
+ * a request goes without an account of how it was read only if both its words and its shape are plain.
  */
-export function readBack(phrases: Piece[], { main }: Outline, totalSec: number, notes: Notes) {
-  if (main.length === 0 || isPlain(phrases, totalSec, main.some(isSet))) return;
-  notes.add('note.readBack', { riding: sayParts(condensed(main), '; ', MOST_PARTS) });
+export function readBack(phrases: Piece[], outline: Outline, totalSec: number, reading: Reading) {
+  const isTotal = (phrase: Piece) => isLone(phrase) && secondsIn(phrase) === totalSec;
+  const main = withInner(phrases)
+    .filter((phrase) => !isEnd(phrase))
+    .map((phrase) => (isTotal(phrase) ? { ...phrase, time: undefined } : phrase));
+  const hasPlainWords = flatten(reading.tokens).every((word) => is(word, ...PLAIN));
+  // A session that the coach chose has its name for an account.
+  const isChosen = !main.some(isRidden);
+  // Of two times that are both long enough for a ride, one may be about something else.
+  const hasRivals =
+    phrases.some(isTotal) &&
+    main.some((one) => isLone(one) && isGentle(one) && secondsIn(one) >= SHORTEST_RIDE_SEC);
+  const isPlain =
+    (hasPlainWords || isChosen) && !hasRivals && hasPlainShape(main, outline.main.some(isSet));
+  if (isPlain || outline.main.length === 0) return;
+  const riding = sayParts(condensed(outline.main), '; ', MOST_PARTS);
+  reading.notes.add('note.readBack', { riding });
 }

@@ -1,4 +1,5 @@
 import { isWithin } from '@smart-trainer/core/range';
+import { ZONE_TOPS_PCT } from '@smart-trainer/core/workout/zones';
 import { is, middleOf } from '../../language/token';
 import { ENDURANCE_TOP_PCT } from '../../outline/anatomy';
 import { mapSteps, stepsIn, type OutlineStep, type Part } from '../../outline/outline';
@@ -51,11 +52,17 @@ export function chooseStyle(piece: Piece, wishes: Wishes, roomSec: number): Styl
   const ceiling = Math.min(bounds.max, staysEasy ? ENDURANCE_TOP_PCT : Infinity);
   const peakOf = (style: Style) =>
     Math.max(0, ...effortsOf(mainSetFor(style, roomSec)).map((step) => step.targetPct));
+  // Upper sweet spot is zone 4, and hard VO2max efforts feel like sprints.
+  const refusedPct =
+    unwanted.has('threshold') && named === 'threshold'
+      ? ZONE_TOPS_PCT[2]
+      : unwanted.has('sprint')
+        ? 125
+        : Infinity;
   // A session just over the ceiling is held down to it. One far over would lose its point.
   const isAllowed = (style: Style, slackPct = 5) =>
     !unwanted.has(style) &&
-    peakOf(style) <=
-      Math.min(ceiling + slackPct, unwanted.has('sprint') && !isAsked ? 125 : Infinity);
+    peakOf(style) <= Math.min(ceiling + slackPct, isAsked ? Infinity : refusedPct);
   if (isAllowed(named, isAsked ? 30 : 5)) return named;
   const easier = LEVEL_ORDER.filter(
     (level) => level !== 'anaerobic' && level !== 'recovery' && targetFor(level) < peakOf(named),

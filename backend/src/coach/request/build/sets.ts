@@ -133,7 +133,7 @@ function excepted([first, ...others]: Piece[], exception: Piece): Piece[] {
 /** One round of a set whose rounds differ. */
 function toVariedRound(set: Piece, index: number, setting: Setting): Part[] {
   const exceptions = (set.exceptions ?? []).filter(
-    ({ pick }) => pick && isPicked(pick, index, set.counts[0] ?? 1),
+    ({ pick }) => pick && pick.link !== 'after' && isPicked(pick, index, set.counts[0] ?? 1),
   );
   const rise = exceptions.find(isRise);
   const extraPct =
@@ -181,8 +181,17 @@ function toRepeats(set: Piece, setting: Setting): Part[] {
   if (isOfSets || (!set.risePct && exceptions.length === 0 && !listedRests))
     return [repeat(rounds, round, between)];
   return Array.from({ length: rounds }, (_, index) => {
-    const rest = index > 0 && (listedRests?.[index - 1] ?? listedRests?.at(-1) ?? between);
-    return [...(rest ? [rest] : []), ...toVariedRound(set, index, setting)];
+    const steps = toVariedRound(set, index, setting);
+    const picked = exceptions.find(
+      ({ pick, time }) => time && pick?.link === 'after' && isPicked(pick, index, rounds),
+    );
+    if (picked)
+      return [
+        ...(hasOwnRest(set) && !set.between ? steps.slice(0, -1) : steps),
+        toRest(picked, 0, setting),
+      ];
+    const rest = index < rounds - 1 && (listedRests?.[index] ?? listedRests?.at(-1) ?? between);
+    return rest ? [...steps, rest] : steps;
   }).flat();
 }
 

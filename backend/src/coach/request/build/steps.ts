@@ -15,7 +15,9 @@ import {
   roundsOf,
   says,
   saysFirst,
+  saysLast,
   secondsIn,
+  shareOf,
   type Piece,
 } from '../piece';
 import type { Setting } from './setting';
@@ -99,7 +101,7 @@ export const restWish = (rest: Piece) => (says(rest, 'short') ? 0.5 : says(rest,
 
 export function toRest(piece: Piece, effortSec: number, { defaults }: Setting): OutlineStep {
   const { power, level } = (piece.power ?? piece.level) ? piece : (defaults.rest ?? piece);
-  const seconds = piece.time ? secondsIn(piece) : effortSec * valueOf(piece.ratio);
+  const seconds = piece.time ? secondsIn(piece) : shareOf(piece.ratio, effortSec);
   const pct = power ? middleOf(power) : level?.level && targetFor(level.level);
   return { ...recovery(Math.round(seconds), pct), cadenceRpm: rpmOf(piece) };
 }
@@ -169,5 +171,8 @@ export function toSteps(piece: Piece, setting: Setting, restSec?: number): Part[
   const periodSec = surge.every ? middleOf(surge.every) : secondsIn(piece) / roundsOf(surge);
   if (periodSec <= burst.durationSec || periodSec > base.durationSec)
     throw new Decline('decline.surge');
+  const middleSec = base.durationSec - 2 * burst.durationSec;
+  if (saysFirst(surge) && saysLast(surge) && !surge.every && middleSec > 0)
+    return [burst, { ...base, durationSec: middleSec }, burst];
   return withSurges(base, burst, periodSec, saysFirst(surge) ? 0 : says(surge, 'middle') ? 0.5 : 1);
 }

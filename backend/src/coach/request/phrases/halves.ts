@@ -1,15 +1,19 @@
-import { valueOf } from '../../language/token';
+import { is, valueOf } from '../../language/token';
+import { EASY_PCT } from '../../outline/outline';
 import {
   hasIntensity,
   hasTrailingCount,
   implied,
   isCounted,
   isCountOnly,
+  isHard,
   isLedBy,
   isLone,
+  isRest,
   isRidden,
   isRise,
   namesSession,
+  powerOf,
   roundsOf,
   says,
   secondsIn,
@@ -52,16 +56,18 @@ const countOfSurges: Join = (surge, count) => {
 /** "Every minute for 12 min: 15 s at 170%". */
 const onTheClock: Join = (clock, effort) => {
   const { every } = clock;
-  const isClock = !!every && says(clock, 'for') && !!clock.time && !hasIntensity(clock);
+  const hasEnd = clock.time ? says(clock, 'for') : isCounted(clock);
+  const isClock = !!every && hasEnd && !hasIntensity(clock);
   if (!isClock || !isLone(effort) || secondsIn(effort) >= valueOf(every)) return false;
-  clock.counts = [Math.floor(secondsIn(clock) / valueOf(every))];
+  if (clock.time) clock.counts = [Math.floor(secondsIn(clock) / valueOf(every))];
   clock.time = effort.time;
   return true;
 };
 
 /** "Start at 55% and creep up to 90%" is a ramp, where no stride or count makes steps of it. */
 const rampEnds: Join = (start, end, all) => {
-  const { power } = start;
+  const power =
+    start.power ?? (is(start.feel, 'easy') && !start.time ? powerOf(EASY_PCT) : undefined);
   const areEnds = says(start, 'start') && says(end, 'to', 'end') && isLedBy(end, 'and', 'comma');
   const areFigures = power?.values.length === 1 && end.power?.values.length === 1;
   if (
@@ -76,6 +82,7 @@ const rampEnds: Join = (start, end, all) => {
     return false;
   start.power = { ...power, values: [valueOf(power), valueOf(end.power)], link: 'to' };
   start.time ??= end.time;
+  start.feel = undefined;
   start.tokens = [implied('ramp'), ...start.tokens.filter(({ tag }) => tag !== 'start')];
   end.tokens = end.tokens.filter(({ tag }) => !['end', 'raise', 'lower', 'to'].includes(tag));
   return true;
@@ -98,7 +105,58 @@ const stride: Join = (ladder, steps) =>
   says(steps, 'ramp') &&
   secondsIn(steps) === Math.min(...ladder.time.values);
 
-const JOINS = [lengthOfEach, picked, countOfSurges, onTheClock, rampEnds, pieces, stride];
+/** "20 min at 110% in 4 min pieces" is 5 x 4 min. */
+const piecesOfLength: Join = (whole, piece) => {
+  const count = secondsIn(whole) / secondsIn(piece);
+  const isCut =
+    says(piece, 'reps') && (says(piece, 'in') || says(whole, 'split') || isLedBy(piece, 'into'));
+  if (!isCut || !isLone(whole) || !isLone(piece) || !isHard(whole) || hasIntensity(piece))
+    return false;
+  if (
+    !Number.isInteger(count) ||
+    count < 2 ||
+    says(whole, 'bike', 'workout') ||
+    (!whole.power && !says(whole, 'split', 'total'))
+  )
+    return false;
+  [whole.time, whole.counts] = [piece.time, [count]];
+  whole.tokens = whole.tokens.filter(({ tag }) => tag !== 'total');
+  return true;
+};
+
+/** "18 x 30 s in three sets" and "in sets of six" are both 3 x 6. */
+const grouping: Join = (reps, sets) => {
+  if (reps.counts.length !== 1 || !reps.time || !says(sets, 'in') || !says(sets, 'sets'))
+    return false;
+  const size =
+    sets.time?.doubt === 'bare' && !isCounted(sets)
+      ? secondsIn(sets) / 60
+      : roundsOf(reps) / roundsOf(sets);
+  const count = roundsOf(reps) / size;
+  if (!Number.isInteger(size) || !Number.isInteger(count) || count < 2) return false;
+  reps.counts = [count, size];
+  return true;
+};
+
+/** "The rest after the fifth one, 5 min". */
+const pickedRest: Join = (rest, pick) => {
+  if (!isRest(rest) || isRidden(rest) || pick.pick?.link !== 'after') return false;
+  Object.assign(rest, { pick: pick.pick, time: pick.time });
+  return true;
+};
+
+const JOINS = [
+  piecesOfLength,
+  grouping,
+  pickedRest,
+  lengthOfEach,
+  picked,
+  countOfSurges,
+  onTheClock,
+  rampEnds,
+  pieces,
+  stride,
+];
 
 /** Makes one phrase of two that punctuation has parted. */
 export const joinHalves = (phrases: Piece[]) =>
@@ -106,5 +164,6 @@ export const joinHalves = (phrases: Piece[]) =>
     const first = phrases[index - 1];
     if (!first || !JOINS.some((join) => join(first, second, phrases))) return true;
     absorb(first, second);
+    first.pick ??= second.pick;
     return false;
   });

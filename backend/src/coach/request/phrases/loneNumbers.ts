@@ -47,11 +47,16 @@ export function countSets(phrases: Piece[]) {
 
 /** Where nothing else counts the efforts, the number of "we'll do four" does. It is no four minutes. */
 export function countByLoneNumber(phrases: Piece[], reading: Reading) {
-  const [phrase, another] = phrases.filter((one, index) => isLoneNumber(one, phrases[index + 1]));
+  const [phrase, another] = phrases.filter((one, index) =>
+    // After "4 min efforts", the number is theirs whatever follows it.
+    isLoneNumber(one, says(phrases[index - 1], 'reps') ? undefined : phrases[index + 1]),
+  );
   if (!phrase?.time || another || phrases.some(isCounted)) return;
   const { time } = phrase;
   const rounds = valueOf(time) / 60;
-  const hasEffort = phrases.flatMap(leavesOf).some((one) => one.time && isHard(one));
+  const hasEffort = phrases
+    .flatMap(leavesOf)
+    .some((one) => one.time && (isHard(one) || says(one, 'reps')));
   if (!hasEffort || !Number.isInteger(rounds) || rounds > MOST_ROUNDS) return;
   if (phrase === phrases.find(isRidden)) return;
 

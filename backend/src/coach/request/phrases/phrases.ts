@@ -10,12 +10,14 @@ import {
   isPair,
   isRidden,
   isRise,
+  says,
   secondsIn,
   type Piece,
 } from '../piece';
 import { plainly } from '../wording/plainly';
 import { joinHalves } from './halves';
 import { countByLoneNumber, countSets } from './loneNumbers';
+import { relateToLast, shareSum, unfoldStrides } from './progressions';
 import { nameRests, settleRoles } from './roles';
 import { fill, roleOf, slotOf, startsWithRole, startsWithSlot } from './slots';
 import { dropRestated, dropSpelledForms } from './titles';
@@ -105,8 +107,13 @@ function cut(words: Token[], reading: Reading): Piece[] {
 
 /** The 80 of "60 rpm for the first, 80 for the second" is a cadence too, and after a power it is a power. */
 function carryMeasure(phrase: Piece, before?: Piece) {
-  const areAlike = before?.pick ? !!phrase.pick : !!before?.time && isLone(phrase) && !phrase.role;
+  const areAlike = before?.pick
+    ? !!phrase.pick || says(phrase, 'others')
+    : !!before?.time && isLone(phrase) && !phrase.role;
   if (!before || !areAlike) return;
+  // So the "second" of "first set 106%, second 112%" is a set.
+  if (phrase.pick && says(before, 'set') && !says(before, 'each') && !says(phrase, 'set', 'rep'))
+    phrase.tokens.push({ ...phrase.pick, tag: 'set' });
   const { time } = phrase;
   if (phrase.pick && time?.doubt === 'bare' && valueOf(time) >= 40 * 60 && !phrase.power) {
     phrase.power = { ...time, tag: 'number', values: [valueOf(time) / 60], doubt: undefined };
@@ -143,6 +150,9 @@ function settle(said: Piece[], reading: Reading): Piece[] {
     phrase.power &&= inPercent(phrase.power, secondsIn(phrase), reading);
     phrase.parts &&= settle(phrase.parts, reading);
   }
+  phrases.forEach((phrase, index) => relateToLast(phrase, phrases.slice(0, index)));
+  phrases.forEach(shareSum);
+  unfoldStrides(phrases);
   nameRests(phrases);
   dropRestated(phrases);
   dropSpelledForms(phrases);

@@ -84,6 +84,8 @@ export function slotOf(token: Token, near: Near, piece: Piece, pending: Token[])
   if (has(pending, 'every')) return 'every';
   if (is(token, 'time')) return 'time';
   if (isBarePower(token, near, piece, pending)) return 'power';
+  // A lone "half" is half of something, and no half minute.
+  if (valueOf(token) < 1 && is(near(1), 'of', 'reps', 'above', 'time', 'percent')) return undefined;
   return is(near(1), 'unknown', 'sport') || is(near(-1), 'unknown', 'at') ? undefined : 'time';
 }
 

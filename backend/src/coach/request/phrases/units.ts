@@ -1,6 +1,6 @@
 import { WORKOUT_LIMITS } from '@smart-trainer/core/workout/limits';
 import type { Reading } from '../../language/reading';
-import { is, valueOf, type Token } from '../../language/token';
+import { valueOf, type Token } from '../../language/token';
 import { sayDuration } from '../../messages';
 import {
   hasIntensity,
@@ -39,7 +39,7 @@ function isSeconds(piece: Piece, before?: Piece, after?: Piece) {
   const least = Math.min(...numbers);
   const count = piece.counts.at(-1) ?? 1;
   const pct = statedPct(piece);
-  if (least < 10 || isEnd(piece)) return false;
+  if (least < 10 || isEnd(piece) || (says(piece, 'total') && !isCounted(piece))) return false;
   if (isRest(piece))
     return !!(before ?? after) && (least >= 20 || (!!before && secondsIn(before) <= 90));
   if (isPair(piece))
@@ -89,9 +89,8 @@ const isSurelyTime = (piece: Piece) =>
   isCounted(piece) ||
   (hasIntensity(piece) && piece.time?.values.length !== 2) ||
   isPair(piece) ||
-  says(piece, 'ladder') ||
-  !!piece.form ||
-  is(piece.tokens[0], 'for');
+  says(piece, 'ladder', 'total', 'for', 'bike', 'spin') ||
+  !!piece.form;
 
 /** The "30/30s" of "30/30s 2x10", which nothing else counts. */
 const isLonePair = (pair: Piece | undefined, next: Piece) =>
@@ -104,6 +103,15 @@ function countsPattern(piece: Piece, first: Piece, second?: Piece) {
   const isRepLength =
     !first.role && !isPair(first) && secondsIn(first) < 60 && !hasIntensity(first);
   if (says(piece, 'sets') && isRepLength) return true;
+  // "3 sets of 4: 2 min under, 1 min over" has no room for two rounds in 4 min.
+  const areSteps = !!second && isLone(first) && isLone(second) && isHard(first) && isHard(second);
+  if (
+    areSteps &&
+    says(piece, 'sets') &&
+    secondsIn(piece) < 2 * lengthOf(first, second) &&
+    secondsIn(piece) !== lengthOf(first, second)
+  )
+    return !hasIntensity(piece);
   const isOnOff =
     !!second &&
     (first.role === 'on' ||
@@ -131,7 +139,8 @@ function readTimeline(timed: Piece[]) {
   const isOfDay =
     timed.length === 1 &&
     first?.time?.doubt === 'clock' &&
-    (says(first, 'from') || (says(first, 'total') && valueOf(first.time) > LONGEST_RIDE_MIN)) &&
+    (says(first, 'from', 'bike') ||
+      (says(first, 'total') && valueOf(first.time) > LONGEST_RIDE_MIN)) &&
     spans[0]?.length === 2;
   if (!isOfDay && (timed.length < 2 || !spans.every(followsOn))) return;
   for (const piece of timed) {
@@ -172,9 +181,15 @@ export function settleUnits(pieces: Piece[], reading: Reading) {
     const isUnsure = isBare
       ? valueOf(time) < 60 || !isSurelyTime(piece) || isTooLittle
       : mayBePlural(piece) && !hasIntensity(piece) && !piece.role;
-    // "20-40 s" could as well be an effort and its rest.
+    // So wide a range, as in "20-40 s", could as well be two things.
     const [least = 0, most = 0] = time.link === 'dash' && !piece.role ? time.values : [];
-    if (time.values.length === 2 && most <= 60 && least > 0 && most >= 2 * least)
+    if (
+      time.values.length === 2 &&
+      least > 0 &&
+      most >= 2 * least &&
+      !piece.form &&
+      !says(piece, 'ladder', 'back')
+    )
       reading.notes.add('note.readAs', {
         words: reading.quote([time]),
         time: sayDuration(secondsIn(piece)),

@@ -1,5 +1,6 @@
 import {
   hasIntensity,
+  hasTrailingCount,
   isCounted,
   isCountOnly,
   isEnd,
@@ -69,7 +70,10 @@ function bracketRounds([head, ...later]: Piece[]): Piece[] {
   if (!head) return [];
   const start = later.findIndex(isRidden);
   const [first, ...following] = later.slice(Math.max(start, 0));
-  if (!first || !isCountOnly(head) || !says(head, 'sets')) return [head, ...bracketRounds(later)];
+  // "Twice through:" takes in all that follows.
+  const isThrough = hasTrailingCount(head) && isLedBy(first, 'colon') && isCounted(first);
+  if (!first || !isCountOnly(head) || !(isThrough || says(head, 'sets')))
+    return [head, ...bracketRounds(later)];
 
   const end = following.findIndex(endsRound);
   const round = [first, ...(end < 0 ? following : following.slice(0, end))];
@@ -78,7 +82,7 @@ function bracketRounds([head, ...later]: Piece[]): Piece[] {
     .some((cue) => says(cue, 'each') && says(cue, 'set'));
   const isClosed = isLedBy(first, 'colon') && (isRest(following[end]) || isCountOnly(first));
   const isMixed = round.some(isCounted) && round.filter(hasSteps).length > 1;
-  if (!isMixed || !(isAnnounced || isClosed)) return [head, ...bracketRounds(later)];
+  if (!isMixed || !(isAnnounced || isClosed || isThrough)) return [head, ...bracketRounds(later)];
   return [{ ...head, parts: round }, ...bracketRounds(later.slice(start + round.length))];
 }
 

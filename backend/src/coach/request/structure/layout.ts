@@ -106,9 +106,10 @@ function inOrder(blocks: Piece[]) {
 function isAddedBlock(remark: Piece, later: Piece[]) {
   const [next] = later;
   if (remark.form && isLedBy(next, 'with')) return false;
-  const isJoined =
-    !isLedBy(later.find(isRidden), 'colon') &&
-    [remark, next].some((piece) => isLedBy(piece, 'with', 'then', 'and', 'plus', 'precededBy'));
+  if (isLedBy(later.find(isRidden), 'colon')) return false;
+  const isJoined = [remark, next].some((piece) =>
+    isLedBy(piece, 'with', 'then', 'and', 'plus', 'precededBy'),
+  );
   return (
     (isJoined || saysFirst(remark) || saysLast(remark)) &&
     (!!remark.form || (!!remark.level && isHard(remark)))
@@ -119,7 +120,10 @@ function isAddedBlock(remark: Piece, later: Piece[]) {
 function sortMain(pieces: Piece[], background: Piece | undefined, tooShortSec: number) {
   const spelled = pieces.filter(isRidden);
   if (spelled.length === 0) {
-    const wishes = mergeWishes([...(background ? [background] : []), ...pieces]);
+    const wishes = mergeWishes([
+      ...(background ? [background] : []),
+      ...pieces.filter((piece) => !isRise(piece)),
+    ]);
     if (wishes.every(isGentle)) return { blocks: wishes.length > 0 ? wishes : [emptyPiece()] };
     return { blocks: wishes.filter((piece) => !isGentle(piece)), steady: wishes.find(isGentle) };
   }

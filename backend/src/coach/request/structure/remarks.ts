@@ -94,7 +94,7 @@ function subjectOf(remark: Piece, earlier: Piece[], later: Piece[], next?: Piece
     ? !last.power || canAbsorb(last, remark)
     : !hasIntensity(remark) && !!effort?.cadence;
   const isOfRest = isBreak(last) && !isLedBy(remark, 'stop') && suitsRest;
-  const isOfEnd = isEnd(last) && !(effort ?? remark.level ?? remark.form);
+  const isOfEnd = isEnd(last) && !isHard(remark) && !(effort ?? remark.level ?? remark.form);
   return isOfRest || isOfEnd ? last : (effort ?? later.find(isWork));
 }
 

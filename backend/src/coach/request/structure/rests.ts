@@ -5,6 +5,7 @@ import {
   isCounted,
   isEnd,
   isGentle,
+  isHard,
   isLedBy,
   isLone,
   isRest,
@@ -93,7 +94,15 @@ export function attachRest(rest: Piece, done: Piece[]): boolean {
   if (!last || isEnd(last) || !isRestOf(rest)) return false;
   if (!isSpacer(rest) && isLedBy(rest, 'blank')) return false;
   const set = setFor(rest, last, done);
-  if (!set) return isSpacer(rest) && makeLadder(rest, last, done);
+  const isOfRungs =
+    isRest(rest) &&
+    done.some((piece) => says(piece, 'ladder') || piece.form?.style === 'pyramid') &&
+    !done.some(isRest);
+  if (!set)
+    return (
+      (isSpacer(rest) || (isOfRungs && done.filter(isHard).length > 2)) &&
+      makeLadder(rest, last, done)
+    );
   const isInRound = says(rest, 'after') && !set.isLadder && !says(rest, 'sets', 'set');
   if (isInRound) set.parts?.push({ ...rest, role: 'rest' });
   else set.between = { ...rest, role: 'rest' };

@@ -50,7 +50,7 @@ function isOneStep({ piece, seconds, next }: Candidate) {
     : piece.form?.style === 'ftpTest' && seconds <= 20 * MIN;
   const isRestedAfter = !!next && isRest(next) && !isSpacer(next) && !says(piece, 'total');
   const isHeld = isHard(piece) && says(piece, 'at') && isRestedAfter;
-  return !isPlain || isEffort || isHeld || says(piece, 'ordinal');
+  return !isPlain || isEffort || isHeld || says(piece, 'ordinal', 'main');
 }
 
 const isCalledTotal = ({ piece, seconds, next }: Candidate) =>
@@ -101,7 +101,7 @@ const isHeading = ({ piece, before, next }: Candidate) =>
 /** The "ride" of "ride 20 min at 250 W" is a verb, where the other steps leave it no room. */
 function isCalledRide({ piece, seconds, before, others }: Candidate) {
   const isOneOfSteps = hasIntensity(piece) && lengthOf(...others) >= seconds;
-  const isNamed = says(piece, 'in', 'bike', 'workout') && !isOneOfSteps;
+  const isNamed = says(piece, 'in', 'bike', 'workout') && !isOneOfSteps && !says(piece, 'middle');
   return isNamed || (!!before?.every && says(piece, 'for', 'of'));
 }
 

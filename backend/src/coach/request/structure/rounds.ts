@@ -39,7 +39,7 @@ function isCued(head: Piece, first: Piece) {
     isNamedEffort(first) ||
     says(first, 'alternate') ||
     first.tokens[0]?.tag === 'of';
-  return startsPattern || isLedBy(first, 'colon') || !!head.form || says(head, 'alternate');
+  return startsPattern || isLedBy(first, 'colon') || !!head.form || says(head, 'alternate', 'main');
 }
 
 /** Takes the steps that fill a time: "12 min of 3 min at 90%, then 1 min at 112%". */

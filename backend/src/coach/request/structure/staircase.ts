@@ -19,7 +19,9 @@ const LONGEST_STAIR_SEC = 600;
 
 /** Writes out "start at 60% and go up 5% every 3 min until 100%". */
 export function unfoldStaircase(phrases: Piece[]): Piece[] {
-  const rise = phrases.find(isRise);
+  const rise = phrases.find(
+    (piece) => isRise(piece) && says(piece, 'each', 'every', 'progress', 'ramp', 'by', 'in'),
+  );
   // "3 min steps from 150 to 275 W" gives their length apart from the rise.
   const stair = phrases.find(
     (piece) =>

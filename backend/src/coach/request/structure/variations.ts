@@ -38,12 +38,18 @@ export function attachVariations(phrases: Piece[], { notes }: Reading): Piece[] 
   return phrases.filter((phrase, index) => {
     if (isCounted(phrase) && says(phrase, 'each') && says(phrase, 'rep')) takeOwnTurns(phrase);
     const set = phrases.slice(0, index).findLast((other) => isCounted(other) && isWork(other));
-    if (!set || isCounted(phrase) || !isWork(phrase)) return true;
+    if (!set || isCounted(phrase) || !(isWork(phrase) || phrase.pick?.link === 'after'))
+      return true;
     // Where the others are told by way of the first, its power is the set's.
     const isBase = phrase.pick?.values.join() === '1' && !isRise(phrase) && phrases.some(isRise);
     if (isBase) set.power ??= phrase.power;
     // "The middle one at 103%, the other two at 93%".
-    if (says(phrase, 'others') && set.exceptions && !isRidden(phrase) && !hasIntensity(set)) {
+    if (
+      says(phrase, 'others') &&
+      set.exceptions &&
+      !isRidden(phrase) &&
+      !(hasIntensity(set) && hasIntensity(phrase))
+    ) {
       describe(set, phrase);
       return false;
     }

@@ -116,7 +116,7 @@ export function applyCorrections(tokens: Token[], reading: Reading): Token[] {
     const isAllSpent = spent.length > 0 && spent.length === figures.length;
     const [first] = marked;
     if (first && is(first, 'correction') && !isAllSpent) done.push({ ...first, tag: 'comma' });
-    done.push(...clause.filter((one) => (isAllSpent ? is(one, 'unknown') : !spent.includes(one))));
+    if (!isAllSpent) done.push(...clause.filter((one) => !spent.includes(one)));
     if (figures.length > 0 && isCorrecting) wasIntended = isCorrecting = false;
   }
   return done;

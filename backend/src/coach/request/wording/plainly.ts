@@ -2,6 +2,7 @@ import type { Reading } from '../../language/reading';
 import {
   CLAUSE_ENDS,
   fuse,
+  has,
   is,
   middleOf,
   rewrite,
@@ -12,11 +13,11 @@ import {
   type Token,
 } from '../../language/token';
 import { levelOf, targetFor } from '../../sessions/levels';
+import { PICK_RULES } from './picks';
+import { RESTS, SHARE_RULES } from './shares';
 
 const RPE_PCT = [45, 52, 62, 70, 78, 88, 98, 108, 120, 160];
-const RESTS: Tag[] = ['rest', 'rests', 'recovery', 'off'];
 const SYNONYMS: Partial<Record<Tag, Tag>> = { max: 'allOut', shorter: 'short', longer: 'long' };
-const SHARES: Partial<Record<Tag, number>> = { same: 1, halve: 0.5, double: 2 };
 
 const synonym: Rule = (token, near) => {
   const tag = SYNONYMS[token.tag];
@@ -38,18 +39,6 @@ const until: Rule = (token, near) => {
   if (!is(token, 'to') || !followsKind || !is(near(1), 'time') || valueOf(near(1)) < 1800)
     return undefined;
   return [(['remainder', 'comma', 'total'] as const).map((tag) => ({ ...token, tag })), 1];
-};
-
-/** A rest told by way of the effort: "same rest", "half the recovery", "rests twice as long". */
-const share: Rule = (token, near) => {
-  const isMultiple = is(token, 'count') && is(near(-1), ...RESTS) && is(near(1), 'main', 'rep');
-  if (isMultiple) return fuse(near, 2, { tag: 'ratio' });
-  const isHalf = is(token, 'number') && valueOf(token) === 0.5;
-  const value = isHalf ? 0.5 : SHARES[token.tag];
-  const isOfRest =
-    is(near(skipPast(near, 1, ['for'])), ...RESTS, 'length') || (!isHalf && is(near(-1), ...RESTS));
-  if (!value || !isOfRest) return undefined;
-  return fuse(near, is(near(1), 'rep', 'reps') ? 2 : 1, { tag: 'ratio', values: [value] });
 };
 
 /** "Between 65 and 75%" is a range. "Between sprints", "hard = 300 W" and "all with 3 min rest" are one phrase each. */
@@ -90,11 +79,18 @@ const again: Rule = (token, near) => {
 
 /** "My 5 minute power" asks for hard efforts of that length, and "40 min in zone" for that much in all. */
 const effortLength: Rule = (token, near) => {
+  // "For my 20 min power: 5x5" says what the set is for.
+  if (is(token, 'time') && is(near(1), 'power') && is(near(2), 'colon') && is(near(3), 'count'))
+    return [[], 3];
   const isPower =
     is(token, 'power') && is(near(-1), 'time') && !is(near(1), 'at', 'percent', 'watts', 'colon');
   if (isPower) return [(['reps', 'hard'] as const).map((tag) => ({ ...token, tag })), 1];
   const time = is(token, 'dose') ? near(1) : is(near(1), 'dose') ? token : undefined;
   if (!time || !is(time, 'time')) return undefined;
+  const givesLength = [2, 3, 4, 5, 6].some(
+    (at) => is(near(at), 'time') && is(near(at + 1), 'reps'),
+  );
+  if (givesLength) return [[{ ...token, tag: 'split', values: [] }, time], 2];
   const reps = Math.max(1, Math.round(valueOf(time) / (valueOf(time) <= 1500 ? 240 : 720)));
   return [
     [
@@ -105,24 +101,15 @@ const effortLength: Rule = (token, near) => {
   ];
 };
 
-/** "The last one", "the first two at 90%" and "the third at 100%" pick rounds of a set. */
-const pick: Rule = (token, near) => {
-  if (is(token, 'middle') && is(near(1), 'rep') && !is(near(-1), 'in'))
-    return fuse(near, 1, { tag: 'pick' });
-  if (!is(token, 'ordinal')) return undefined;
-  const isAlone = is(near(-1), 'for') && !is(near(1), 'time', 'number');
-  const isSeveral =
-    is(near(1), 'count', 'number') &&
-    valueOf(near(1)) <= 5 &&
-    (is(near(-1), 'for') || is(near(2), 'at', 'reps', 'sets', 'percent'));
-  if (!isSeveral && !isAlone && !is(near(1), 'rep', 'set', 'at', 'percent', 'watts'))
-    return undefined;
-  const first = valueOf(token);
-  const values = Array.from(
-    { length: isSeveral ? valueOf(near(1)) : 1 },
-    (_, step) => first + step * Math.sign(first),
-  );
-  return fuse(near, isSeveral ? 2 : 1, { tag: 'pick', values });
+/** The bare figure of "grinding at 55" and "spinning at 105" is a cadence. */
+const pedalling: Rule = (token, near) => {
+  const figure = near(2);
+  if (!figure || !is(figure, 'number') || !is(near(1), 'at')) return undefined;
+  const isFast = (is(token, 'spin') || token.style === 'highCadence') && valueOf(figure) >= 90;
+  const isSlow = token.style === 'lowCadence' && valueOf(figure) <= 70;
+  return (isFast || isSlow) && valueOf(figure) >= 30 && valueOf(figure) <= 130
+    ? fuse(near, 3, { tag: 'rpm', values: figure.values, link: figure.link, style: undefined })
+    : undefined;
 };
 
 /** "In the last 20 min" only says where. */
@@ -136,6 +123,9 @@ const when: Rule = (token, near) => {
 const order: Rule = (token, near) => {
   const endsClause = !near(1) || is(near(1), ...CLAUSE_ENDS, 'and');
   if (is(token, 'before') && endsClause) return fuse(near, 1, { tag: 'start' });
+  // "Before the 2x12 I want 4 min at 114%".
+  if (is(token, 'before') && !near(-1) && is(near(1), 'count', 'time'))
+    return fuse(near, 1, { tag: 'end' });
   const isBetween =
     !!near(-1) &&
     !is(near(-1), ...CLAUSE_ENDS, 'then', 'and') &&
@@ -199,15 +189,27 @@ export function plainly(tokens: Token[], reading: Reading): Token[] {
     return [[...lead, ...plainly(token.inner, reading), ...joint('comma')], 1];
   };
 
+  /** "10 up, 2x15, 10 down". */
+  const upAndDown: Rule = (token, near) => {
+    const isAlone =
+      is(near(-1), 'number', 'time') &&
+      [near(-2), near(1)].every((edge) => !edge || is(edge, ...CLAUSE_ENDS));
+    if (!isAlone || !is(token, 'raise', 'lower') || !has(tokens, 'raise') || !has(tokens, 'lower'))
+      return undefined;
+    return fuse(near, 1, { tag: is(token, 'raise') ? 'warmup' : 'cooldown' });
+  };
+
   const rules = [
+    upAndDown,
+    ...SHARE_RULES,
     until,
     synonym,
     halfway,
     glue,
-    share,
     again,
     effortLength,
-    pick,
+    ...PICK_RULES,
+    pedalling,
     when,
     order,
     duration,

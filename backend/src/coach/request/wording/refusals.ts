@@ -47,6 +47,13 @@ export function takeRefusals(tokens: Token[], reading: Reading) {
       unwanted.set('warmup', token);
       return [[], 1];
     }
+    // "Sprints: none" and "cool-down not needed" put the no last.
+    const no = skipPast(near, 1, ['colon', 'stop']);
+    const [thing, isLast] = [unwantedBy(token), !near(no + 1) || is(near(no + 1), ...CLAUSE_ENDS)];
+    if (thing && is(near(no), 'not') && isLast && (!near(-1) || is(near(-1), ...CLAUSE_ENDS))) {
+      unwanted.set(thing, token);
+      return fuse(near, no + 1, { tag: 'comma', level: undefined, style: undefined });
+    }
     if (!is(token, 'not', 'remove', 'instead')) return undefined;
     let at = skipPast(near, 1, BEFORE_REFUSED);
     const first = near(at);
