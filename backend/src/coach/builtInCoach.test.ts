@@ -4,7 +4,7 @@ import { intervalsSchema } from '@smart-trainer/core/workout/schema';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { BASES, change, request } from './testing/ask';
-import { CASES } from './testing/cases';
+import { CASES, ORDINARY_REQUESTS } from './testing/cases';
 import { failedClaims } from './testing/labels';
 import { differenceFrom, phrasedRequest } from './testing/phrasings';
 import unmet from './testing/unmet.json' with { type: 'json' };
@@ -26,10 +26,8 @@ test.each(CASES.filter(({ text }) => unmet.includes(text)))(
 
 const REQUESTS = CASES.filter(({ ask }) => ask === request);
 
-// Long requests hold talk that the coach does not know, and rightly quotes.
-test('leaves nine in ten right answers to short requests without a note of doubt', async () => {
-  const short = REQUESTS.filter(({ text }) => text.length <= 70);
-  const right = short.filter(({ label }) => !/declined|doubted|!/.test(label));
+test('leaves nine right answers in ten without a note of doubt', async () => {
+  const right = ORDINARY_REQUESTS.filter(({ label }) => !/declined|doubted|!/.test(label));
   const answers = await Promise.all(right.map(({ text }) => request(text)));
   const doubted = answers.filter((answer) => failedClaims('doubted', answer).length === 0);
   expect(doubted.length / right.length).toBeLessThan(0.1);
@@ -42,12 +40,13 @@ test.each([
   ],
   [
     '2x12 over-unders: 3 min at 90%, 1 min at 110%',
-    '2 x (3 x (3 min at 90% + 1 min at 110%)) with 5 min at 50% between',
+    '2 sets of 3 x (3 min at 90% + 1 min at 110%), with 5 min at 50% between sets',
   ],
   [
     '4x6 at 103%, rests two minutes shorter than the efforts',
     '4 x 6 min at 103% with 4 min at 50% between',
   ],
+  ['6x6 at 90% 2 off 65 total', '6 x (6 min at 90% + 2 min at 50%)'],
   ['20 min ramp from 60% to 100%, then 2x5 at 110%', '20 min from 60% to 100%'],
 ])('reads back “%s”', async (text, riding) => {
   const { notes } = await request(text);
@@ -60,6 +59,14 @@ test.each(['5x4 at 110%, 3 min rests', '90 min zone 2', '10 min easy, 20 min at 
   async (text) =>
     expect((await request(text)).notes).not.toContainEqual(expect.stringMatching(/^Check/)),
 );
+
+test.each([
+  'Effort 1 | 08:00 | 98%\nRest | 04:00 | 50%\n\nEffort 2 | 06:00 | 101%',
+  'Effort 1\t08:00\t98%\nRest\t04:00\t50%\nEffort 2\t06:00\t101%',
+  '08:00 | 98% | Effort 1\n04:00 | 50% | Rest\n06:00 | 101% | Effort 2',
+])('takes the numbers of a table’s rows as labels: %j', async (text) => {
+  expect(failedClaims('1x8@98 r4@50 1x6@101 <101', await request(text))).toEqual([]);
+});
 
 test.each(['zorblax', 'unless', 'backwards', '±'])(
   'never passes over %s in silence',

@@ -146,7 +146,7 @@ export type Action =
       power?: Figure;
     }
   | { action: 'merge'; time?: Figure }
-  | { action: 'ditto'; isReversed?: boolean }
+  | { action: 'ditto'; sign?: 1 | -1 }
   | { action: 'remark' };
 
 /** One thing that an instruction asks for: an action, and the intervals that it is about. */

@@ -1,4 +1,5 @@
 import { percentOfFtp } from '@smart-trainer/core/workout/watts';
+import { ZONE_TOPS_PCT } from '@smart-trainer/core/workout/zones';
 import { LEVELS, rangeOf, targetFor } from '../sessions/levels';
 import type { Reading } from './reading';
 import {
@@ -45,7 +46,8 @@ function clauseBefore(near: Near) {
 }
 
 /** Takes out limits such as "nothing above 80%", "cap it at 250 W" and "under an hour". */
-export function takeBounds(tokens: Token[], { ftpWatts }: Reading) {
+export function takeBounds(tokens: Token[], reading: Reading) {
+  const { ftpWatts } = reading;
   const bounds: Bounds = { min: 0, max: Infinity };
   const all = flatten(tokens);
   const sides = all.filter((_, index) => !is(all[index + 1], 'rpm'));
@@ -53,7 +55,10 @@ export function takeBounds(tokens: Token[], { ftpWatts }: Reading) {
     has(sides, 'over', 'overs', 'above') && has(sides, 'under', 'below') && !has(all, 'not');
 
   function pctOf(figure: Token, side: Side, isExclusive: boolean) {
-    if (isFtp(figure)) return isExclusive ? 95 : 100;
+    // Zone 4 begins well under FTP.
+    if (isFtp(figure) && isExclusive)
+      return reading.quote([figure]).endsWith('4') ? ZONE_TOPS_PCT[2] : 95;
+    if (isFtp(figure)) return 100;
     if (figure.level) {
       const { min } = rangeOf(figure.level);
       if (side === 'min') return Math.min(min, targetFor(figure.level));

@@ -61,6 +61,13 @@ function precedesRest(near: Near) {
   return is(near(-1), 'comma') && times.length === 1 && isRest;
 }
 
+/** Whether a time of more minutes than the number at hand has been said. */
+function followsLongerTime(near: Near) {
+  for (let offset = -1; near(offset); offset--)
+    if (is(near(offset), 'time') && valueOf(near(offset)) > valueOf(near(0)) * 60) return true;
+  return false;
+}
+
 /** How many steps "repeat the last two" or "repeat steps 2-3" goes back. */
 function stepsRepeated(near: Near) {
   const [first = 0, last] = is(near(2), 'number') ? (near(2)?.values ?? []) : [];
@@ -74,7 +81,8 @@ export const findCount: Rule = (token, near) => {
   const count = (length: number, isTrailing: boolean, value = valueOf(token)) =>
     fuse(near, length, { tag: 'count', values: [value], link: undefined, isTrailing });
 
-  if (is(token, 'count')) return count(1, true);
+  if (is(token, 'count'))
+    return is(next, 'more') ? count(2, true, valueOf(token) + 1) : count(1, true);
   const steps = is(token, 'repeat') && stepsRepeated(near);
   if (steps) return fuse(near, is(near(3), 'ramp', 'reps') ? 4 : 3, { values: [steps] });
   // "Do it again" is twice. "Then 4x3 again" has said the second time in full.
@@ -98,9 +106,17 @@ export const findCount: Rule = (token, near) => {
   // The label of "Step 2: 5 min at 90%" or "block two 3x5".
   const isLabel = is(token, 'rep', 'set') && !is(before, 'each', 'every', 'ordinal');
   const startsSet = isWhole(further) && is(near(3), 'x');
-  const isCell = (!before || is(before, 'line')) && is(further, 'comma');
-  if (isLabel && isWhole(next) && (is(further, 'colon', 'dash') || isCell || startsSet))
+  if (isLabel && isWhole(next) && (is(further, 'colon', 'dash') || startsSet))
     return [[], startsSet ? 2 : 3];
+  // The title "Workout 14 - …".
+  if (
+    is(token, 'workout') &&
+    !before &&
+    isWhole(next) &&
+    is(further, 'dash', 'colon', 'line') &&
+    valueOf(next) < 30
+  )
+    return [[token], 2];
   const isPower = is(before, 'at') && valueOf(token) >= 30;
   if (!isWhole(token) || isPower) return undefined;
   // "Between the two sets" counts nothing again.
@@ -117,7 +133,8 @@ export const findCount: Rule = (token, near) => {
   if (is(next, 'more') && is(further, 'times')) return count(3, true, valueOf(token) + 1);
   // In "50 min, 20 of them at tempo" the twenty is minutes.
   const isShare =
-    is(near(3), 'warmup', 'cooldown') || (is(near(3), 'at', 'level') && valueOf(token) >= 15);
+    is(near(3), 'warmup', 'cooldown') ||
+    (is(near(3), 'at', 'level') && valueOf(token) >= 15 && followsLongerTime(near));
   if (is(next, 'of') && is(further, 'them') && !isShare) return count(3, false);
   // "3 – 12 min efforts".
   if (is(next, 'dash') && is(further, 'time') && is(near(3), 'reps')) return count(2, false);

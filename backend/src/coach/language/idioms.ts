@@ -40,7 +40,7 @@ export const IDIOMS = {
   'to reach|to make it up to|to take it to|to bring it to': ', total',
   'hr and a half': 'hour and a half',
   'end ride': 'endurance ride',
-  'off limits|not needed|not required|not today': 'no',
+  'off limits|not needed|not required|not today|are out': 'no',
   'stay out of|dont let it touch': 'stay below',
   'let alone': 'or',
   'split in': 'split into',

@@ -63,6 +63,9 @@ export const spotLookalike: Rule = (token, near) => {
   if (is(token, 'ratio') && is(near(1), 'to') && valueOf(near(2)) === 0.5) return [[], 2];
   if (!is(token, 'number')) return undefined;
 
+  // "Motivation 2/10" is a mark.
+  if (token.link === 'slash' && token.values[1] === 10 && valueOf(token) < 10)
+    return fuse(near, 1, { tag: 'unknown', link: undefined });
   const isShare = is(near(1), 'of') && !isFtp(noun);
   const isIntensityFactor = areWithin(token, 0.51, 1.39) && !token.values.includes(1) && !isShare;
   if (isIntensityFactor) {

@@ -11,7 +11,7 @@ import {
 } from './quantities';
 import { dropDirection, dropLastComma, joinSeries, punctuateList } from './series';
 import { tidy } from './tidy';
-import { flatten, is, rewrite, valueOf, type Rule, type Token } from './token';
+import { CLAUSE_ENDS, flatten, is, rewrite, valueOf, type Rule, type Token } from './token';
 import { tokenize } from './tokenize';
 
 const dropFiller: Rule = (token) => (is(token, 'filler') ? [[], 1] : undefined);
@@ -37,6 +37,17 @@ const dropAside =
     return isDate || isAge || countsOthers ? [[], 1] : undefined;
   };
 
+/** Where there is an "Effort 1" and an "Effort 2", the numbers of efforts are labels and no lengths. */
+function dropLabels(all: Token[]): Rule {
+  const labels = all.filter((token, index) => is(token, 'number') && is(all[index - 1], 'rep'));
+  const countUp = labels.length > 1 && labels.every((label, index) => valueOf(label) === index + 1);
+  return (token, near) => {
+    const opensCell = !near(-2) || is(near(-2), ...CLAUSE_ENDS);
+    const isCell = !near(1) || is(near(1), 'time', 'percent', 'watts', ...CLAUSE_ENDS);
+    return countUp && opensCell && isCell && labels.includes(token) ? [[], 1] : undefined;
+  };
+}
+
 const LONGEST_QUOTE = 60;
 
 /** A rider's text as tokens, with an account of those that went unused. */
@@ -57,6 +68,7 @@ export class Reading {
     this.days = parsed.filter((token) => is(token, 'otherDay'));
     // Each stage sees what the one before it made.
     const stages = [
+      dropLabels(parsed),
       dropAside(this.text),
       dropFiller,
       dropSmallTalk,

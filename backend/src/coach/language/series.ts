@@ -46,6 +46,14 @@ function areStrangers(first: Token, last: Token, near: Near) {
   const isWide = valueOf(first) * 60 * 2 < valueOf(last);
   if (is(first, 'number') && is(near(1), 'dash') && isSpaced && isWide && is(near(3), 'reps'))
     return true;
+  if (
+    is(first, 'time') &&
+    is(near(1), 'dash') &&
+    near(2) === last &&
+    isSpaced &&
+    valueOf(last) > 6 * valueOf(first)
+  )
+    return true;
   const isOfWarmup = is(near(is(near(-1), 'colon', 'for') ? -2 : -1), 'warmup');
   if (isOfWarmup && is(first, 'time') && is(near(1), 'comma')) return true;
   const isPower = is(near(-1), 'at') || (is(near(-1), 'time') && valueOf(first) >= 40);
@@ -75,7 +83,7 @@ const isOnOff = ([on = 0, off = 0, ...more]: number[]) =>
 /** "5 4 3 2 1 minutes" is a list with its commas left out. */
 export const punctuateList: Rule = (token, near) => {
   const length = skipPast(near, 0, ['number']);
-  if (length < 3 || !is(near(length), 'time')) return undefined;
+  if (length < 3 || !is(near(length), 'time', 'percent', 'watts', 'rpm')) return undefined;
   const numbers = Array.from({ length }, (_, offset) => near(offset) ?? token);
   return [numbers.flatMap((number) => [number, { ...number, tag: 'comma', values: [] }]), length];
 };

@@ -45,7 +45,7 @@ export const TERMS: Entry[] = [
 
   goal('recovery', `tired|sore|fatigued|exhausted|knackered|awful|terrible|wrecked|cooked|fried|toast|shattered|dead
     |heavy|trashed|smashed|drained|hungover|hangover|stiff|loosen up|loosen
-    |slept badly|bad sleep|not feeling great|not feeling good|not feeling it|first ride back|no sleep|no energy|low energy|worn out|unwind|destroyed|shot|run down|sleepy|hard day|tough day|rough day`),
+    |slept badly|bad sleep|not feeling great|not feeling good|not feeling it|first ride back|no sleep|no energy|low energy|worn out|unwind|destroyed|shot|run down|running on empty|sleepy|hard day|tough day|rough day`),
   goal('steady', `lose weight|lose some weight|weight loss|burn fat|burn some fat|fat burning|fat burn|fat burner|fat loss|film|movie
     |netflix|tv|podcast|beginner|new to cycling|out of shape|unfit|novice|starting out|getting back|coming back|week off|time off|comeback|fasted|stamina
     |ease me back|ease back in|new to this|heart healthy|heart rate low|low heart rate|havent ridden|no idea what im doing`),

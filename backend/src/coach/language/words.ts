@@ -22,7 +22,7 @@ export const WORDS = {
   in: 'in|within|inside|during',
   by: 'by',
   x: 'x',
-  times: 'times|times over',
+  times: 'times|times over|in a row',
   again: 'again|once more|one more time',
   repeat:
     'repeat|repeated|repeating|rinse and repeat|as many times as fits|as many as fit|as many as possible',
@@ -31,7 +31,7 @@ export const WORDS = {
   workout: `workout|workouts|work out|session|sesh|training|train|class|exercise|indoor|indoors|surprise me|anything|something
     |whatever|most bang for my buck|bang for my buck|where should i start|bang for the buck|you choose|you pick|up to you|what should i do|what should i ride|what can i do`,
   main: 'main|main set|main part|main block|main work|ms|the work',
-  rep: 'rep|interval|effort|repetition|dig|piece|bout|step|segment|hard bit|hard part',
+  rep: 'rep|interval|effort|repetition|dig|piece|bout|step|segment|chunk|hard bit|hard part',
   reps: `reps|intervals|efforts|repeats|repetitions|digs|pieces|bouts|segments|hard bits|hard parts
     |hard ones|chunks|peaks|work intervals|work periods|work parts|work bits|ints|ons|drills|lots|rungs|pulls|lifts|pushes`,
   set: 'set|block|round',
@@ -90,7 +90,7 @@ export const WORDS = {
 
   easy: `easy|easiest|easily|ez|light|lightly|gentle|gently|soft|chill|relaxed|relaxing|mellow|lazy|slow
     |low intensity|low power|ticking over|tick over|ease me in|ease in|low key|comfortable|leisurely|calm
-    |turning the pedals|turning the pedals over|turn the pedals|turn the legs over|move a bit|blood moving|blood flowing`,
+    |turning the pedals|turning the pedals over|turn the pedals|turn the legs over|turning the legs over|move a bit|blood moving|blood flowing`,
   moderate: 'moderate|moderately|medium|comfortably hard|brisk|moderately hard',
   hard: `blast|hardest|toughest|sharp|hard|tough|intense|brutal|savage|nasty|killer|strong|fast|high intensity|challenging|spicy
     |difficult|suffer|suffering|sufferfest|hurt me|not for the faint hearted|make it hurt|it to hurt|destroy me|smash|smash me|wreck me
@@ -194,7 +194,7 @@ export const WORDS = {
     |at the top of|of time|this time|goal|aim|nice|good|great|decent|proper|simple|basic|classic|big
     |standard|usual|normal|typical|regular|cheeky|lovely|old|new|favourite|favorite|better
     |say|always|obviously|immediately|right away|straight away|respectively|in that order|real|whatsoever|at all|suit|lasts|takes
-    |theres|thinking|plenty|enough|see|saw|found|mean|going on|sort|a full|ha|er|erm|anyhow|once through|included|thats the lot|where|most of|somewhere|routine|absolutely|completely|set me up|has me down for|fix that|fix it|coming|in a row|season is|'|"|#|_`,
+    |theres|thinking|plenty|enough|see|saw|found|mean|going on|sort|a full|ha|er|erm|anyhow|once through|included|thats the lot|where|most of|somewhere|routine|absolutely|completely|set me up|has me down for|fix that|fix it|coming|season is|'|"|#|_`,
   /** The rider's life, which is no part of the ride either. */
   smallTalk: `today|todays|tonight|now|morning|evening|afternoon|night|day|month|week|season|winter
     |january|february|march|april|june|july|august|september|october|november|december

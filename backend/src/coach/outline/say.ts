@@ -33,9 +33,12 @@ function sayPart(part: Part): string {
   if (!isSet(part)) return sayStep(part);
   const round = withoutSingleRounds(part.parts);
   const steps = sayParts(round, ' + ');
-  const isBare = round.length === 1 && !round.some(isSet);
-  const set = `${part.rounds} x ${isBare ? steps : `(${steps})`}`;
-  return part.between ? say('riding.between', { set, rest: sayStep(part.between) }) : set;
+  const isOfSets = round.length === 1 && round.some(isSet);
+  const set = isOfSets
+    ? say('riding.sets', { rounds: part.rounds, set: steps })
+    : `${part.rounds} x ${round.length === 1 ? steps : `(${steps})`}`;
+  const rest = part.between && sayStep(part.between);
+  return rest ? say(isOfSets ? 'riding.betweenSets' : 'riding.between', { set, rest }) : set;
 }
 
 /** Riding in words, with its sets in brackets: "3 x (2 min at 95% + 1 min at 105%), 10 min at 65%". */

@@ -29,7 +29,7 @@ export function generate({ prompt, focus, minutes, ftpWatts }: GenerateTask, not
   const meant = applyCorrections(rewrite(reading.tokens, findCount), reading);
   const { bounds, tokens: unbounded } = takeBounds(meant, reading);
   const today = readCircumstances(unbounded, minutes * 60, reading);
-  screenRequest(flatten(today), reading);
+  screenRequest(flatten(today), bounds, reading);
   const { unwanted, tokens } = takeRefusals(today, reading);
   const wishes = { focus, unwanted, bounds };
 

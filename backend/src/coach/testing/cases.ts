@@ -23,8 +23,10 @@ export const EDITS = load('edits').flatMap(([base, edits]) =>
   })),
 );
 
+const loadRequests = (prefix) =>
+  load(prefix).map(([text, label]) => ({ text, label, ask: request }));
+
+export const ORDINARY_REQUESTS = loadRequests('requests');
+
 /** Every model-labelled request and edit. `labels.ts` explains the labels. */
-export const CASES = [
-  ...load('requests').map(([text, label]) => ({ text, label, ask: request })),
-  ...EDITS,
-];
+export const CASES = [...ORDINARY_REQUESTS, ...loadRequests('tricky'), ...EDITS];

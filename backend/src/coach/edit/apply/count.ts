@@ -108,6 +108,7 @@ export function remove({ subject }: Ask<'remove'>, draft: Draft) {
     const isUnclear =
       selection.part === 'ride' ||
       selection.part === 'it' ||
+      (selection.part === 'steps' && !isPicked(selection) && !selection.at) ||
       (namesOne(selection) && found.length > 1);
     const isTheRide =
       draft.isEndurance && selection.part === 'reps' && !selection.level && !selection.places;

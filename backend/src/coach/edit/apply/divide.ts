@@ -44,7 +44,7 @@ export function split(ask: Ask<'split'>, draft: Draft) {
     const gap =
       power && !restTime && draft.isEndurance
         ? []
-        : [recovery(restSec, restPower && pctIn(restPower, rest, draft))];
+        : [recovery(restSec, restPower ? pctIn(restPower, rest, draft) : rest.targetPct)];
     const parts = lengths.flatMap((durationSec, index) => {
       const own = power && { ...power, values: power.values.slice(index, index + 1) };
       return [
@@ -61,8 +61,11 @@ export function merge({ subject, time, words }: Ask<'merge'>, draft: Draft) {
     .flat()
     .filter((step) => draft.isEffort([step]));
   const [first] = steps;
-  if (!first || draft.hasEffortsAmong(steps) || isUneven(steps))
+  if (!first || draft.hasEffortsAmong(steps) || (isUneven(steps) && time))
     throw new Decline('edit.which', { words });
+  // Over-unders keep their turns.
+  if (isUneven(steps))
+    return draft.remove(draft.spanOf(steps).filter((step) => !steps.includes(step)));
   draft.rebuild(steps, [{ ...first, durationSec: time ? secondsIn(time) : totalSeconds(steps) }]);
 }
 

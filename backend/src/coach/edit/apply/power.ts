@@ -4,7 +4,7 @@ import { staircase } from '../../outline/expand';
 import { LEVELS } from '../../sessions/levels';
 import { isSeries, levelIn, type Change, type Figure } from '../ask';
 import type { Draft } from './draft';
-import { isUneven, type Group } from './groups';
+import { isUneven, peakOf, type Group } from './groups';
 import { newPct, pctIn } from './values';
 
 const RAMP = { stairs: 5, halfRise: 10, stride: 3 };
@@ -85,7 +85,13 @@ export function changePower(said: Group[], change: Change, draft: Draft) {
   const level = levelIn(figure);
   if (level && groups.some((group) => totalSeconds(group) > 2 * LEVELS[level].effortSec.max))
     throw new Decline('edit.tooLongFor');
-  const steps = groups.flat().map((step) => ({ step, pct: newPct(step, change, draft) }));
+  // A bare number is percent or watts for all of the steps, by the hardest of them.
+  const hardest = { ...first, targetPct: peakOf(groups.flat()) };
+  const isBare = figure.unit === 'number' && ['to', 'atMost', 'atLeast'].includes(change.how);
+  const settled: Change = isBare
+    ? { ...change, figure: { unit: 'percent', values: [pctIn(figure, hardest, draft)] } }
+    : change;
+  const steps = groups.flat().map((step) => ({ step, pct: newPct(step, settled, draft) }));
   if (steps.every(({ step, pct }) => (pct - step.targetPct) * change.sign < 0))
     throw new Decline('edit.wrongWay');
   for (const { step, pct } of steps) step.targetPct = pct;

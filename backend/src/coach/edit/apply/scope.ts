@@ -32,6 +32,11 @@ const EVERYTHING: Selection = { part: 'everything', words: 'everything' };
 
 const isLimit = ({ how }: Change) => how === 'atMost' || how === 'atLeast';
 
+function isNearRep(seconds: number, { anatomy }: Draft) {
+  const repSec = totalSeconds(anatomy.reps[0] ?? []);
+  return isWithin(seconds, { min: repSec / 2, max: repSec * 2 });
+}
+
 /** Whether a time with no subject is that of the whole ride, and not of each effort. */
 function isOfRide(
   { how, figure, spread }: Change,
@@ -50,13 +55,7 @@ function isOfRide(
   const leastRideSec =
     subject.length > 0 ? Math.min(SHORTEST_RIDE_SEC, draft.seconds / 2) : draft.seconds / 2.5;
   if (seconds >= (how === 'by' ? LEAST_RIDE_CHANGE_SEC : leastRideSec)) return true;
-  const repSec = totalSeconds(draft.anatomy.reps[0] ?? []);
-  if (
-    how === 'to' &&
-    subject.length === 0 &&
-    isWithin(seconds, { min: repSec / 2, max: repSec * 2 })
-  )
-    return false;
+  if (how === 'to' && subject.length === 0 && isNearRep(seconds, draft)) return false;
   throw new Decline('edit.which', { words });
 }
 
@@ -138,7 +137,13 @@ function inHours(change: Change, { notes, seconds }: Draft): Change {
 
 /** With no part named, a time is the ride's, a limit is everything's, and the rest is about the efforts. */
 function adjustRide(said: Ask<'adjust'>, draft: Draft) {
-  const ask = { ...said, changes: said.changes.map((change) => inHours(change, draft)) };
+  // Of 3 min efforts, "try 2:30" is theirs.
+  const namesRide = ({ sign, figure }: Change) =>
+    said.subject.length > 0 || sign !== 0 || !isNearRep(firstValue(figure), draft);
+  const ask = {
+    ...said,
+    changes: said.changes.map((change) => (namesRide(change) ? inHours(change, draft) : change)),
+  };
   flattenIfEasy(ask, draft);
   const length = ask.changes.find(
     (change) => change.field === 'time' && isOfRide(change, ask, draft),

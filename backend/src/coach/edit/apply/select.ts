@@ -91,7 +91,7 @@ function thoseAt(pool: Group[], { relation, anchor }: Place, isOne: boolean, dra
   });
 }
 
-/** "The 65% part" and "the 95s" may be any steps, where no effort is like that and all that are are alike. */
+/** "The 65% part" and "the 95s" may be any steps, where no effort is like that and they are alike or all meant. */
 function poolLike(selection: Selection, draft: Draft) {
   const { like = [], part, level } = selection;
   const fits = (group: Group) => like.every((figure) => isLike(group, figure, draft.ftpWatts));
@@ -99,7 +99,9 @@ function poolLike(selection: Selection, draft: Draft) {
   const isAnyStep = like.length > 0 && !level && ['ones', 'steps', 'blocks'].includes(part);
   if (groups.length > 0 || !isAnyStep) return groups;
   const steps = draft.steps.map((step) => [step]).filter(fits);
-  return steps.every((group) => areSameSteps(group, steps[0] ?? [])) ? steps : [];
+  return selection.isEach || steps.every((group) => areSameSteps(group, steps[0] ?? []))
+    ? steps
+    : [];
 }
 
 function pick(alike: Group[], { places, trait, total }: Selection) {

@@ -11,7 +11,7 @@ import {
   type Riding,
 } from '../ask';
 import { takeChanges } from './changes';
-import { about, KIND, OLD, type Clause, type Reader } from './clause';
+import { about, KIND, OLD, PERIOD, type Clause, type Reader } from './clause';
 import { POWER, takePlace, takeRiding } from './riding';
 import { after, all, figureOf, is, not, placeOf, TIME, valueOf } from './word';
 
@@ -65,7 +65,7 @@ export const add: Reader = (clause) => {
   // "Sprints before the cool-down" names a part that is there.
   const namesPart = is(clause.phrases[0], all('subject', not(after('a'))));
   const isPut = isDescribed && !!place && place.relation !== 'between' && !namesPart;
-  const isAsked = isBrought || isWanted || isPut;
+  const isAsked = isBrought || isWanted || isPut || (clause.says('put') && clause.says('in'));
   // With no verb, "3 min easy after the tempo" is how long the rest there is to be.
   const isRest = riding.power?.effort === 'easy' && !riding.isRep && place?.relation === 'after';
   if (
@@ -145,8 +145,8 @@ export const addOne: Reader = (clause) => {
 
 /** "A 15 s surge every 2 min", "finish each interval with a sprint", "add a sprint to each". */
 export const surge: Reader = (clause) => {
-  clause.takeAll('add', 'put');
-  const every = clause.take({ lead: 'each' });
+  clause.takeAll('add', 'put', 'in');
+  const every = clause.take(PERIOD);
   const verb = every
     ? undefined
     : clause.take(all({ relation: ['start', 'end'], lead: undefined }, ({ anchor }) => !!anchor));

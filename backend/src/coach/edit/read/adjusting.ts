@@ -183,11 +183,16 @@ export const ditto: Reader = (clause) => {
     : undefined;
 };
 
-/** "…and add it to the cool-down". */
+/** "…and add it to the cool-down", "…and take it off the cool-down". */
 export const handOn: Reader = (clause) => {
-  const isAsked = clause.take('add') && clause.take({ part: ['it', 'them'], lead: undefined });
-  const subject = clause.take({ tag: 'subject', lead: ['to', 'on'] })?.subject;
-  return isAsked && subject && { action: 'ditto', isReversed: true, subject };
+  const verb = clause.take('add', 'put');
+  const isAsked = verb && clause.take({ part: ['it', 'them'], lead: undefined });
+  const isTaken = is(verb, { said: 'take' });
+  const subject = clause.take({
+    tag: 'subject',
+    lead: isTaken ? ['off', 'from'] : ['to', 'on'],
+  })?.subject;
+  return isAsked && subject && { action: 'ditto', sign: isTaken ? -1 : 1, subject };
 };
 
 /** "Leave the warm-up alone", "same total length", "don't make it longer", "not the last one". */

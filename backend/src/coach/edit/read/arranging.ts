@@ -77,7 +77,9 @@ export const stopAt: Reader = (clause) => {
 
 /** "Keep only the first two", "just do the sprints". */
 export const keepOnly: Reader = (clause) => {
-  const isAsked = clause.says(after('only')) && (clause.take('keep') ?? clause.says(after('make')));
+  const isAsked =
+    clause.says(after('only')) &&
+    (clause.take('keep') ?? clause.says(after('make'), { part: 'sets' }));
   const except = clause.takeSubject();
   const [kept] = except;
   if (!isAsked || !kept || !except.every((one) => isPicked(one) || one.level)) return undefined;
@@ -95,6 +97,15 @@ export const move: Reader = (clause) => {
   const subject = clause.takeSubject();
   const isPlain = subject.length === 1 && (!isVerb || clause.says({ lead: 'with' }));
   const dangles = !place?.anchor && (place?.relation === 'before' || place?.relation === 'after');
+  // "Cool down after the last sprint".
+  if (
+    isPlain &&
+    subject[0]?.part === 'cooldown' &&
+    place?.relation === 'after' &&
+    place.anchor &&
+    !clause.says('move', 'put')
+  )
+    return { action: 'stop', subject: [place.anchor] };
   return place && isPlain && !dangles ? { action: 'move', place, subject } : undefined;
 };
 

@@ -11,6 +11,9 @@ export const about = (test: (selection: Selection) => unknown) => (word: Word) =
 /** "Instead of 10 min" only repeats what is there now. */
 export const OLD: Pattern = { lead: 'old' };
 
+/** "Every 5 min" says how often, and is no length. */
+export const PERIOD: Pattern = { lead: 'each' };
+
 /** The "efforts" of "4 min efforts", or "sprints" with no "the": a kind of riding, not some intervals. */
 export const KIND = all(
   { tag: 'subject', part: ['reps', 'blocks', 'steady'] },

@@ -40,8 +40,9 @@ function withSharedVerb(words: Word[], joint?: Word, previous?: Said) {
   const [first, second] = words;
   const verb = previous?.words.find(VERB);
   const isListed = is(joint, 'and', { said: ['then', 'and then', 'plus'] });
-  const isAlsoKept = is(verb, 'keep') && !second && is(first, 'noun', 'field');
-  if (verb && isAlsoKept && is(joint, 'and', 'comma')) return [{ ...verb, text: '' }, ...words];
+  const keeper = previous?.words.find((word) => is(word, 'keep', { said: 'same' }));
+  const isAlsoKept = !second && is(first, 'noun', 'field') && is(joint, 'and', 'comma');
+  if (keeper && isAlsoKept) return [{ ...keeper, text: '' }, ...words];
   if (!verb || !isListed || !second || says(words, OPENER, 'direction', 'idle', after('be')))
     return words;
   const isAmount = says(words, 'by', 'off') || (is(first, 'figure') && says(words, 'from'));
@@ -60,14 +61,16 @@ function furthestEnd(words: Word[], start: number) {
   return start + (beyond ? ahead.indexOf(beyond) : ahead.length);
 }
 
+/** "The last rep" and "between sprints" are not to be cut before their noun. */
+const leadsName = (word?: Word, next?: Word) =>
+  is(word, 'ordinal', 'trait', 'between', 'before', 'after') &&
+  is(next, 'noun', 'level') &&
+  !next?.after.length &&
+  !is(next, { part: ['warmup', 'cooldown'] });
+
 const mayEndAt = (words: Word[], end: number) =>
   !is(words[end - 1], JOINT) &&
-  // "The last rep" is not to be cut after "last".
-  !(
-    is(words[end - 1], 'ordinal', 'trait') &&
-    is(words[end], 'noun') &&
-    !words[end]?.after.length
-  ) &&
+  !leadsName(words[end - 1], words[end]) &&
   (!words[end] || is(words[end], JOINT, OPENER, PHRASE_START, 'by', 'to', 'with'));
 
 /** Whether a clause says why: "too hard", "to make it shorter", "so it ramps down", "…so drop a rep". */

@@ -3,11 +3,13 @@ import {
   changesOf,
   fieldOf,
   firstValue,
+  isEasyPart,
   isPicked,
   isVague,
   isWholeRide,
   type Ask,
   type Change,
+  type Selection,
 } from '../ask';
 import { isPronoun, subjectOf, type Said } from './pronouns';
 import { after } from './word';
@@ -71,11 +73,22 @@ function inLightOf(previous: Ask | undefined, ask: Ask): Ask {
   if (ask.action !== 'ditto')
     return previous ? (inNextSet(ask, previous) ?? withFields(ask, previous)) : ask;
   if (!previous || previous.action === 'add') throw new Decline('edit.unread', { words });
-  if (!ask.isReversed) return { ...previous, subject, words };
+  if (!ask.sign) return { ...previous, subject, words };
   const [taken] = changesOf(previous);
-  if (taken?.how !== 'by' || taken.field !== 'time' || taken.sign > 0)
+  if (taken?.how !== 'by' || taken.field !== 'time' || taken.sign === ask.sign)
     throw new Decline('edit.unread', { words });
-  return { action: 'adjust', subject, words, changes: [{ ...taken, sign: 1 }] };
+  return { action: 'adjust', subject, words, changes: [{ ...taken, sign: ask.sign }] };
+}
+
+/** A bare 105 may be the minutes of a ride, but not of the effort that it turns out to be about. */
+function withGuesses(ask: Ask, subject: Selection[]): Ask {
+  const isOfEffort = subject.some((one) => !isWholeRide(one) && !isEasyPart(one));
+  if (ask.action !== 'adjust' || !ask.subject.every(isPronoun) || !isOfEffort) return ask;
+  const isPower = ({ isGuess, figure }: Change) => isGuess && firstValue(figure) > MOST_MINUTES;
+  return {
+    ...ask,
+    changes: ask.changes.map((one) => (isPower(one) ? { ...one, field: 'power' } : one)),
+  };
 }
 
 /** The "each one" of "sprints are hard, add a rest after each one". */
@@ -101,7 +114,10 @@ export function inContext(clauses: Said[]): Ask[] {
     const ask = inLightOf(previous?.ask, said.ask);
     const subject = subjectOf({ ...said, ask }, previous);
     const isAssumed = !!previous && ask.subject.every(isPronoun) && !isAnswerTo(previous.ask, ask);
-    done.push({ ...said, ask: { ...withPlace(ask, previous?.ask), subject, isAssumed } });
+    done.push({
+      ...said,
+      ask: { ...withPlace(withGuesses(ask, subject), previous?.ask), subject, isAssumed },
+    });
   }
   return done.map(({ ask }) => ask);
 }

@@ -111,7 +111,9 @@ export class Hints {
     if (this.subject.length === 0 && valueOf(word) <= MOST_ADDED && is(word, after('only')))
       return 'count';
     if (word.series === 'pair') return word.values?.some((value) => value < 70) ? 'time' : 'power';
-    if (isLarge && (word.lead === 'at' || clause.says('ramp', 'alternate'))) return 'power';
+    const isLimit = clause.says(({ said }) => said.startsWith('nothing '));
+    if (isLarge && (word.lead === 'at' || isLimit || clause.says('ramp', 'alternate')))
+      return 'power';
     const isOneMore =
       this.isOfRide && !word.lead && valueOf(word) <= MOST_ADDED && !is(this.general, 'off');
     return (
@@ -124,6 +126,7 @@ export class Hints {
   guessField(word: Word): Field {
     const value = valueOf(word);
     if (word.lead === 'by' && !this.isOfEasyPart && this.general?.leans) return this.general.leans;
+    if (word.series === 'list') return value > 60 ? 'power' : 'time';
     if (this.isOfRide && this.general?.leans === 'power' && value > 60) return 'power';
     if (this.isOfRide) return value <= 60 || (value % 15 === 0 && value <= 180) ? 'time' : 'power';
     const isOfPower = this.subject.some(({ like }) =>

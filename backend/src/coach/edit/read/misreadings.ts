@@ -1,5 +1,5 @@
 import { firstValue, isEasyPart, type Change } from '../ask';
-import { about, COUNTABLE } from './clause';
+import { about, COUNTABLE, PERIOD } from './clause';
 import type { Hints } from './hints';
 import { after, all, is, not, NUMBER, valueOf } from './word';
 
@@ -24,6 +24,12 @@ const MISREADINGS: Misreading[] = [
   (changes) => new Set(changes.map(({ field }) => field)).size < changes.length,
   // "12 min at 95% max": a limit that may be on either figure.
   (changes, { clause }) => changes.length > 1 && clause.says('atMost', 'atLeast'),
+  // "Stand up every 10 min": how often, and not how long.
+  (_, { clause }) => clause.says(PERIOD),
+  // "2 min efforts up to 116%": the time says which, and not by how much.
+  (changes) =>
+    changes.length > 1 &&
+    changes.some(({ isLabel, how, field }) => isLabel && how === 'by' && field === 'time'),
   // "Cadence 5 min longer": a field that nothing changes.
   (changes, { fields }) =>
     fields.some((word) => !changes.some(({ field }) => field === word.field)),
@@ -69,6 +75,7 @@ const MISREADINGS: Misreading[] = [
   // "Make an interval longer", "shorten one rest": which one is not said.
   ([first], { clause }) =>
     first.field !== 'count' &&
+    !clause.says(all('add', clause.before(all({ part: 'steps', lead: undefined }, after('a'))))) &&
     clause.says(
       all(COUNTABLE, after('a')),
       all(NUMBER, clause.before({ part: 'rests', lead: 'of' })),

@@ -72,7 +72,8 @@ function takeLike(cursor: Cursor, hasArticle: boolean) {
     cursor.take(all({ said: ['hard', 'steady'] }, after('the')));
   const isChanged = cursor.index === 0 && cursor.sees(2, 'to') && cursor.sees(3, 'figure');
   const isPower = all(NUMBER, { series: undefined }, (word) => valueOf(word) > MOST_REPS);
-  const picks = describesName(cursor) && (hasArticle || isChanged);
+  const picks =
+    describesName(cursor) && (hasArticle || isChanged || cursor.sees(-1, { said: 'both' }));
   const like = picks && figureOf(cursor.take({ unit: ['time', 'percent', 'watts'] }, isPower));
   return like ? [like] : undefined;
 }

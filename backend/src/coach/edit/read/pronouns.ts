@@ -167,6 +167,15 @@ export function subjectOf(said: Said, previous?: Said): Selection[] {
     if (wasAddition || addedCount(previous.ask)) return afterAddition(said, previous.ask);
     if (goesOn(said, previous)) return previous.ask.subject;
   }
+  // In "add a rep, 1 min at 130% after the rest" the second clause may describe the first.
+  const isUnasked = ask.action === 'add' && is(words[0], TIME) && joint?.said === ',';
+  if (previous && isUnasked && addedCount(previous.ask)) throw unclear(ask);
+  // After another ask, "just the last set" may say where that applies, and remove nothing.
+  const isVerbless = !words.some((word) =>
+    is(word, 'keep', 'remove', 'drop', 'unwanted', 'put', after('make')),
+  );
+  if (previous && previous.ask.action !== 'remark' && ask.action === 'remove' && isVerbless)
+    throw unclear(ask);
   // "First set shorter, 6 reps" may be about that set or all of them.
   const followsSet = previous?.ask.subject.some(
     (one) => isPicked(one) && (one.part === 'sets' || one.part === 'blocks'),

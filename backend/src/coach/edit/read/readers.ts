@@ -30,6 +30,7 @@ import {
 import { Clause, WISH, type Reader } from './clause';
 import { LEAST_TARGET_PCT } from './misreadings';
 import { toPhrases } from './phrases';
+import { isPronoun } from './pronouns';
 import {
   after,
   all,
@@ -55,7 +56,9 @@ const RIDING: Pattern = {
 
 /** The intervals that some talk is about, which a later "it" may mean. */
 export function topicOf(phrases: Word[]): Selection[] {
-  const topic = phrases.find((word) => word.subject ?? word.anchor);
+  const topic = phrases.find(({ subject, anchor }) =>
+    (subject ?? (anchor && [anchor]))?.some((one) => !isPronoun(one)),
+  );
   const words = topic?.text.trim() ?? '';
   if (topic?.relation === 'between') return [{ part: 'rests', at: placeOf(topic), words }];
   if (topic) return topic.subject ?? [topic.anchor ?? []].flat();
@@ -103,7 +106,7 @@ const MOST_PHRASES = 10;
 /** Each reader, with the words that give it cause to try. The first to use every phrase has read the clause. */
 const READERS: [Reader, Tag[]][] = [
   [ditto, ['same']],
-  [handOn, ['add']],
+  [handOn, ['add', 'put']],
   [transfer, ['move']],
   [makeUp, ['makeUp']],
   [stopAt, ['stopAt']],

@@ -73,7 +73,11 @@ export function withoutRepeats(said: Ask[], notes: Notes): Ask[] {
     fieldOf(ask) === 'time' &&
     isSpelledOutBy(ask, previous);
   const distinct = asks.filter(
-    (ask, index) => !isSpelledOutBy(ask, asks[index + 1]) && !echoes(ask, asks[index - 1]),
+    (ask, index) =>
+      !isSpelledOutBy(
+        ask,
+        asks.slice(index + 1).find(({ action }) => action !== 'remark'),
+      ) && !echoes(ask, asks[index - 1]),
   );
   const unused = distinct.filter((ask) => ask.action === 'remark' || isAnswered(ask, asks));
   const words = unused.map((ask) => `“${ask.words}”`).join(', ');

@@ -1,5 +1,5 @@
 import { effortFigure, isModest, isPicked, type Place, type Rest, type Riding } from '../ask';
-import { about, KIND, OLD, type Clause } from './clause';
+import { about, KIND, OLD, PERIOD, type Clause } from './clause';
 import { LEAST_TARGET_PCT, LEAST_TARGET_WATTS } from './misreadings';
 import {
   after,
@@ -75,7 +75,7 @@ function takeCounts(clause: Clause): Pick<Riding, 'sets' | 'count'> {
 export function takeRiding(clause: Clause): Riding | undefined {
   const untaken = clause.left;
   const take = (...patterns: Pattern[]) =>
-    clause.take(all(not(OLD), (word) => is(word, ...patterns)));
+    clause.take(all(not(OLD, PERIOD), (word) => is(word, ...patterns)));
   const counts = takeCounts(clause);
   const rest = takeRest(clause);
   const time = take(

@@ -129,6 +129,13 @@ export const withSenses = (words: Word[]) =>
       valueOf(last) >= 40
     )
       return { ...word, tag: 'field', field: 'cadence', unit: undefined };
+    // "3 min is fine" asks for 3 min.
+    const opener = words[words.slice(0, index).findLastIndex((one) => is(one, JOINT)) + 1];
+    if (is(word, all({ said: 'fine' }, after('be'))) && is(opener, all('figure', BARE)))
+      return { ...word, tag: 'idle' };
+    // "Like the Norwegians" asks for no session of theirs.
+    if (is(word, 'style') && /\blike the /.test(word.text))
+      return { ...word, tag: 'story', after: [] };
     // "Two is plenty" is "only two".
     if (
       index === 0 &&

@@ -12,7 +12,9 @@ function carriesSense(word: Word, clause: Word[]) {
     !is(next, { part: ['warmup', 'cooldown', 'ride'] });
   const isOfStatement =
     is(word, after('be')) || is(next, after('be')) || (!before && word.said.endsWith('ing'));
-  const isCompared = is(before, { said: ['more', 'less'] });
+  // The "hit" of "trim it to hit 40" makes the figure a target.
+  const leadsFigure = is(next, 'figure') && clause.slice(0, at).some((one) => one.isVerb);
+  const isCompared = leadsFigure || is(before, { said: ['more', 'less'] });
   const particle = is(next, { part: ['it', 'them'] }) ? clause[at + 2] : next;
   return mayPick || isOfStatement || isCompared || is(particle, { said: ['up', 'down', 'back'] });
 }
@@ -34,7 +36,7 @@ export function withoutStrangers(words: Word[]) {
     const isSafe = (word: Word) => !carriesSense(word, clause);
     if (!isAsk || strangers.length > MOST_SKIPPED || !strangers.every(isSafe)) return clause;
     const leads = (word: Word, index: number) =>
-      is(word, 'for', 'to', 'in', 'with', 'of') &&
+      is(word, 'for', 'to', 'in', 'with', 'of', 'before') &&
       strangers.includes(clause[index + 1] as Word) &&
       !is(clause[index + 2], 'figure');
     skipped.push(...strangers.map((word) => quote([{ ...word, text: word.said }])));

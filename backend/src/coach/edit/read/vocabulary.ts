@@ -15,7 +15,7 @@ export const QUIET = {
   make: `make|making|made|do|doing|go|going|go with|go for|give|gimme|use|try|get|bring|want|wants|wanna
     |need|needs|like|prefer|rather|should|must|want to|need to|needs to|like to|have to|has to|got to
     |prefer to|gotta|become|set it up|run|ought to|happy with|like to have|love|wish|fancy|supposed to
-    |able to|hang on for|im good for|good for|linger|comes|come|goes|becomes|pedal|to pedal|could do with|could use|try to|go ahead and`,
+    |able to|more like|hang on for|im good for|good for|linger|comes|come|goes|becomes|pedal|to pedal|could do with|could use|try to|go ahead and`,
   polite: `me|us|you|u|can|could|would|will|shall|may|might|am|thanks|thank you|thanks a lot|thanks so much|thank you so much|thank you very much|many thanks
     |thx|cheers|ta|hi|hey
     |hello|yo|coach|mate|ok|okay|yes|yeah|sure|well|um|uh|er|erm|hmm|oh|really|very|pretty|quite|kinda
@@ -23,7 +23,7 @@ export const QUIET = {
     |for today|this morning|this evening|about|around|roughly|approx|approximately|ish|~|exactly|say
     |or so|good|great|nice|perfect|cool|lovely|awesome|love it|nice one|good start|think|reckon|guess|if possible|possible
     |if you can|possible to|it possible to|if thats ok|lets say|instead|there|here|right|straight|as well
-    |on me|in me|off the bike|on the dot|by itself|go on then|go on|somewhere|classic|usual|the usual|themselves|itself|this week|dead on|properly|seated|standing|out of the saddle|in the saddle|full|stepped|an even|a round|nice and|possibly|probably|definitely|simply|just right|of ftp|of my ftp|of threshold|pace|worth|riding
+    |on me|all the way|in me|off the bike|on the dot|by itself|go on then|go on|somewhere|classic|usual|the usual|themselves|itself|this week|dead on|properly|seated|standing|out of the saddle|in the saddle|full|stepped|an even|a round|nice and|possibly|probably|definitely|simply|just right|of ftp|of my ftp|of threshold|pace|worth|riding
     |active|morning|good morning|evening|any chance|any chance of|any way to|version|sorry|anyway|bro|dude|man|buddy|lol|haha|yep|alright|hmmm|umm|though|entirely|completely
     |needed|necessary|totally|at all|all right|if you could|if you dont mind|would be|be great|for now|this one time|current|existing|new|proper|little|'|"|#|*`,
 };
@@ -65,11 +65,11 @@ export const WORDS = {
     |round it up|round it down|round it off|switch to|switch it to|hold|aim for|shoot for|dial|nudge|tidy|call it`,
   /** Ends a clause, and adds nothing to it: "10 min is enough", "harder than the others". */
   idle: `is enough|is plenty|will do|than the others|than the rest|than now|than it is|than they are|than this
-    |than that|than before|as it is now|as now|like the others|as the others|like before|instead of being flat|rather than flat|than i thought|than planned|than expected|rather than after|rather than before|instead of after|instead of before|would suit me|would suit me better|use them|use it|would be better|is better|is fine for me|from last week|than last week|than last time|in length|in duration`,
+    |than that|than before|as it is now|as now|like the others|as the others|like before|instead of being flat|rather than flat|than i thought|than planned|than expected|rather than after|rather than before|instead of after|instead of before|would suit me|would suit me better|use them|use all of it|will be enough|use it|would be better|is better|is fine for me|from last week|than last week|than last time|in length|in duration`,
   put: 'put|whack|bung|slap|take|taking|knock|stick|place|throw|chuck|pop|slot',
   have: 'all i have|all ive got|all i got|all i can do|have|has|got|have got|available|to spare|to ride|to train|to play with|time for|free|left|spare',
   add: `add|adding|insert|include|append|throw in|put in|chuck in|tack|tack on|stick in|squeeze in|toss in
-    |add in|add on|sprinkle|sprinkle in|mix in|pop in|slot in|sneak in|tag on|bolt on|bookend it with|+|another|extra|additional`,
+    |add in|add on|sprinkle|sprinkle in|mix in|work in some|pop in|slot in|sneak in|tag on|bolt on|bookend it with|+|another|extra|additional`,
   remove: `remove|removing|delete|deleting|get rid of|getting rid of|take out|take away|cut out|leave out
     |ditch|lose|scrap|omit|axe|eliminate|clear|kill|bin|skip|skipping|cancel|erase|forget|nix|strip
     |scratch|dump|discard|abolish|rid of|get rid|leave off|removed|deleted|gone|can go`,
@@ -129,7 +129,7 @@ export const WORDS = {
     |couldnt finish|cant finish|cant complete|cant manage|struggled|struggling|struggle|blew up|failed
     |killing me|killed me|kills me|died|boring|bored|already warm|warmed up|already warmed up|enough|plenty
     |getting over|staying in|training for|first ride back|coming back from
-    |short on time|short of time|pressed for time|in a hurry|in a rush|ease in|ease me in|ease into it|settle in|get going|not sure|scares me|lunch break|make up the time|make up for it|hate|dread|long day|rough day|hard day|big day`,
+    |short on time|short of time|pressed for time|in a hurry|in a rush|ease in|ease me in|ease into it|settle in|get going|not sure|scares me|the way up|the way down|the way back down|lunch break|make up the time|make up for it|hate|dread|long day|rough day|hard day|big day`,
   /** Makes what is asked depend on something that the coach cannot know. */
   doubt: `some of|a few of|any of|most of|or|if|unless|when|whenever|depending|either|otherwise|why|whether|nobody|no one|wait
     |never mind|nevermind|than|twice as|times as`,

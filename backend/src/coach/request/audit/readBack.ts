@@ -1,6 +1,6 @@
 import { SHORTEST_RIDE_SEC } from '../../language/bounds';
 import type { Reading } from '../../language/reading';
-import { flatten, is, type Tag } from '../../language/token';
+import { flatten, is, type Tag, type Token } from '../../language/token';
 import { isSet, type Outline, type OutlineStep, type Part } from '../../outline/outline';
 import { asSets, sayParts } from '../../outline/say';
 import {
@@ -22,12 +22,19 @@ const MOST_PARTS = 12;
 /** The words of a plain request: figures, the names of parts and efforts, and what links them. */
 // prettier-ignore
 const PLAIN: Tag[] = [
-  'number', 'time', 'percent', 'watts', 'rpm', 'level', 'ftp', 'form', 'goal', 'easy', 'moderate',
+  'time', 'percent', 'watts', 'rpm', 'level', 'ftp', 'form', 'goal', 'easy', 'moderate',
   'hard', 'allOut', 'steady', 'spin', 'warmup', 'cooldown', 'rest', 'rests', 'recovery', 'on', 'off',
   'between', 'x', 'times', 'rep', 'reps', 'set', 'sets', 'main', 'total', 'bike', 'workout', 'at',
   'of', 'for', 'with', 'and', 'then', 'plus', 'comma', 'stop', 'colon', 'dash', 'slash', 'line',
   'blank', 'bullet', 'it', 'them', 'each', 'in', 'keep', 'power', 'cadence', 'ramp', 'from',
 ];
+
+/** A number with no unit is plain only as a count or a pair, or after "x" or "at". `1:30` never is. */
+function isPlainWord(word: Token, index: number, words: Token[]) {
+  if (!is(word, 'number')) return is(word, ...PLAIN) && word.doubt !== 'clock';
+  const [before, next] = [words[index - 1], words[index + 1]];
+  return word.link === 'slash' || is(before, 'x', 'at') || is(next, 'x', 'times', 'reps', 'sets');
+}
 
 const withInner = (phrases: Piece[]): Piece[] =>
   phrases.flatMap((phrase) => [phrase, ...withInner(phrase.parts ?? [])]);
@@ -48,7 +55,7 @@ function hasPlainShape(main: Piece[], hasSets: boolean) {
     ridden.filter((phrase) => isRestOf(phrase)),
     ridden.filter(isCounted),
   ].every((alike) => alike.length <= 1);
-  return isList || areSingle;
+  return (isList || areSingle) && !isRest(ridden[0]);
 }
 
 /** Runs of loose steps, such as the rounds of a set that has an exception, are told as sets too. */
@@ -72,7 +79,7 @@ export function readBack(phrases: Piece[], outline: Outline, totalSec: number, r
   const main = withInner(phrases)
     .filter((phrase) => !isEnd(phrase))
     .map((phrase) => (isTotal(phrase) ? { ...phrase, time: undefined } : phrase));
-  const hasPlainWords = flatten(reading.tokens).every((word) => is(word, ...PLAIN));
+  const hasPlainWords = flatten(reading.tokens).every(isPlainWord);
   // A session that the coach chose has its name for an account.
   const isChosen = !main.some(isRidden);
   // Of two times that are both long enough for a ride, one may be about something else.

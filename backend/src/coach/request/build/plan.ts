@@ -134,7 +134,8 @@ function ownUpToRamps(blocks: Piece[], reading: Reading) {
 
 /** The coach's own sessions have few efforts shorter than the usual, so a lower limit is their length. */
 function withinLongest(piece: Piece, { bounds: { longestEffortSec = Infinity } }: Wishes): Piece {
-  const level = isRidden(piece) || piece.form ? undefined : piece.level?.level;
+  const named = piece.level?.level ?? (piece.feel && !piece.power ? 'vo2max' : undefined);
+  const level = isRidden(piece) || piece.form ? undefined : named;
   if (!level || !isHard(piece) || longestEffortSec >= LEVELS[level].effortSec.usual / 2)
     return piece;
   return emptyPiece({

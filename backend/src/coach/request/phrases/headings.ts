@@ -46,7 +46,7 @@ function isUnder(heading: Piece, next: Piece) {
   );
 }
 
-/** A line that only says "Warm-up" names what follows it. One after a dash names what came before. */
+/** A line that only says "Warm-up" names what follows it. One after a dash, or last in a row, names what came before. */
 export function applyHeadings(phrases: Piece[]): Piece[] {
   const queue = [...phrases];
   const done: Piece[] = [];
@@ -54,7 +54,8 @@ export function applyHeadings(phrases: Piece[]): Piece[] {
     const [before, next] = [done.at(-1), queue[0]];
     const { role, lead, tokens } = phrase;
     const isHeading = !!role && !isRidden(phrase) && !namesSession(phrase);
-    const isTag = isLedBy(phrase, 'dash') && !isLedBy(next, 'colon');
+    const endsRow = phrase.lead.join() === 'comma' && isLedBy(next, 'line');
+    const isTag = endsRow || (isLedBy(phrase, 'dash') && !isLedBy(next, 'colon'));
     if (isHeading && isTag && before?.time && !before.role && !isHard(before)) before.role = role;
     else if (isHeading && !isTag && next && isUnder(phrase, next) && canBeNamed(next)) {
       const section = sectionUnder(phrase, queue);

@@ -129,7 +129,7 @@ function readLoneCooldown(phrases: Piece[]) {
     (one) => !!(one.role ?? one.form) || hasIntensity(one) || isCounted(one),
   );
   const word = cooldown?.tokens.find(({ tag }) => tag === 'cooldown');
-  const trainsFor = phrases.some(({ goal }) => goal && !isAboutToday(goal));
+  const trainsFor = phrases.some((one) => one !== cooldown && one.goal && !isAboutToday(one.goal));
   const isPart =
     others.length > 0 ||
     phrases.filter(isRidden).length > 1 ||

@@ -44,7 +44,7 @@ const SLOTS: Partial<Record<Tag, Slot>> = {
 /** A number before one of these is the length of a new step. */
 // prettier-ignore
 const AFTER_A_LENGTH: Tag[] = [
-  'on', 'off', 'rest', 'rests', 'recovery', 'easy', 'between', 'warmup', 'cooldown', 'at',
+  'on', 'off', 'rest', 'rests', 'recovery', 'easy', 'between', 'warmup', 'cooldown', 'at', 'total',
 ];
 
 /** "On" and "over" name a step only beside its figure: "2 min over", "on = 150%". */
@@ -62,7 +62,7 @@ export function roleOf(token: Token, near: Near, piece: Piece) {
 }
 
 function isBarePower(number: Token, near: Near, piece: Piece, pending: Token[]) {
-  const wantsPower = !!piece.time && !piece.power && !has(pending, 'for');
+  const wantsPower = !!piece.time && !piece.power && !has(pending, 'for', 'in');
   // The rest of "4x4 115 r4" has a length of its own.
   const isLength =
     is(near(1), ...AFTER_A_LENGTH) &&
@@ -138,6 +138,15 @@ export function startsWithRole(role: Role, near: Near, piece: Piece) {
   const at = is(near(1), 'for') ? 2 : 1;
   const endsThere =
     !near(at + 1) || is(near(at + 1), ...CLAUSE_ENDS, 'between') || says(piece, 'each');
+  // A request does not open with its rest, so the 4:00 of "work 4:00 rest 1:00" is the effort.
+  if (
+    role === 'rest' &&
+    piece.time &&
+    !near(-2) &&
+    is(near(1), 'time', 'number') &&
+    !is(near(2), 'reps', 'on')
+  )
+    return true;
   const isComplete =
     !!piece.time && (role !== 'rest' || hasIntensity(piece) || says(piece, 'each'));
   return isComplete && is(near(at), 'time', 'number') && endsThere;

@@ -7,6 +7,7 @@ import {
   isRidden,
   isWork,
   leavesOf,
+  secondsIn,
   statedPct,
   type Piece,
 } from '../piece';
@@ -48,7 +49,14 @@ export function dropSpelledForms(phrases: Piece[]) {
 export function dropRestated(phrases: Piece[]) {
   const title = phrases.find(isRidden);
   if (!title?.time || title.power || !isWork(title)) return;
-  if (!isCounted(title) && title.time.values.length < 2) return;
+  const isRepeated = phrases.some(
+    (other) =>
+      other !== title &&
+      other.power &&
+      secondsIn(other) === secondsIn(title) &&
+      secondsIn(other) >= 1800,
+  );
+  if (!isCounted(title) && title.time.values.length < 2 && !isRepeated) return;
   const later = phrases.slice(phrases.indexOf(title) + 1);
   const start = later.findIndex((phrase) => phrase.time ?? phrase.parts);
   const isNextPart = later

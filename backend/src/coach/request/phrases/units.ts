@@ -65,7 +65,7 @@ const mayBePlural = (piece: Piece) =>
 function isPluralMinutes(piece: Piece) {
   const pct = statedPct(piece);
   if (!mayBePlural(piece) || piece.cadence) return false;
-  return secondsIn(piece) < 10 ? pct <= 120 : pct > 0 && pct <= 105;
+  return secondsIn(piece) < 10 ? pct <= 120 || secondsIn(piece) <= 3 : pct > 0 && pct <= 105;
 }
 
 /** "1:30" is an hour and a half where it is the length of the ride. */
@@ -139,8 +139,8 @@ function readTimeline(timed: Piece[]) {
   const isOfDay =
     timed.length === 1 &&
     first?.time?.doubt === 'clock' &&
-    (says(first, 'from', 'bike') ||
-      (says(first, 'total') && valueOf(first.time) > LONGEST_RIDE_MIN)) &&
+    !isCounted(first) &&
+    (says(first, 'from') || valueOf(first.time) > LONGEST_RIDE_MIN) &&
     spans[0]?.length === 2;
   if (!isOfDay && (timed.length < 2 || !spans.every(followsOn))) return;
   for (const piece of timed) {

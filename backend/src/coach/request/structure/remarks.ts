@@ -130,7 +130,10 @@ export function attachRemarks(pieces: Piece[]): Piece[] {
       isCounted(piece) ||
       (!!piece.time && (!!piece.cadence || piece.role === 'on' || says(remark, 'each')));
     for (const piece of ridden.filter(
-      (other) => isWork(other) && reaches(other) && !hasIntensity(other),
+      (other) =>
+        isWork(other) &&
+        reaches(other) &&
+        !(says(remark, 'everything') ? (other.power ?? isGentle(other)) : hasIntensity(other)),
     ))
       describe(piece, { ...remark, form: undefined });
   }

@@ -94,7 +94,8 @@ export function applyCorrections(tokens: Token[], reading: Reading): Token[] {
   for (const marked of splitBefore(tokens, ...CLAUSE_ENDS, 'correction')) {
     const clause = marked.filter((token) => !is(token, 'correction', 'intended'));
     const figures = figuresIn(clause);
-    isCorrecting ||= has(marked, 'correction') || (wasIntended && is(clause[0], 'but'));
+    isCorrecting ||=
+      has(marked, 'correction') || (wasIntended && (is(clause[0], 'but') || has(clause, 'total')));
     wasIntended ||= has(marked, 'intended') && figures.length > 0;
     if (takesBack(marked) && figures.length === 0) {
       isCorrecting = true;

@@ -32,9 +32,11 @@ export function otherTime(tokens: Token[], reading: Reading): Rule {
     const time = isAhead ? near(1) : token;
     if (!time || !is(time, 'time') || !lengths.includes(time) || lengths.length < 2)
       return undefined;
-    const isWeekly = /^ (a|per|each) week\b/.test(reading.text.slice(time.to));
+    const isOfLife = /^ ((a|per|each) week|shift|day|drive|flight|commute|meeting)\b/.test(
+      reading.text.slice(time.to),
+    );
     const hasOwnWord = isAhead || is(near(1), 'sport');
-    if (!hasOwnWord && !isWeekly && !isOfEvent(time, near(1))) return undefined;
+    if (!hasOwnWord && !isOfLife && !isOfEvent(time, near(1))) return undefined;
     reading.notes.add('note.otherTime', { words: reading.quote([time]) });
     return [[], hasOwnWord ? 2 : 1];
   };

@@ -35,6 +35,16 @@ const synonym: Rule = (token, near) => {
 
 /** "Easy until 75 min" says how long the ride is, and what fills it. */
 const until: Rule = (token, near) => {
+  // So does "fill the rest of 90 min with zone 2".
+  const time = near(2);
+  if (
+    time &&
+    is(token, 'remainder') &&
+    is(near(1), 'of') &&
+    is(time, 'time') &&
+    is(near(3), 'with', 'at', 'in')
+  )
+    return [[{ ...token, tag: 'total' }, time, { ...token, tag: 'comma' }, token], 4];
   const followsKind = is(near(-1), 'easy', 'level') && !is(near(-2), 'time', 'number');
   if (!is(token, 'to') || !followsKind || !is(near(1), 'time') || valueOf(near(1)) < 1800)
     return undefined;

@@ -1,4 +1,5 @@
 import { Decline } from '../../answer';
+import type { Bounds } from '../../language/bounds';
 import type { Reading } from '../../language/reading';
 import { has, is, type Tag, type Token } from '../../language/token';
 
@@ -62,18 +63,21 @@ function isByDistance(all: Token[]) {
 }
 
 /** Declines what is no request for a trainer workout, or cannot be ridden as one. */
-export function screenRequest(all: Token[], reading: Reading) {
+export function screenRequest(all: Token[], bounds: Bounds, reading: Reading) {
   if (has(all, 'file')) throw new Decline('decline.file');
   if (reading.days.filter(({ to }) => reading.text[to] === ':').length > 1)
     throw new Decline('decline.week');
   if (isForeign(all)) throw new Decline('decline.language');
   if (isOtherSport(all)) throw new Decline('decline.sport');
-  if (isOffTopic(all)) throw new Decline('decline.offTopic');
+  // "Nothing above tempo" is no longer among the words, and is about riding.
+  const isBoundedRide = bounds.max < Infinity && has(all, 'time');
+  if (isOffTopic(all) && !isBoundedRide) throw new Decline('decline.offTopic');
   if (isByDistance(all)) throw new Decline('decline.distance');
-  if (has(all, ...POWERS, 'easy', 'hard', 'goal')) return;
+  if (has(all, ...POWERS, 'easy', 'hard', 'goal') || (has(all, 'recovery') && !hasSet(all))) return;
   if (has(all, 'bpm')) throw new Decline('decline.heartRate');
   const unusable = all.find(
-    (token, index) => is(token, 'otherUnit') && (is(all[index - 1], 'at') || !has(all, 'time')),
+    (token, index) =>
+      is(token, 'otherUnit') && (is(all[index - 1], 'at') || !(has(all, 'time') || hasSet(all))),
   );
   if (unusable) throw new Decline('decline.unit', { words: reading.quote([unusable]) });
 }
