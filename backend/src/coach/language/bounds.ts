@@ -65,7 +65,13 @@ export function takeBounds(tokens: Token[], reading: Reading) {
       return isExclusive ? Math.max(min - 1, LEVELS.recovery.topPct) : LEVELS[figure.level].topPct;
     }
     const value = Math[side](...figure.values);
-    return is(figure, 'watts') || value > 200 ? percentOfFtp(ftpWatts, value) : value;
+    // Nobody caps a ride at 150% of FTP or more, so a bare figure there is watts.
+    const isBareWatts = is(figure, 'number') && value >= (side === 'max' ? 150 : 200);
+    if (isBareWatts && value <= 200)
+      reading.notes.add('note.readAsWatts', { words: reading.quote([figure]) });
+    return is(figure, 'watts') || isBareWatts || value > 200
+      ? percentOfFtp(ftpWatts, value)
+      : value;
   }
 
   /** Takes the figure at this offset as a limit, and gives what is left of the words up to it. */
@@ -124,7 +130,12 @@ export function takeBounds(tokens: Token[], reading: Reading) {
         is(near(-1), 'at', 'count') || (is(near(-1), 'time') && valueOf(near(-1)) <= 300);
       return followsEffort || near(at)?.level === 'sprint' ? undefined : limit('max', near, at);
     }
-    const canBeLimit = is(token, 'percent', 'watts') || isRideLength(token);
+    // "FTP is the ceiling", where "sprints max" says how hard they are.
+    const isNamedLimit =
+      is(token, 'ftp', 'level') &&
+      !is(near(-1), 'count', 'time', 'at') &&
+      /^(ceil|limit|cap|at )/.test(reading.quote([near(1) ?? token]));
+    const canBeLimit = is(token, 'percent', 'watts') || isRideLength(token) || isNamedLimit;
     if (!canBeLimit || !is(near(1), 'max') || isPower(near(skipPast(near, 2, BEFORE_FIGURE))))
       return undefined;
     const [kept = []] = limit('max', near, 0) ?? [];

@@ -61,12 +61,13 @@ function precedesRest(near: Near) {
   return is(near(-1), 'comma') && times.length === 1 && isRest;
 }
 
-/** Whether a time of more minutes than the number at hand has been said. */
-function followsLongerTime(near: Near) {
-  for (let offset = -1; near(offset); offset--)
-    if (is(near(offset), 'time') && valueOf(near(offset)) > valueOf(near(0)) * 60) return true;
+function follows(near: Near, test: (earlier: Token) => boolean) {
+  for (let offset = -1, word = near(-1); word; word = near(--offset)) if (test(word)) return true;
   return false;
 }
+
+const followsLongerTime = (near: Near) =>
+  follows(near, (word) => is(word, 'time') && valueOf(word) > valueOf(near(0)) * 60);
 
 /** How many steps "repeat the last two" or "repeat steps 2-3" goes back. */
 function stepsRepeated(near: Near) {
@@ -87,7 +88,8 @@ export const findCount: Rule = (token, near) => {
   if (steps) return fuse(near, is(near(3), 'ramp', 'reps') ? 4 : 3, { values: [steps] });
   // "Do it again" is twice. "Then 4x3 again" has said the second time in full.
   if (is(token, 'again'))
-    return is(before, ...CLAUSE_ENDS, 'it', 'them', 'and', 'then', 'repeat', 'everything')
+    return is(before, ...CLAUSE_ENDS, 'it', 'them', 'and', 'then', 'repeat', 'everything') &&
+      follows(near, (word) => word.values.length > 0 || is(word, 'group', 'form'))
       ? count(1, true, 2)
       : [[], 1];
   // Both counts of "30/15 x 12 x 3" follow what they repeat.

@@ -56,6 +56,18 @@ export const spotLookalike: Rule = (token, near) => {
     return fuse(near, length, { tag: is(noun, 'heart') ? 'bpm' : 'otherUnit' });
   if (is(token, 'percent') && valueOf(token) <= 20 && noun?.style === 'climb')
     return fuse(near, 1, { tag: 'otherUnit' });
+  // "Cadence in the 50s".
+  if (
+    is(token, 'time') &&
+    token.doubt === 'plural' &&
+    is(near(-1), 'in') &&
+    is(near(-2), 'cadence')
+  )
+    return fuse(near, 1, {
+      tag: 'rpm',
+      values: [valueOf(token), valueOf(token) + 9],
+      doubt: undefined,
+    });
   if (is(token, 'time') && areWithin(token, 90 * 3600, 220 * 3600))
     return fuse(near, 1, { tag: 'bpm' });
   if (is(token, 'percent') && length === 3 && is(noun, 'rep', 'length', 'main'))

@@ -42,6 +42,9 @@ function areStrangers(first: Token, last: Token, near: Near) {
   if (is(near(-1), 'at') && valueOf(first) >= 30 && is(last, 'number') && valueOf(last) < 30)
     return true;
   if (is(first, 'number') && is(near(-1), 'x') && !is(last, 'number', 'time')) return true;
+  // "270 W and 10 W more each time".
+  if (is(last, 'percent', 'watts') && is(near(1), 'and') && valueOf(last) * 4 < valueOf(first))
+    return true;
   if (!is(last, 'time')) return false;
   const isWide = valueOf(first) * 60 * 2 < valueOf(last);
   if (is(first, 'number') && is(near(1), 'dash') && isSpaced && isWide && is(near(3), 'reps'))

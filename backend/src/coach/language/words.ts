@@ -199,7 +199,7 @@ export const WORDS = {
   smallTalk: `today|todays|tonight|now|morning|evening|afternoon|night|day|month|week|season|winter
     |january|february|march|april|june|july|august|september|october|november|december
     |summer|spring|autumn|lunch|lunchtime
-    |lunch break|breakfast|dinner|coffee|bed|before work|after work|from work|at work|work call|chest day|ate|meeting|meetings|office
+    |lunch break|breakfast|dinner|coffee|bed|before work|after work|from work|at work|feeling 100%|feel 100%|work call|chest day|ate|meeting|meetings|office
     |job|school|home|house|garage|shed|basement|pain cave|outside|rain|raining|snow|snowing|kid|kids
     |long day|long week|school run|club run|napping|mum|mom|dad|baby|wife|husband|partner|family|friend|friends|buddy|club|coach|says|said|told|football|wrote|gave|prescribed|suggested|wanted|man|woman|guy|lady|rider|riders|cyclist|cyclists|racer|team|teammate|hot|humid|freezing|dark|windy
     |wet|weather is bad|stuck|gym|hotel|holiday|vacation|streak|year|plans|dog|shower|commute|awake|woke

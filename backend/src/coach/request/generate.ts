@@ -1,4 +1,3 @@
-import { totalSeconds } from '@smart-trainer/core/workout/intervals';
 import { Decline, type Built, type Notes } from '../answer';
 import type { GenerateTask } from '../coach';
 import { takeBounds } from '../language/bounds';
@@ -49,6 +48,6 @@ export function generate({ prompt, focus, minutes, ftpWatts }: GenerateTask, not
   // Whatever stage passed over them, these words were never understood.
   reading.leaveOut(...flatten(reading.tokens).filter((word) => is(word, ...NEVER_USED)));
   reading.reportUnused();
-  readBack(phrases, outline, totalSeconds(intervals), reading);
+  readBack(phrases, outline, intervals, reading);
   return { name, intervals };
 }

@@ -1,7 +1,9 @@
+import { totalSeconds, type Step } from '@smart-trainer/core/workout/intervals';
 import { SHORTEST_RIDE_SEC } from '../../language/bounds';
 import type { Reading } from '../../language/reading';
-import { flatten, is, type Tag, type Token } from '../../language/token';
-import { isSet, type Outline, type OutlineStep, type Part } from '../../outline/outline';
+import { flatten, is, valueOf, type Tag, type Token } from '../../language/token';
+import { RESTFUL_PCT } from '../../outline/anatomy';
+import { isSet, stepsIn, type Outline, type OutlineStep, type Part } from '../../outline/outline';
 import { asSets, sayParts } from '../../outline/say';
 import {
   hasIntensity,
@@ -26,14 +28,19 @@ const PLAIN: Tag[] = [
   'hard', 'allOut', 'steady', 'spin', 'warmup', 'cooldown', 'rest', 'rests', 'recovery', 'on', 'off',
   'between', 'x', 'times', 'rep', 'reps', 'set', 'sets', 'main', 'total', 'bike', 'workout', 'at',
   'of', 'for', 'with', 'and', 'then', 'plus', 'comma', 'stop', 'colon', 'dash', 'slash', 'line',
-  'blank', 'bullet', 'it', 'them', 'each', 'in', 'keep', 'power', 'cadence', 'ramp', 'from',
+  'blank', 'bullet', 'it', 'them', 'each', 'keep', 'power', 'ramp', 'from',
 ];
 
 /** A number with no unit is plain only as a count or a pair, or after "x" or "at". `1:30` never is. */
 function isPlainWord(word: Token, index: number, words: Token[]) {
   if (!is(word, 'number')) return is(word, ...PLAIN) && word.doubt !== 'clock';
   const [before, next] = [words[index - 1], words[index + 1]];
-  return word.link === 'slash' || is(before, 'x', 'at') || is(next, 'x', 'times', 'reps', 'sets');
+  return (
+    word.link === 'slash' ||
+    is(before, 'at') ||
+    (is(before, 'x') && valueOf(word) <= 60) ||
+    is(next, 'x', 'times', 'reps', 'sets')
+  );
 }
 
 const withInner = (phrases: Piece[]): Piece[] =>
@@ -74,21 +81,23 @@ function condensed(parts: Part[]): Part[] {
  * Phrases that each pass the audit can still be put together wrongly, and only the rider can tell. So
  * a request goes without an account of how it was read only if both its words and its shape are plain.
  */
-export function readBack(phrases: Piece[], outline: Outline, totalSec: number, reading: Reading) {
-  const isTotal = (phrase: Piece) => isLone(phrase) && secondsIn(phrase) === totalSec;
+export function readBack(phrases: Piece[], outline: Outline, steps: Step[], reading: Reading) {
+  const isTotal = (phrase: Piece) => isLone(phrase) && secondsIn(phrase) === totalSeconds(steps);
   const main = withInner(phrases)
     .filter((phrase) => !isEnd(phrase))
     .map((phrase) => (isTotal(phrase) ? { ...phrase, time: undefined } : phrase));
-  const hasPlainWords = flatten(reading.tokens).every(isPlainWord);
-  // A session that the coach chose has its name for an account.
-  const isChosen = !main.some(isRidden);
+  const hasSets = outline.main.some(isSet);
   // Of two times that are both long enough for a ride, one may be about something else.
   const hasRivals =
     phrases.some(isTotal) &&
     main.some((one) => isLone(one) && isGentle(one) && secondsIn(one) >= SHORTEST_RIDE_SEC);
-  const isPlain =
-    (hasPlainWords || isChosen) && !hasRivals && hasPlainShape(main, outline.main.some(isSet));
-  if (isPlain || outline.main.length === 0) return;
-  const riding = sayParts(condensed(outline.main), '; ', MOST_PARTS);
-  reading.notes.add('note.readBack', { riding });
+  // The "w" of "at 130 w 30 s off" may be "with", and nobody rests from efforts so easy.
+  const isIdle = hasSets && stepsIn(outline.main).every((step) => step.targetPct <= RESTFUL_PCT);
+  const isPlain = flatten(reading.tokens).every(isPlainWord) && hasPlainShape(main, hasSets);
+  if (isPlain && !hasRivals && !isIdle) return;
+  // A steady ride has no main set but its filler.
+  const parts =
+    outline.main.length > 0 ? outline.main : steps.filter(({ kind }) => kind === 'work');
+  const riding = sayParts(condensed(parts), '; ', MOST_PARTS);
+  if (riding) reading.notes.add('note.readBack', { riding });
 }

@@ -1,6 +1,6 @@
 import { isWithin } from '@smart-trainer/core/range';
 import { Decline } from '../../answer';
-import { is, middleOf, valueOf } from '../../language/token';
+import { is, middleOf, valueOf, type Token } from '../../language/token';
 import { sayDuration } from '../../messages';
 import { EASY_PCT, recovery, work, type OutlineStep, type Part } from '../../outline/outline';
 import { hardLevelFor, levelOf, LEVEL_ORDER, LEVELS, targetFor } from '../../sessions/levels';
@@ -111,7 +111,10 @@ export function isRamp(piece: Piece) {
   const [from = 0, to = 0, ...more] = piece.power?.values ?? [];
   if (to === 0 || more.length > 0 || says(piece, 'alternate')) return false;
   const isWide = isEnd(piece) ? to - from > 10 : to - from >= 20 && piece.power?.link === 'to';
-  return says(piece, 'ramp', 'from') || isWide || from > to;
+  // The "from" of "copied from my plan: 4x12 at 88-94%" is too far off.
+  const leadsPower = ({ tag, to: end }: Token) =>
+    tag === 'from' && isWithin((piece.power?.from ?? 0) - end, { min: 0, max: 10 });
+  return says(piece, 'ramp') || piece.tokens.some(leadsPower) || isWide || from > to;
 }
 
 export function toStep(piece: Piece, setting: Setting, restSec?: number): OutlineStep {

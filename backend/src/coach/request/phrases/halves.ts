@@ -145,7 +145,18 @@ const pickedRest: Join = (rest, pick) => {
   return true;
 };
 
+/** The cells of a pasted row: "Tempo | 20 min | 82%". */
+const cells: Join = (time, power, all) =>
+  isLone(time) &&
+  !hasIntensity(time) &&
+  !!power.power &&
+  !isRidden(power) &&
+  !power.role &&
+  power.lead.join() === 'comma' &&
+  isLedBy(all[all.indexOf(power) + 1], 'line');
+
 const JOINS = [
+  cells,
   piecesOfLength,
   grouping,
   pickedRest,

@@ -57,7 +57,7 @@ function isSeconds(piece: Piece, before?: Piece, after?: Piece) {
 
 const mayBePlural = (piece: Piece) =>
   piece.time?.doubt === 'plural' &&
-  secondsIn(piece) <= 20 &&
+  secondsIn(piece) <= (hasIntensity(piece) && statedPct(piece) < 95 ? 30 : 20) &&
   piece.counts.length === 1 &&
   roundsOf(piece) <= 5;
 

@@ -33,6 +33,22 @@ function putSetsFirst(pieces: Piece[]) {
       secondsIn(afterRest) >= 3 * lengthOf(pattern, set)
     )
       pieces.splice(index, 3, { ...afterRest, lead: pattern.lead }, { ...pattern, lead: [] }, set);
+    if (
+      pattern.every &&
+      isOverUnder(pattern) &&
+      !pattern.time &&
+      !isCounted(pattern) &&
+      set?.time &&
+      isEmptySet(set)
+    ) {
+      describe(set, pattern);
+      pieces.splice(index, 2, {
+        ...set,
+        every: pattern.every,
+        tokens: [...set.tokens, ...pattern.tokens],
+      });
+      return;
+    }
     const isRoomy = !!set && isCounted(set) && secondsIn(set) >= 3 * secondsIn(pattern);
     if (!isRoomy || !pattern.time || isCounted(pattern) || isPair(set)) return;
     if (isPair(pattern))

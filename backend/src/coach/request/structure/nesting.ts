@@ -5,6 +5,7 @@ import {
   isGentle,
   isLedBy,
   isWork,
+  leavesOf,
   says,
   secondsIn,
   type Piece,
@@ -14,7 +15,9 @@ import { describe } from './remarks';
 export const isEffort = (piece: Piece) => isWork(piece) && !isGentle(piece);
 
 export function describeAll(members: Piece[], remark: Piece) {
-  for (const member of members) describe(firstLeaf(member), remark);
+  for (const member of members)
+    for (const step of member.isLadder ? leavesOf(member) : [firstLeaf(member)])
+      describe(step, remark);
 }
 
 /** One set inside another for each count of `head`. */

@@ -128,7 +128,8 @@ export function attachRemarks(pieces: Piece[]): Piece[] {
   for (const remark of general) {
     const reaches = (piece: Piece) =>
       isCounted(piece) ||
-      (!!piece.time && (!!piece.cadence || piece.role === 'on' || says(remark, 'each')));
+      (!!piece.time &&
+        (!!piece.cadence || piece.role === 'on' || says(remark, 'each', 'everything')));
     for (const piece of ridden.filter(
       (other) =>
         isWork(other) &&

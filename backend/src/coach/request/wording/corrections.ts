@@ -97,7 +97,7 @@ export function applyCorrections(tokens: Token[], reading: Reading): Token[] {
     isCorrecting ||=
       has(marked, 'correction') || (wasIntended && (is(clause[0], 'but') || has(clause, 'total')));
     wasIntended ||= has(marked, 'intended') && figures.length > 0;
-    if (takesBack(marked) && figures.length === 0) {
+    if (takesBack(marked) && figures.length === 0 && figuresIn(done).length > 0) {
       isCorrecting = true;
       done.push(...clause.filter((token) => !is(token, 'not')));
       continue;
