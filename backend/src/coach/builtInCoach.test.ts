@@ -47,6 +47,7 @@ test.each([
     '4 x 6 min at 103% with 4 min at 50% between',
   ],
   ['6x6 at 90% 2 off 65 total', '6 x (6 min at 90% + 2 min at 50%)'],
+  ['1 hr + 15 min, endurance', '15 min at 68%'],
   ['20 min ramp from 60% to 100%, then 2x5 at 110%', '20 min from 60% to 100%'],
 ])('reads back “%s”', async (text, riding) => {
   const { notes } = await request(text);

@@ -43,6 +43,11 @@ export const IDIOMS = {
   'off limits|not needed|not required|not today|are out': 'no',
   'stay out of|dont let it touch': 'stay below',
   'let alone': 'or',
+  'spin down after': 'rest after',
+  'spin down between': 'rest between',
+  'in the set|within the set|inside the set|within sets|within the sets|inside the sets':
+    'between reps',
+  ', split into|, broken into|, divided into': 'split into',
   'split in': 'split into',
   'more of those|more of them|more of these|more like that': 'more times',
   'once again': 'again',

@@ -16,7 +16,7 @@ const cadence = (style: Style, rpm: number, phrases: string): Entry => [
 /** The names that riders have for kinds of riding. */
 // prettier-ignore
 export const TERMS: Entry[] = [
-  level('recovery', `active recovery|recovery ride|recovery spin|recovery day|recovery session|recovery pace
+  level('recovery', `active recovery|recovery ride|rec ride|rec. ride|rec spin|recovery spin|recovery day|recovery session|recovery pace
     |recovery workout|rest day|flush|shakeout|shake out|coffee ride|cafe ride|leg loosener`),
   level('endurance', 'endurance|aerobic|base|base miles|lsd|conversational|able to talk|able to chat|talking pace|chatting pace|nose breathing|all day|fatmax|lt1|all day pace|ironman pace|ironman effort'),
   level('tempo', 'tempo|70.3 pace|half ironman pace|half ironman effort'),

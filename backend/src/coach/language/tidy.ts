@@ -16,7 +16,7 @@ const SPELLINGS: [RegExp, string][] = [
   [/(?<=^|[\s(/x]):(?=[0-5]\d\b)/g, '0:'],
   // A decimal comma, unless it is one of a list such as 5,4,3 or comes before a step: 2x20,5 min rest.
   [/(?<=\d\d),(?=\d+ ?(?:min|m|') ?(?:rest|rec|easy|off|between))/g, ', '],
-  [/(?<=@ ?\d{2,3}),(?=\d+ ?[sm'"])/g, ', '],
+  [/(?<=@ ?\d{2,3}),(?=\d+ ?[sm'"@])/g, ', '],
   [/(?<![\d.]|\d,)(\d+),(\d{1,2})(?!,?\d)/g, '$1.$2'],
   [/(?:(\d) )?1(?:⁄2|\/2(?= ?h))/g, '$1.5'],
   [/(?:(\d) )?1(?:⁄4|\/4(?= ?(?:h|of)))/g, '$1.25'],

@@ -161,7 +161,7 @@ export const WORDS = {
     |surgery|sick|ill|illness|flu|covid|a cold|cough|pregnant|pregnancy|physio|sprained|bad back
     |sore throat|temperature|lower back|unwell|asthma|blood pressure|hypertension|beta blockers
     |pacemaker|stent|diabetes|diabetic|crashed`,
-  sport: `run|running|jog|jogging|treadmill|marathon|swim|swimming|pool|pools|front crawl|upper body|rowing|rower|yoga|pilates
+  sport: `run|running|jog|jogging|treadmill|marathon|swim|swimming|pool|pools|front crawl|freestyle|breaststroke|upper body|rowing|rower|yoga|pilates
     |squats|deadlifts|deadlift|pushups|push ups|pull ups|burpees|bench press|dumbbell|dumbbells|abs
     |kettlebell|weights|weightlifting|upper body|elliptical|walk|walking|hike|skiing|stretching|plank`,
   offTopic: `what|whats|why|how|who|when|where|which|explain|tell me|weather|recipe|cook|eat|diet|meal

@@ -9,7 +9,7 @@ import {
   hasIntensity,
   isCounted,
   isEnd,
-  isGentle,
+  isHard,
   isLone,
   isRest,
   isRidden,
@@ -90,7 +90,7 @@ export function readBack(phrases: Piece[], outline: Outline, steps: Step[], read
   // Of two times that are both long enough for a ride, one may be about something else.
   const hasRivals =
     phrases.some(isTotal) &&
-    main.some((one) => isLone(one) && isGentle(one) && secondsIn(one) >= SHORTEST_RIDE_SEC);
+    main.some((one) => isLone(one) && !isHard(one) && secondsIn(one) >= SHORTEST_RIDE_SEC);
   // The "w" of "at 130 w 30 s off" may be "with", and nobody rests from efforts so easy.
   const isIdle = hasSets && stepsIn(outline.main).every((step) => step.targetPct <= RESTFUL_PCT);
   const isPlain = flatten(reading.tokens).every(isPlainWord) && hasPlainShape(main, hasSets);
