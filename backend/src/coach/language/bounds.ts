@@ -161,14 +161,10 @@ export function takeBounds(tokens: Token[], reading: Reading) {
   /** "Keep the whole ride between 60 and 75%" holds of its warm-up too. */
   const banded: Rule = (token, near) => {
     const band = near(1);
-    const isOfAll =
-      has(clauseBefore(near), 'keep') && has(clauseBefore(near), 'total', 'everything');
-    if (
-      is(token, 'between') &&
-      band?.values.length === 2 &&
-      is(band, 'percent', 'watts') &&
-      isOfAll
-    )
+    if (!is(token, 'between') || band?.values.length !== 2 || !is(band, 'percent', 'watts'))
+      return undefined;
+    const before = clauseBefore(near);
+    if (has(before, 'keep') && has(before, 'total', 'everything'))
       [bounds.min, bounds.max] = [pctOf(band, 'min', false), pctOf(band, 'max', false)];
     return undefined;
   };

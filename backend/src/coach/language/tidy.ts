@@ -22,7 +22,7 @@ const SPELLINGS: [RegExp, string][] = [
   [/(?:(\d) )?1(?:⁄4|\/4(?= ?(?:h|of)))/g, '$1.25'],
   [/(?:(\d) )?3(?:⁄4|\/4(?= ?(?:h|of)))/g, '$1.75'],
   [/(?<=\.\d+) of an(?= hour)/g, ''],
-  [/(?<![\d ]|\d )%(\d{2,3})\b|(?<=\D )%(\d{2,3})\b/g, '$1$2%'],
+  [/(?<!\d ?)%(\d{2,3})\b/g, '$1%'],
   [/(?<![\d ] |\d)w\/(?!kg|[ou]\b)|(?<= )w\/(?=[ \d])|(?<=\D\d{1,2} )w\/(?!kg|[ou]\b)/g, 'with '],
   // An arrow between two powers is a ramp, and between two steps a "then".
   [/(?<=\d[%w]?) ?(?:→|->) ?(?=\d+ ?[%w])/g, ' to '],

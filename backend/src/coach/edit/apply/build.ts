@@ -87,7 +87,7 @@ function restOf(
     time?.series === 'pair'
       ? pairSeconds(time)[1]
       : restTime && secondsIn(restTime, rest.durationSec);
-  const targetPct = restPower ? pctIn(restPower, rest, draft) : rest.targetPct;
+  const targetPct = pctIn(restPower, rest, draft);
   return { ...rest, durationSec: saidSec ?? rest.durationSec, targetPct };
 }
 

@@ -53,7 +53,7 @@ function setCount(
   const rest = {
     ...usual,
     durationSec: restTime ? secondsIn(restTime) : usual.durationSec,
-    targetPct: restPower ? pctIn(restPower, usual, draft) : usual.targetPct,
+    targetPct: pctIn(restPower, usual, draft),
   };
   const rests = reps === 0 && !restTime ? [] : [rest];
   const added = Array.from({ length: Math.max(0, count - groups.length) }, () => copyOf(last));
@@ -131,7 +131,8 @@ export function repeat({ subject, times, rest, place, words }: Ask<'repeat'>, dr
   );
   const steps = select(selection, draft).flat();
   if (others.length > 0 || draft.hasEffortsAmong(steps)) throw new Decline('edit.which', { words });
-  const [span, [index, ...more] = []] = [draft.spanOf(steps), place && indexesOf(place, draft)];
+  const span = draft.spanOf(steps);
+  const [index, ...more] = place ? indexesOf(place, draft) : [];
   if (index === undefined || index === draft.indexAfter(span))
     return void setCount([span], times, draft, rest);
   if (more.length > 0 || times !== 2 || rest?.restTime) throw new Decline('edit.where');

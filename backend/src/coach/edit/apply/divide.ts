@@ -44,13 +44,10 @@ export function split(ask: Ask<'split'>, draft: Draft) {
     const gap =
       power && !restTime && draft.isEndurance
         ? []
-        : [recovery(restSec, restPower ? pctIn(restPower, rest, draft) : rest.targetPct)];
+        : [recovery(restSec, pctIn(restPower, rest, draft))];
     const parts = lengths.flatMap((durationSec, index) => {
       const own = power && { ...power, values: power.values.slice(index, index + 1) };
-      return [
-        ...gap,
-        { ...step, durationSec, targetPct: own ? pctIn(own, step, draft) : step.targetPct },
-      ];
+      return [...gap, { ...step, durationSec, targetPct: pctIn(own, step, draft) }];
     });
     draft.rebuild(group, parts.slice(gap.length));
   }

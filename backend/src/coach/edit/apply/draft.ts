@@ -6,7 +6,7 @@ import { expand, refuseTooMany } from '../../outline/expand';
 import { recovery, type Part } from '../../outline/outline';
 import { usualRestSec } from '../../sessions/levels';
 import type { Selection } from '../ask';
-import { partsOf, withRoles } from './roles';
+import { isByHand, partsOf, withRoles } from './roles';
 
 const SET_REST_SEC = 300;
 
@@ -48,9 +48,8 @@ export class Draft {
     return this.anatomy.reps.length === 1 && totalSeconds(this.anatomy.efforts) >= this.seconds / 2;
   }
 
-  /** Its rider called no interval a warm-up or cool-down. */
   get isByHand() {
-    return this.written.every(({ kind }) => kind === 'work' || kind === 'recovery');
+    return isByHand(this.written);
   }
 
   get isEndurance() {

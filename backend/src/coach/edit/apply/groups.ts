@@ -65,13 +65,12 @@ export function poolOf(selection: Selection, draft: Draft): Group[] {
         : draft.isEndurance && efforts.length === 1);
     if ((within && isEnd(within)) || isOfRows) return singly(draft.steps);
     // Beside VO2max efforts, a tempo block is none of "the hard ones".
-    const hard = reps.filter((rep) => peakOf(rep) > LEVELS.tempo.topPct);
     if (
       areUnlike(reps) &&
       !selection.trait &&
       /\bhard (rep|effort|one|interval)/.test(selection.words)
     )
-      return hard;
+      return reps.filter((rep) => peakOf(rep) > LEVELS.tempo.topPct);
     return reps.length === 1 && (isPicked(selection) || isEach) ? singly(efforts) : reps;
   };
   const pools: Partial<Record<Part, () => Group[]>> = {

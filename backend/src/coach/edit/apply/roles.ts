@@ -33,6 +33,10 @@ function easyRun(steps: readonly Step[], topPct: number, mostSec: number) {
   return run;
 }
 
+/** Whether its rider called no interval a warm-up or cool-down. */
+export const isByHand = (steps: readonly Step[]) =>
+  steps.every(({ kind }) => kind === 'work' || kind === 'recovery');
+
 /** Copies of the steps, with the warm-up, rests and cool-down of a hand-made workout named as such. */
 export function withRoles(written: readonly Step[]): Step[] {
   const steps = written.map((step) => ({ ...step }));
@@ -44,8 +48,7 @@ export function withRoles(written: readonly Step[]): Step[] {
     const run = easyRun(inward, Math.min(topPct, peakPct - 1), mostSec);
     for (const step of run) if (step.kind === 'work' && !stairs.includes(step)) step.kind = kind;
   };
-  const isByHand = steps.every((step) => step.kind === 'work' || step.kind === 'recovery');
-  name('warmup', steps, isByHand ? ENDURANCE_TOP_PCT : RESTFUL_PCT);
+  name('warmup', steps, isByHand(steps) ? ENDURANCE_TOP_PCT : RESTFUL_PCT);
   name('cooldown', steps.toReversed(), EASIEST_FILLER_PCT - 1);
   const { rests, efforts } = anatomyOf(steps);
   // The last effort may have a rest like the others.

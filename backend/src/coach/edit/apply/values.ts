@@ -45,8 +45,12 @@ function pctOfEffort(effort: Effort, { durationSec, targetPct, kind }: Step) {
     : Math.min(RECOVERY_TOP_PCT, targetPct);
 }
 
-/** A power in percent of FTP. With no unit it is percent or watts, whichever is nearer to the step's own. */
-export function pctIn(figure: Figure, step: Step, { ftpWatts, notes }: Draft) {
+/**
+ * A power in percent of FTP, or the step's own where none is given. With no unit it is percent or watts,
+ * whichever is nearer to the step's own.
+ */
+export function pctIn(figure: Figure | undefined, step: Step, { ftpWatts, notes }: Draft) {
+  if (!figure) return step.targetPct;
   if (figure.effort) return pctOfEffort(figure.effort, step);
   const value = middleOf(figure);
   const asWatts = percentOfFtp(ftpWatts, value);

@@ -196,7 +196,7 @@ export const split: Reader = (clause) => {
   if (!Number.isInteger(pieces) || pieces < 2 || pieces > MOST_REPS) return undefined;
   return {
     action: 'split',
-    pieces: size === time && time ? undefined : pieces,
+    pieces: time && !count ? undefined : pieces,
     time: namingFigureOf(time),
     power: figureOf(power),
     restTime: figureOf(rest),

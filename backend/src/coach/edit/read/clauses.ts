@@ -92,8 +92,8 @@ function givesReason(words: Word[], start: number, end: number) {
 }
 
 /**
- * Cuts words into clauses so that each is read whole, taking the longest first. Nothing is passed
- * over: where no such cut exists, the instruction is declined and the sticking point quoted.
+ * Cuts words into clauses so that each is read whole, taking the longest first. Only an aside is
+ * passed over: where no such cut exists, the instruction is declined and the sticking point quoted.
  */
 export function toClauses(words: Word[], readClause: ClauseReader, isLoose: boolean): Said[] {
   const deadEnds = new Set<string>();

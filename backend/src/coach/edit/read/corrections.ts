@@ -1,12 +1,11 @@
 import type { Notes } from '../../answer';
-import { is, JOINT, NUMBER, TIME, valueOf, type Word } from './word';
+import { is, JOINT, NUMBER, unitSizeOf, valueOf, type Word } from './word';
 
 /** The new word where the old one stood, with the old unit if it has none of its own. */
-function inPlaceOf(old: Word, word: Word): Word {
-  const size = is(old, TIME) && /min|\dm|'/.test(old.said) ? 60 : 1;
-  const hasUnit = !is(word, NUMBER);
-  return hasUnit ? { ...word, after: old.after } : { ...old, values: [valueOf(word) * size] };
-}
+const inPlaceOf = (old: Word, word: Word): Word =>
+  is(word, NUMBER)
+    ? { ...old, values: [valueOf(word) * unitSizeOf(old)] }
+    : { ...word, after: old.after };
 
 /** "The film is 1h45, match that": the figure is asked for where "that" stands, and was only talk before. */
 export function withFigureForThat(words: Word[]): Word[] {

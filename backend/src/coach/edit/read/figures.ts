@@ -9,6 +9,7 @@ import {
   not,
   NUMBER,
   TIME,
+  unitSizeOf,
   valueOf,
   type Meaning,
   type Pattern,
@@ -32,7 +33,7 @@ function inSeries(members: Word[], series: Figure['series']): Meaning | undefine
   const measured = members.findLast((member) => !is(member, NUMBER));
   const unit = measured?.unit ?? 'number';
   if (members.length < 2 || !members.every((one) => is(one, NUMBER, { unit }))) return undefined;
-  const size = is(measured, TIME) && /\dm|min|'/.test(measured?.said ?? '') ? 60 : 1;
+  const size = unitSizeOf(measured);
   const values = members.map((member) => valueOf(member) * (is(member, NUMBER) ? size : 1));
   return { tag: 'figure', unit, values, series };
 }

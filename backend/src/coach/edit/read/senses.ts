@@ -20,6 +20,8 @@ interface Sense {
   next?: Pattern | 'closes';
   /** Only after "no" or "not". */
   isDenied?: boolean;
+  /** What must hold of words that are further off. */
+  where?: (words: Word[], index: number) => boolean;
   means: Meaning;
 }
 
@@ -37,6 +39,12 @@ const REPS: Meaning = { tag: 'noun', part: 'reps', isPlural: true };
 const REPS_EACH: Meaning = { tag: 'each' };
 const QUARTER: Meaning = { tag: 'figure', unit: 'percent', values: [25] };
 const RESTS: Meaning = { tag: 'noun', part: 'rests', isPlural: true };
+
+const statesRpm = (words: Word[]) => words.some(all({ unit: 'rpm' }, not(STYLED_RPM)));
+const endsInNumber = (words: Word[]) =>
+  is(words.at(-2), 'comma') && is(words.at(-1), NUMBER) && valueOf(words.at(-1)) >= 40;
+const opensWithFigure = (words: Word[], index: number) =>
+  is(words[words.slice(0, index).findLastIndex(all(JOINT)) + 1], all('figure', BARE));
 
 /** Words whose meaning depends on their neighbours. The first row that fits decides. */
 // prettier-ignore
@@ -82,6 +90,11 @@ const SENSES: Sense[] = [
   { word: { said: ['long', 'enough', 'plenty'] }, before: { unit: ['time', 'number'] }, means: IDLE },
   // "Low cadence" has a figure of its own, unless the rider gives one.
   { word: { unit: 'rpm', said: ['low cadence', 'high cadence'] }, next: { unit: ['rpm', 'number'] }, means: { tag: 'field', field: 'cadence' } },
+  // So have "grind" and "big gear": "grind the efforts at 65 rpm", "high cadence on the reps, 105".
+  { word: STYLED_RPM, where: statesRpm, means: IDLE },
+  { word: STYLED_RPM, where: endsInNumber, means: { tag: 'field', field: 'cadence' } },
+  // "3 min is fine" asks for 3 min.
+  { word: all({ said: 'fine' }, after('be')), where: opensWithFigure, means: IDLE },
   // "95% FTP", and "the cool-down too".
   { word: { said: ['ftp', 'threshold'] }, before: { unit: 'percent' }, means: IDLE },
   { word: { said: 'too' }, next: 'closes', means: IDLE },
@@ -106,9 +119,10 @@ function senseOf(word: Word, index: number, words: Word[]): Meaning | undefined 
   const closes = !following || is(following, JOINT);
   const followsDenial = words.slice(0, index).some((one) => is(one, 'not', 'unwanted'));
   return SENSES.find(
-    ({ word: own, before, next, isDenied }) =>
+    ({ word: own, before, next, isDenied, where }) =>
       is(word, own) &&
       (!isDenied || followsDenial) &&
+      (!where || where(words, index)) &&
       (!before || (before === 'opens' ? opens : is(previous, before))) &&
       (!next || (next === 'closes' ? closes : is(following, next))),
   )?.means;
@@ -117,22 +131,6 @@ function senseOf(word: Word, index: number, words: Word[]): Meaning | undefined 
 export const withSenses = (words: Word[]) =>
   words.map((word, index): Word => {
     const meaning = senseOf(word, index, words);
-    // "Grind" and "big gear" have a cadence of their own, unless the rider gives one.
-    if (!meaning && is(word, STYLED_RPM) && words.some(all({ unit: 'rpm' }, not(STYLED_RPM))))
-      return { ...word, tag: 'idle', unit: undefined };
-    // So in "high cadence on the reps, 105".
-    const last = words.at(-1);
-    if (
-      is(word, STYLED_RPM) &&
-      is(last, NUMBER) &&
-      is(words.at(-2), 'comma') &&
-      valueOf(last) >= 40
-    )
-      return { ...word, tag: 'field', field: 'cadence', unit: undefined };
-    // "3 min is fine" asks for 3 min.
-    const opener = words[words.slice(0, index).findLastIndex((one) => is(one, JOINT)) + 1];
-    if (is(word, all({ said: 'fine' }, after('be'))) && is(opener, all('figure', BARE)))
-      return { ...word, tag: 'idle' };
     // "Like the Norwegians" asks for no session of theirs.
     if (is(word, 'style') && /\blike the /.test(word.text))
       return { ...word, tag: 'story', after: [] };

@@ -77,6 +77,10 @@ export const TIME: Pattern = { unit: 'time' };
 
 export const valueOf = (word?: Word) => word?.values?.[0] ?? 0;
 
+/** What a bare number beside this figure is multiplied by: 60 where that was said in minutes. */
+export const unitSizeOf = (word?: Word) =>
+  word && is(word, TIME) && /\dm|min|'/.test(word.said) ? 60 : 1;
+
 export const figureOf = (word?: Word): Figure | undefined =>
   word?.unit && {
     unit: word.unit,

@@ -82,7 +82,8 @@ function condensed(parts: Part[]): Part[] {
  * a request goes without an account of how it was read only if both its words and its shape are plain.
  */
 export function readBack(phrases: Piece[], outline: Outline, steps: Step[], reading: Reading) {
-  const isTotal = (phrase: Piece) => isLone(phrase) && secondsIn(phrase) === totalSeconds(steps);
+  const totalSec = totalSeconds(steps);
+  const isTotal = (phrase: Piece) => isLone(phrase) && secondsIn(phrase) === totalSec;
   const main = withInner(phrases)
     .filter((phrase) => !isEnd(phrase))
     .map((phrase) => (isTotal(phrase) ? { ...phrase, time: undefined } : phrase));

@@ -13,8 +13,7 @@ import {
   type Piece,
 } from '../piece';
 import { describe } from '../structure/remarks';
-
-const MOST_RUNGS = 12;
+import { MOST_RUNGS } from '../structure/shorthand';
 
 const isStride = (piece: Piece) =>
   isLone(piece) &&

@@ -11,7 +11,7 @@ import {
   type Piece,
 } from '../piece';
 
-const MOST_RUNGS = 12;
+export const MOST_RUNGS = 12;
 
 /** The rungs of "pyramid from 1 to 5 min". */
 function rungsBetween([first = 0, last = 0]: number[]) {
