@@ -85,6 +85,15 @@ test.each(['zorblax', 'unless', 'backwards', '±'])(
   },
 );
 
+test.each([
+  ['3x10 at 0.85 if I feel good', 'if'],
+  ['3x10 at 0.85 unless I feel good', 'unless'],
+  ['3x10 at 0.85 depending on legs', 'depending'],
+  ['45 minutes at two thirds unless of FTP', 'unless'],
+])('does not take the condition in “%s” for an intensity factor', async (text, word) => {
+  expect((await request(text)).notes.join()).toContain(`did not understand or use “${word}`);
+});
+
 test('gives a known workout however it is worded, or else owns up', async () => {
   const phrased = fc
     .gen()

@@ -82,8 +82,7 @@ export const spotLookalike: Rule = (token, near) => {
   const isIntensityFactor = areWithin(token, 0.51, 1.39) && !token.values.includes(1) && !isShare;
   if (isIntensityFactor) {
     const values = token.values.map((value) => Math.round(value * 100));
-    // The "IF" of "0.85 IF" is no condition.
-    return fuse(near, is(near(1), 'condition') ? 2 : 1, { tag: 'percent', values });
+    return fuse(near, 1, { tag: 'percent', values });
   }
   const isOfStep =
     is(near(-1), 'number', 'time') && valueOf(token) >= 100 && areWithin(token, 40, 200);
@@ -147,8 +146,12 @@ export const relateToFtp =
       is(token, 'double') || (is(token, 'count') && is(near(-1), 'at') && valueOf(token) === 2);
     if (isDouble && is(ftp, 'ftp')) return power(length, [200]);
     if (!is(token, 'number') || !is(ftp, 'ftp') || is(near(-1), 'x')) return undefined;
-    const isFraction = valueOf(token) < 2 && !Number.isInteger(valueOf(token));
-    if (isFraction) return power(length, [valueOf(token) * 100]);
+    const isFraction = valueOf(token) < 2 && !token.values.every(Number.isInteger);
+    if (isFraction)
+      return power(
+        length,
+        token.values.map((value) => value * 100),
+      );
     return is(near(-1), 'at') ? power(length, token.values) : undefined;
   };
 
@@ -165,5 +168,7 @@ export const compareWithLast: Rule = (token, near) => {
 export const turnRatio = (text: string): Rule => {
   const isTurned = /\b(rest|recovery)[ -]?(to|:|\/)[ -]?work\b/.test(text);
   return (token, near) =>
-    isTurned && is(token, 'ratio') ? fuse(near, 1, { values: [1 / valueOf(token)] }) : undefined;
+    isTurned && is(token, 'ratio') && valueOf(token) > 0
+      ? fuse(near, 1, { values: [1 / valueOf(token)] })
+      : undefined;
 };

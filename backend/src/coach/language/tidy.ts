@@ -29,6 +29,11 @@ const SPELLINGS: [RegExp, string][] = [
   [/ > (?=\d+ ?(?:x|['"]|m(?:in)?\b|% ?\d)|.* > |cool)/g, ' then '],
   // In "3x10 w 5 min rest" it is no unit.
   [/(?<=\d ?x ?\d{1,2} )w(?= \d)/g, 'with'],
+  // "0.85 IF" is an intensity factor, but "0.85 if I feel good" is a condition.
+  [/(?<=(?<!\d)[01]?\.\d{1,2}) ?if\b(?! (?!(?:with|for|and|then|x)\b)\p{L})/gu, ' ftp'],
+  [/(?<=(?<!\d)[01]?\.\d{1,2}) of (?:my )?ftp\b/g, ' ftp'],
+  // Once read, the 1 of "1.0 FTP" would look like any other.
+  [/(?<![\d.-]|to )1\.0+ ftp\b/g, '100%'],
 ];
 
 export const tidy = (text: string) =>

@@ -34,6 +34,11 @@ function pinPicks(asks: Ask[], draft: Draft) {
       draft.pinned.set(selection, find(selection, draft));
 }
 
+/** What is told by way of other intervals is not looked for yet, since an earlier ask may add those. */
+const removesWhatIsThere = ({ action, subject }: Ask, draft: Draft) =>
+  action === 'remove' &&
+  subject.every((one) => !(one.within ?? one.at ?? one.except) && find(one, draft).length > 0);
+
 const isDeed = (ask: Ask): ask is Ask<Deed> => ask.action in DEEDS;
 
 /** "Except the last" is about the deed before it, or the first if it opens the instruction. */
@@ -52,13 +57,11 @@ export function applyAll(asks: Ask[], draft: Draft) {
   const checks = asks.flatMap((ask) =>
     ask.action === 'keep' && !ask.isException ? [keep(ask, deeds, draft)] : [],
   );
-  const present = deeds.filter(({ subject }) =>
-    subject.every((one) => find(one, draft).length > 0),
-  );
+  const removals = deeds.filter((deed) => removesWhatIsThere(deed, draft));
   for (const deed of deeds) {
     // "Join them up, no breaks": what is to go has gone already.
-    const isGone = deed.subject.every((one) => find(one, draft).length === 0);
-    if (deed.action === 'remove' && isGone && present.includes(deed)) continue;
+    if (removals.includes(deed) && deed.subject.every((one) => find(one, draft).length === 0))
+      continue;
     const keptBefore = new Set(draft.kept);
     const exceptions = exceptionsTo(deed, asks).map((exception) => keep(exception, deeds, draft));
     const before = { steps: copyOf(draft.steps), wantedSec: draft.wantedSec };

@@ -108,6 +108,13 @@ const between: Rule = (cursor) => {
   return isRange ? { ...ends, series: 'range' } : undefined;
 };
 
+/** 0.85 FTP */
+const shareOfFtp: Rule = (cursor) => {
+  const share = cursor.take(all(NUMBER, (one) => valueOf(one) < 2 && one.said.includes('.')));
+  if (!share || !cursor.take({ said: 'ftp' })) return undefined;
+  return { ...share, unit: 'percent', values: share.values?.map((one) => Math.round(one * 100)) };
+};
+
 /** 4x, 4 times, x4, 4 by 8 */
 const count: Rule = (cursor) => {
   const isPlace = cursor.sees(-1, 'ordinal', all('noun', not({ part: ['it', 'them'] })));
@@ -120,7 +127,7 @@ const count: Rule = (cursor) => {
 
 /** Joins the numbers that belong together. Each stage sees what the one before it made. */
 export const withFigures = (words: Word[]) =>
-  [[zone], [onOff, tightSeries, looseRange, list], [offAsRest, between, count]].reduce(
+  [[zone], [onOff, tightSeries, looseRange, list], [offAsRest, between, shareOfFtp, count]].reduce(
     fuseAll,
     words,
   );
